@@ -1,0 +1,35 @@
+import { answerOf, parseNumber, type Display } from '../calc';
+import pipes from './pipes.json';
+
+export const SCHEDULES = ['10', 'STD', '40', 'XS', '80', '160'] as const;
+export type Schedule = (typeof SCHEDULES)[number];
+
+/** One nominal size of steel pipe, in inches: ASME B36.10 dimensions and NPT make-up. */
+interface SteelPipe {
+  size: string;
+  dn: number;
+  od: number;
+  walls: Partial<Record<Schedule, number>>;
+  threadMakeup?: number;
+}
+
+export const STEEL_PIPES: SteelPipe[] = pipes;
+
+/** Nominal sizes, smallest first. A size is a name such as `1-1/2`, not a length. */
+export const SIZES = STEEL_PIPES.map((pipe) => pipe.size);
+
+export function steelPipe(size: string): SteelPipe {
+  const found = STEEL_PIPES.find((pipe) => pipe.size === size);
+  if (!found) throw new Error(`Unknown nominal size: ${size}`);
+  return found;
+}
+
+export const sizeName = (size: string, { lengths }: Display) =>
+  lengths === 'mm' ? `DN${steelPipe(size).dn}` : `${size}″`;
+
+export const scheduleName = (schedule: Schedule) =>
+  /\d/.test(schedule) ? `Sch ${schedule}` : schedule;
+
+/** `factor` times the number in a size's name, as the trade's rules of thumb use it. */
+export const timesSize = (factor: number, size: string) =>
+  factor * (answerOf(parseNumber(size)) ?? NaN);
