@@ -1,0 +1,26 @@
+import { AppState, Platform } from 'react-native';
+
+import type { Lifecycle } from '../types';
+
+function onWindow<Name extends keyof WindowEventMap>(
+  name: Name,
+  listener: (event: WindowEventMap[Name]) => void,
+) {
+  if (Platform.OS !== 'web') return () => {};
+  window.addEventListener(name, listener);
+  return () => window.removeEventListener(name, listener);
+}
+
+export const lifecycle: Lifecycle = {
+  onBackground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') listener();
+    });
+    const stopPageHide = onWindow('pagehide', listener);
+    return () => {
+      subscription.remove();
+      stopPageHide();
+    };
+  },
+  onForeignWrite: (listener) => onWindow('storage', ({ key }) => key && listener(key)),
+};

@@ -1,0 +1,45 @@
+type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, text: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Both calls reject when the system refuses. */
+export interface Clipboard {
+  copy(text: string): Promise<void>;
+  paste(): Promise<string>;
+}
+
+export type HapticStrength = 'light' | 'medium';
+
+export interface Haptics {
+  tap(strength: HapticStrength): Promise<void>;
+}
+
+export interface Lifecycle {
+  /** The app is going out of sight, and may not come back. */
+  onBackground(listener: () => void): Unsubscribe;
+  /** Another window of the app wrote a storage key. Only a browser has other windows. */
+  onForeignWrite(listener: (key: string) => void): Unsubscribe;
+}
+
+export interface ScreenControl {
+  hideSplash(): void;
+  /** Holds the screen on until the returned function is called. */
+  keepAwake(): Unsubscribe;
+  /** Has a screen reader say the text. */
+  announce(text: string): void;
+}
+
+/** Everything that the app asks of the phone or the browser. */
+export interface Device {
+  /** The release that is installed. */
+  appVersion: string;
+  storage: KeyValueStorage;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  lifecycle: Lifecycle;
+  screen: ScreenControl;
+}

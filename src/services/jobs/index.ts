@@ -1,0 +1,4 @@
+export * from './angleChoice';
+export * from './cut';
+export * from './grade';
+export * from './offsets';

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+
+import { GRADE_UNITS, MAX_GRADE } from '../calc';
+import { angle, between, blank, endFitting, gap, inches, pipe } from './shapes';
+
+const length = blank(inches);
+
+/** What Calc put behind a takeout. A typed takeout has none. */
+const filledEnd = blank(v.object({ fitting: endFitting, gap, pipe: v.nullable(pipe) }));
+
+const calculator = <
+  const Tab extends string,
+  Inputs extends v.ObjectEntries,
+  Extras extends v.ObjectEntries,
+>(
+  tab: Tab,
+  inputs: Inputs,
+  extras: Extras,
+) =>
+  v.object({
+    tab: v.literal(tab),
+    inputs: v.object(inputs),
+    /** The inputs that were typed in feet. */
+    feet: v.optional(v.array(v.string()), []),
+    angleDeg: angle,
+    angleMode: v.optional(v.picklist(['stock', 'custom', 'run']), 'stock'),
+    /** The Custom field as typed. While it is null, the field stands for `angleDeg`, unrounded. */
+    angleText: blank(v.string()),
+    gradeMode: blank(v.picklist(['drop', 'grade', 'run'])),
+    gradeUnit: blank(v.picklist(GRADE_UNITS)),
+    updatedAt: blank(v.string()),
+    ...extras,
+  });
+
+/** Each calculator's stored inputs. Validation, Reset and saving all work from this table. */
+export const CALCULATORS = {
+  rolling: calculator('rolling', { set: length, roll: length, run: length }, {}),
+  simple: calculator('simple', { offset: length, spread: length, run: length }, {}),
+  grade: calculator(
+    'grade',
+    {
+      run: length,
+      grade: blank(between(0, MAX_GRADE)),
+      drop: length,
+      spacing: length,
+      startHeight: length,
+    },
+    {},
+  ),
+  cut: calculator(
+    'cut',
+    { travel: length, takeoutA: length, takeoutB: length },
+    { travelFrom: blank(v.picklist(['rolling', 'simple'])), endA: filledEnd, endB: filledEnd },
+  ),
+};
+
+export type CalculatorName = keyof typeof CALCULATORS;
+export type CalculatorStates = {
+  [Name in CalculatorName]: v.InferOutput<(typeof CALCULATORS)[Name]>;
+};
+export type CalculatorPatch<Name extends CalculatorName> = Partial<
+  Omit<CalculatorStates[Name], 'inputs'>
+> & {
+  inputs?: Partial<CalculatorStates[Name]['inputs']>;
+};
+
+export const CALCULATOR_NAMES = Object.keys(CALCULATORS) as CalculatorName[];
+
+/** A calculator that has no record: never edited, or reset. */
+export const freshCalculator = <Name extends CalculatorName>(tab: Name, angleDeg: number) =>
+  v.parse(CALCULATORS[tab], { tab, inputs: {}, angleDeg }) as CalculatorStates[Name];
