@@ -1,0 +1,86 @@
+/** Screen coordinates: y grows downward. */
+export type Point = readonly [x: number, y: number];
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export const UP: Point = [0, -1];
+export const DOWN: Point = [0, 1];
+export const LEFT: Point = [-1, 0];
+export const RIGHT: Point = [1, 0];
+
+export const move = ([x, y]: Point, [dx, dy]: Point, distance = 1): Point => [
+  x + dx * distance,
+  y + dy * distance,
+];
+
+export const between = (from: Point, to: Point, share = 0.5): Point =>
+  move(from, [to[0] - from[0], to[1] - from[1]], share);
+
+export const polar = (angle: number): Point => [Math.cos(angle), Math.sin(angle)];
+
+export const bearing = (from: Point, to: Point) => Math.atan2(to[1] - from[1], to[0] - from[0]);
+
+/** `count` + 1 evenly spaced samples of a curve, from 0 to 1. */
+export const sample = <T>(count: number, at: (share: number) => T): T[] =>
+  Array.from({ length: count + 1 }, (_, i) => at(i / count));
+
+export const arc = (center: Point, radius: number, from: number, to: number): Point[] =>
+  sample(16, (share) => move(center, polar(from + (to - from) * share), radius));
+
+/** The frame less a margin on each side. */
+export function inset(
+  frame: { width: number; height: number },
+  [top, right, bottom, left]: [number, number, number, number],
+): Box {
+  return {
+    x: left,
+    y: top,
+    width: frame.width - left - right,
+    height: frame.height - top - bottom,
+  };
+}
+
+/** A mapping that centers `points` in `box`, as large as they go with their proportions kept. */
+export function fit(points: Point[], box: Box) {
+  const xs = points.map(([x]) => x);
+  const ys = points.map(([, y]) => y);
+  const [left, right, top, bottom] = [
+    Math.min(...xs),
+    Math.max(...xs),
+    Math.min(...ys),
+    Math.max(...ys),
+  ];
+  const scale = Math.min(box.width / (right - left), box.height / (bottom - top), Number.MAX_VALUE);
+  const place = ([x, y]: Point): Point => [
+    box.x + box.width / 2 + (x - (left + right) / 2) * scale,
+    box.y + box.height / 2 + (y - (top + bottom) / 2) * scale,
+  ];
+  return { place, scale };
+}
+
+export const overlaps = (a: Box, b: Box) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+/** Whether a line of the given half-width passes through a box. */
+export function crosses([ax, ay]: Point, [bx, by]: Point, halfWidth: number, box: Box): boolean {
+  const [reachX, reachY] = [box.width / 2 + halfWidth, box.height / 2 + halfWidth];
+  const [halfX, halfY] = [(bx - ax) / 2, (by - ay) / 2];
+  const [apartX, apartY] = [
+    ax + halfX - box.x - box.width / 2,
+    ay + halfY - box.y - box.height / 2,
+  ];
+  return (
+    Math.abs(apartX) < reachX + Math.abs(halfX) &&
+    Math.abs(apartY) < reachY + Math.abs(halfY) &&
+    Math.abs(halfX * apartY - halfY * apartX) <= reachX * Math.abs(halfY) + reachY * Math.abs(halfX)
+  );
+}
+
+/** SVG path data through the points. */
+export const pathOf = (points: Point[]) =>
+  points.map(([x, y], i) => `${i ? 'L' : 'M'}${x.toFixed(2)} ${y.toFixed(2)}`).join('');

@@ -1,0 +1,6 @@
+export * from './cut';
+export * from './grade';
+export * from './rolling';
+export * from './simple';
+export * from './types';
+export { pathOf, type Point } from './geometry';
