@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Toast } from './components/content/Toast';
+import { KeypadSheet } from './components/keypad/KeypadSheet';
+import { DeviceContext } from './contexts/DeviceContext';
+import { KeypadProvider } from './contexts/KeypadContext';
+import { MetricsProvider } from './contexts/MetricsContext';
+import { StoreContext } from './contexts/StoreContext';
+import { ThemeProvider } from './contexts/ThemeContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { useLaunch } from './hooks/useLaunch';
+import { ErrorBoundary } from './layouts/ErrorBoundary';
+import { Navigation } from './layouts/navigation/Navigation';
+import type { Device } from './services/device/types';
+import { createAppStore } from './services/store';
+
+export function App({ device }: { device: Device }) {
+  const [store] = useState(() => createAppStore(device.storage));
+  const ready = useLaunch(device, store);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <DeviceContext value={device}>
+          <StoreContext value={store}>{ready && <Shell />}</StoreContext>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Shell() {
+  return (
+    <ThemeProvider>
+      <MetricsProvider>
+        <ToastProvider>
+          <KeypadProvider>
+            <ErrorBoundary>
+              <Navigation />
+              <KeypadSheet />
+            </ErrorBoundary>
+            <Toast />
+          </KeypadProvider>
+        </ToastProvider>
+      </MetricsProvider>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

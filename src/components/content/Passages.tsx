@@ -1,0 +1,17 @@
+import { Section } from './Section';
+import { Table } from './Table';
+import { Text } from './Text';
+import type { Passage } from '../../services/reference';
+import { Diagram } from '../diagrams/Diagram';
+
+export function Passages({ passages }: { passages: Passage[] }) {
+  return passages.map(({ heading, paragraphs = [], draw, table }) => (
+    <Section key={heading} title={heading}>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph}>{paragraph}</Text>
+      ))}
+      {draw && <Diagram draw={draw} height={170} />}
+      {table && <Table title={heading} {...table} />}
+    </Section>
+  ));
+}

@@ -1,0 +1,55 @@
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+
+import { useMetrics } from '../../contexts/MetricsContext';
+import { themed } from '../../contexts/ThemeContext';
+import { textWidth, TYPE, type Tone, type Variant } from '../../services/theme';
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  center?: boolean;
+  /** The most that the system's text size may enlarge it. */
+  maxScale?: number;
+  /** Lets it grow with the system's text size only while it still fits this width on one line. */
+  fit?: number;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  center,
+  maxScale = 3,
+  fit,
+  style,
+  ...rest
+}: Props) {
+  const tones = useTones();
+  const { textScale } = useMetrics();
+  const fitScale =
+    fit && typeof rest.children === 'string' ? fit / textWidth(rest.children, variant) : maxScale;
+  const limit = Math.max(1, Math.min(maxScale, fitScale));
+  // A phone applies its text size by itself. A browser leaves sizes in px alone.
+  const scale = Platform.OS === 'web' ? Math.min(textScale, limit) : 1;
+  const { fontSize, lineHeight } = TYPE[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={limit}
+      style={[
+        styles[variant],
+        tones[tone],
+        center && styles.center,
+        scale > 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPE, center: { textAlign: 'center' } });
+
+const useTones = themed((colors) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+  ),
+);

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Picture } from './Picture';
+import { useMetrics } from '../../contexts/MetricsContext';
+import { spoken } from '../../services/calc';
+import type { Draw, Frame } from '../../services/drawing';
+import { SIZE } from '../../services/theme';
+
+/** A drawing is laid out at about this size, and magnified where there is more room. */
+const NATURAL = { width: 440, height: 300 };
+const LEAST_WIDTH = 300;
+
+/** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
+export function Diagram({ draw, height }: { draw: Draw; height?: number }) {
+  const { textScale } = useMetrics();
+  const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
+
+  const forSpace = Math.min(room.width / NATURAL.width, room.height / NATURAL.height);
+  const forText = Math.min(textScale, room.width / LEAST_WIDTH, room.height / SIZE.diagram);
+  const zoom = Math.max(1, forSpace, forText);
+  const frame = { width: Math.max(LEAST_WIDTH, room.width / zoom), height: room.height / zoom };
+  const drawing = room.height >= SIZE.diagram - 1 ? draw(frame) : null;
+
+  return (
+    <View
+      style={height ? { height } : styles.rest}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom({ width: layout.width, height: layout.height })
+      }
+    >
+      {drawing && (
+        <View
+          accessible
+          testID="diagram"
+          role="img"
+          aria-label={spoken(drawing.description)}
+          style={StyleSheet.absoluteFill}
+        >
+          <Picture drawing={drawing} frame={frame} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rest: { flex: 1 } });

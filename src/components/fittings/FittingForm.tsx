@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { useDisplay } from '../../hooks/useDisplay';
+import { useMyFittings } from '../../hooks/useMyFittings';
+import { useOpen } from '../../hooks/useOpen';
+import { lengthScale, reasonOf } from '../../services/calc';
+import type { FittingDraft, Joint, MyFitting } from '../../services/catalog';
+import { Text } from '../content/Text';
+import { TitledChoices, type Choice } from '../controls/Choices';
+import { NameField } from '../fields/NameField';
+import { ConfirmPage } from '../sheets/ConfirmPage';
+import { FormPage } from '../sheets/FormPage';
+
+const JOINT_CHOICES: Choice<Joint>[] = [
+  { value: 'other', text: 'None', testID: 'joint-other' },
+  { value: 'butt-weld', text: 'Root gap', testID: 'joint-butt-weld' },
+  { value: 'socket-weld', text: 'Socket gap', testID: 'joint-socket-weld' },
+];
+
+interface Props {
+  initial: FittingDraft;
+  onSaved(fitting: MyFitting): void;
+  onBack(): void;
+}
+
+export function FittingForm({ initial, onSaved, onBack }: Props) {
+  const display = useDisplay();
+  const fittings = useMyFittings();
+  const deleting = useOpen();
+  const [draft, setDraft] = useState(initial);
+  const [refusal, setRefusal] = useState<string>();
+  const { id } = initial;
+
+  const change = (patch: Partial<FittingDraft>) => {
+    setRefusal(undefined);
+    setDraft((before) => ({ ...before, ...patch }));
+  };
+  const save = () => {
+    const result = fittings.save(draft);
+    if (result.status === 'ok') onSaved(result.value);
+    else setRefusal(reasonOf(result));
+  };
+
+  if (deleting.isOpen && id !== undefined) {
+    return (
+      <ConfirmPage
+        question="Delete this fitting?"
+        consequence={`“${initial.name}” goes from My fittings and from the offsets that use it. Lengths already on the Cut tab or the cut list stay.`}
+        action="Delete"
+        onCancel={deleting.close}
+        onConfirm={() => {
+          fittings.remove(id);
+          onBack();
+        }}
+      />
+    );
+  }
+
+  return (
+    <FormPage
+      title={id === undefined ? 'Measure a fitting' : 'Edit fitting'}
+      field={{
+        id: 'takeout',
+        label: 'Takeout',
+        scale: lengthScale(display),
+        measure: draft.takeout === null ? null : { value: draft.takeout, feet: false },
+        onChange: (measure) => change({ takeout: measure?.value ?? null }),
+      }}
+      changed={draft !== initial}
+      refusal={refusal}
+      onSave={save}
+      onCancel={onBack}
+      onDelete={id === undefined ? undefined : deleting.open}
+    >
+      <Text tone="muted">
+        Measure from the fitting’s center to where the end of the pipe stops.
+      </Text>
+      <NameField label="Name" value={draft.name} onChange={(name) => change({ name })} />
+      <TitledChoices
+        label="Weld gap at this fitting"
+        choices={JOINT_CHOICES}
+        value={draft.joint}
+        onChange={(joint) => change({ joint })}
+      />
+    </FormPage>
+  );
+}

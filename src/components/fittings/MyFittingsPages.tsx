@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { FittingForm } from './FittingForm';
+import { useAppState } from '../../contexts/StoreContext';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useMyFittings } from '../../hooks/useMyFittings';
+import { formatLength } from '../../services/calc';
+import type { FittingDraft, MyFitting } from '../../services/catalog';
+import { Panel } from '../content/Panel';
+import { Text } from '../content/Text';
+import { TroubleNotice } from '../content/TroubleNotice';
+import { Button } from '../controls/Button';
+import { Row } from '../controls/Row';
+import { RowButton } from '../controls/RowButton';
+import { TextField } from '../fields/TextField';
+import { SheetPage } from '../sheets/SheetPage';
+
+const BLANK: FittingDraft = { name: '', takeout: null, joint: 'other' };
+
+/** A list longer than this gets a search field. */
+const SHORT_LIST = 8;
+
+interface Props {
+  /** What a new fitting starts as. */
+  template?: FittingDraft;
+  /** Takes a tapped or newly measured fitting. Without it, a tap edits. */
+  onPick?(fitting: MyFitting): void;
+  onBack(): void;
+}
+
+/** The user's fittings as a sheet page, and the form for one of them. */
+export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
+  const display = useDisplay();
+  const { saved } = useMyFittings();
+  const troubled = useAppState((state) => state.trouble.fittings !== undefined);
+  const nothingToPick = onPick !== undefined && saved.length === 0 && !troubled;
+  const [editing, setEditing] = useState(nothingToPick ? template : null);
+  const [search, setSearch] = useState('');
+
+  if (editing) {
+    const toList = () => setEditing(null);
+    const onSaved = editing.id === undefined && onPick ? onPick : toList;
+    return (
+      <FittingForm initial={editing} onSaved={onSaved} onBack={nothingToPick ? onBack : toList} />
+    );
+  }
+
+  const wanted = search.trim().toLowerCase();
+  const list = (
+    <FlatList
+      data={saved.filter(({ name }) => name.toLowerCase().includes(wanted))}
+      keyExtractor={({ id }) => String(id)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.spaced}
+      ListHeaderComponent={
+        <View style={styles.spaced}>
+          <TroubleNotice record="fittings" />
+          {(saved.length > SHORT_LIST || search !== '') && (
+            <Row>
+              <TextField
+                testID="field-search"
+                label="Find by name"
+                value={search}
+                onChangeText={setSearch}
+              />
+            </Row>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        troubled ? undefined : (
+          <Panel>
+            <Text>
+              {wanted
+                ? 'No fitting has that in its name.'
+                : 'Copper, press, grooved and no-hub fittings and valves differ by maker. Measure one once, name it, and it is here for every job.'}
+            </Text>
+          </Panel>
+        )
+      }
+      renderItem={({ item }) => (
+        <Row>
+          <RowButton
+            grow
+            look="item"
+            testID={`my-fitting-${item.id}`}
+            title={item.name}
+            detail={`Takeout ${formatLength(item.takeout, display)}${item.joint === 'other' ? '' : ` · ${item.joint}`}`}
+            onPress={() => (onPick ?? setEditing)(item)}
+          />
+          <Button
+            testID={`edit-fitting-${item.id}`}
+            icon="edit"
+            label={`Edit ${item.name}`}
+            onPress={() => setEditing(item)}
+          />
+        </Row>
+      )}
+    />
+  );
+
+  return (
+    <SheetPage
+      title="My fittings"
+      list={list}
+      buttons={
+        <>
+          <Button grow testID="fittings-back" label="Back" onPress={onBack} />
+          <Button
+            grow
+            testID="add-fitting"
+            kind="primary"
+            label="Measure a fitting"
+            onPress={() => setEditing(template)}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { gap: 6 } });

@@ -1,0 +1,54 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Keys } from './Keys';
+import { useTyping } from '../../contexts/KeypadContext';
+import { useMetrics } from '../../contexts/MetricsContext';
+import { useAppState } from '../../contexts/StoreContext';
+
+/** Over before a thumb can get from the field to a key. Reanimated skips it under reduced motion. */
+const SLIDE = { duration: 90 };
+
+/**
+ * The keypad over a screen, which leaves room for it. It has no backdrop, so nothing is dimmed,
+ * and cannot be dragged, so a sliding tap stays a tap.
+ */
+export function KeypadSheet() {
+  const sheet = useRef<BottomSheet>(null);
+  const typing = useTyping();
+  const hand = useAppState((state) => state.settings.hand);
+  const { keypadHeight, innerWidth, controlsWidth, twoPanes } = useMetrics();
+  const side = !twoPanes ? 'center' : hand === 'left' ? 'flex-start' : 'flex-end';
+
+  useEffect(() => {
+    if (typing) sheet.current?.expand();
+    else sheet.current?.close();
+  }, [typing]);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      index={-1}
+      // Otherwise it sits in a clipping box that a browser scrolls when a key takes focus.
+      detached
+      snapPoints={[keypadHeight]}
+      animationConfigs={SLIDE}
+      enableDynamicSizing={false}
+      enableContentPanningGesture={false}
+      handleComponent={null}
+      backgroundComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      {typing && (
+        <View style={{ width: innerWidth, alignSelf: 'center' }}>
+          <View style={{ width: controlsWidth, alignSelf: side }}>
+            <Keys />
+          </View>
+        </View>
+      )}
+    </BottomSheet>
+  );
+}

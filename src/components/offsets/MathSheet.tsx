@@ -1,0 +1,27 @@
+import type { Cut } from '../../services/calc';
+import type { End } from '../../services/catalog';
+import { Panel } from '../content/Panel';
+import { Text } from '../content/Text';
+import { TakeoutSummary } from '../pipe/TakeoutSummary';
+import { Equation } from '../results/Equation';
+import { DoneButton } from '../sheets/DoneButton';
+import { Sheet } from '../sheets/Sheet';
+import { SheetPage } from '../sheets/SheetPage';
+
+const TITLE = 'How the cut is figured';
+
+export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose(): void }) {
+  return (
+    <Sheet label={TITLE} onClose={onClose}>
+      <SheetPage title={TITLE} buttons={<DoneButton onPress={onClose} />}>
+        <Panel>
+          <Text variant="small" tone="muted" center>
+            Travel less two takeouts{end.gap > 0 ? ' and two gaps' : ''}
+          </Text>
+          <Equation cut={cut} />
+        </Panel>
+        <TakeoutSummary end={end} />
+      </SheetPage>
+    </Sheet>
+  );
+}

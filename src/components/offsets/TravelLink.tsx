@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { useDisplay } from '../../hooks/useDisplay';
+import { useTravelLink } from '../../hooks/useTravelLink';
+import { formatLength } from '../../services/calc';
+import { OFFSET_TITLE, type OffsetTab } from '../../services/jobs';
+import { SPACE } from '../../services/theme';
+import { Button } from '../controls/Button';
+
+export function TravelLink({ source }: { source: OffsetTab }) {
+  const display = useDisplay();
+  const { travel, stale, carry } = useTravelLink(source);
+  const title = OFFSET_TITLE[source];
+  const update =
+    travel === null ? 'It has no travel now' : `Update to ${formatLength(travel, display)}`;
+  return (
+    <Button
+      testID={`use-${source}`}
+      variant="tag"
+      kind={stale && travel !== null ? 'primary' : 'plain'}
+      label={stale ? `${title} changed.\n${update}` : `Use ${title} travel`}
+      disabled={travel === null}
+      onPress={carry}
+      style={styles.half}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1, paddingHorizontal: SPACE.xs } });

@@ -1,0 +1,95 @@
+import { fittingChoices } from './choices';
+import { GapChoices } from './GapChoices';
+import { PipeChoices } from './PipeChoices';
+import { TakeoutSummary } from './TakeoutSummary';
+import { useAppStore } from '../../contexts/StoreContext';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useMyFittings } from '../../hooks/useMyFittings';
+import { useOpen } from '../../hooks/useOpen';
+import { usePipe, usePipeChoice } from '../../hooks/usePipe';
+import { formatAngle } from '../../services/calc';
+import {
+  catalogElbow,
+  FAMILY,
+  ninetiesOf,
+  ninetyOf,
+  noFittingAt,
+  offsetEnd,
+  slotOf,
+  type PipeSetup,
+} from '../../services/catalog';
+import { Section } from '../content/Section';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { TitledChoices } from '../controls/Choices';
+import { Row } from '../controls/Row';
+import { StandInPages } from '../fittings/StandInPages';
+import { DoneButton } from '../sheets/DoneButton';
+import { Sheet } from '../sheets/Sheet';
+import { SheetPage } from '../sheets/SheetPage';
+
+/** Picks the shared pipe and its gap, and shows the fitting that an offset at `angleDeg` gets. */
+export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onClose(): void }) {
+  const store = useAppStore();
+  const { family } = usePipeChoice();
+  const pipe = usePipe();
+  const mine = useOpen();
+  const nineties = pipe ? ninetiesOf(pipe) : [];
+
+  return (
+    <Sheet label="Pipe" onClose={onClose}>
+      {mine.isOpen && pipe && angleDeg ? (
+        <StandInPages pipe={pipe} angleDeg={angleDeg} onBack={mine.close} onChosen={onClose} />
+      ) : (
+        <SheetPage
+          title="Pipe"
+          fields={<GapChoices joint={FAMILY[family].joint} />}
+          buttons={<DoneButton onPress={onClose} />}
+        >
+          <PipeChoices />
+          {pipe && nineties.length > 1 && (
+            <TitledChoices
+              label="Which 90"
+              choices={fittingChoices(nineties)}
+              value={ninetyOf(pipe)?.code}
+              onChange={(ninety) => store.choosePipe({ ninety })}
+            />
+          )}
+          {pipe && angleDeg ? (
+            <FittingAtAngle pipe={pipe} angleDeg={angleDeg} onMeasure={mine.open} />
+          ) : null}
+        </SheetPage>
+      )}
+    </Sheet>
+  );
+}
+
+function FittingAtAngle({
+  pipe,
+  angleDeg,
+  onMeasure,
+}: {
+  pipe: PipeSetup;
+  angleDeg: number;
+  onMeasure(): void;
+}) {
+  const display = useDisplay();
+  const { saved, standIn } = useMyFittings();
+  const end = offsetEnd(pipe, angleDeg, saved);
+  return (
+    <Section minor title={`Fitting at ${formatAngle(angleDeg)}`}>
+      {end ? <TakeoutSummary end={end} /> : <Text>{noFittingAt(pipe, angleDeg, display)}</Text>}
+      <Row wrap>
+        {end?.fitting.kind === 'mine' && catalogElbow(pipe, angleDeg) && (
+          <Button
+            grow
+            testID="use-table"
+            label="Use the table"
+            onPress={() => standIn(slotOf(pipe, angleDeg), null)}
+          />
+        )}
+        <Button grow testID="my-fittings" label="Use my own fitting" onPress={onMeasure} />
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import { use, useEffect, type PropsWithChildren } from 'react';
+
+import { ConfirmPage } from './ConfirmPage';
+import { SheetPage } from './SheetPage';
+import { useTyping } from '../../contexts/KeypadContext';
+import { SheetGuardContext } from '../../contexts/SheetGuardContext';
+import { useOpen } from '../../hooks/useOpen';
+import type { Field } from '../../services/store';
+import { Message } from '../content/Message';
+import { Button } from '../controls/Button';
+import { FieldRow } from '../fields/FieldRow';
+
+interface Props {
+  title: string;
+  field: Field;
+  /** Whether anything has been typed that closing the sheet would lose. */
+  changed: boolean;
+  /** Why the last Save was refused. */
+  refusal?: string;
+  onSave(): void;
+  onCancel(): void;
+  onDelete?(): void;
+}
+
+/** A sheet page that edits one saved thing. A stray tap outside it asks before it discards. */
+export function FormPage({
+  title,
+  field,
+  changed,
+  refusal,
+  onSave,
+  onCancel,
+  onDelete,
+  children,
+}: PropsWithChildren<Props>) {
+  const typing = useTyping('sheet');
+  const guard = use(SheetGuardContext);
+  const { isOpen: asking, open: ask, close: keepEditing } = useOpen();
+  useEffect(() => (changed ? guard(ask) : undefined), [guard, changed, ask]);
+
+  if (asking) {
+    return (
+      <ConfirmPage
+        question="Discard your changes?"
+        consequence="What you typed here has not been saved."
+        action="Discard"
+        onConfirm={onCancel}
+        onCancel={keepEditing}
+      />
+    );
+  }
+  return (
+    <SheetPage
+      title={title}
+      fields={
+        <>
+          <FieldRow fields={[field]} />
+          {refusal && !typing ? <Message reason={refusal} /> : null}
+        </>
+      }
+      buttons={
+        <>
+          {onDelete && (
+            <Button grow testID="delete" kind="danger" label="Delete" onPress={onDelete} />
+          )}
+          <Button grow testID="cancel" label="Cancel" onPress={onCancel} />
+          <Button grow testID="save" kind="primary" label="Save" onPress={onSave} />
+        </>
+      }
+    >
+      {children}
+    </SheetPage>
+  );
+}

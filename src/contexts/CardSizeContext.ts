@@ -1,0 +1,9 @@
+import { requiredContext } from './requiredContext';
+
+/** How much room the layout gives each result card. */
+interface CardSize {
+  width: number;
+  height: 'compact' | 'regular' | 'hero';
+}
+
+export const [CardSizeContext, useCardSize] = requiredContext<CardSize>('CardSizeContext');

@@ -1,0 +1,30 @@
+import { Quicksand_600SemiBold } from '@expo-google-fonts/quicksand/600SemiBold';
+import { Quicksand_700Bold } from '@expo-google-fonts/quicksand/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { Device } from '../services/device/types';
+import type { AppStore } from '../services/store';
+import { FONT } from '../services/theme';
+
+/** Ties the store to the device, and tells when fonts and saved numbers are in. */
+export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boolean {
+  const [fontsLoaded, fontError] = useFonts({
+    [FONT.semiBold]: Quicksand_600SemiBold,
+    [FONT.bold]: Quicksand_700Bold,
+  });
+  const loaded = useStore(store.state, (state) => state.loaded);
+  const keepAwake = useStore(store.state, (state) => state.settings.keepAwake);
+  const ready = loaded && (fontsLoaded || fontError !== null);
+
+  useEffect(() => void store.load(), [store]);
+  useEffect(() => lifecycle.onBackground(store.flush), [lifecycle, store]);
+  useEffect(() => lifecycle.onForeignWrite(store.followForeignWrite), [lifecycle, store]);
+  useEffect(() => (keepAwake ? screen.keepAwake() : undefined), [screen, keepAwake]);
+  useEffect(() => {
+    if (ready) screen.hideSplash();
+  }, [screen, ready]);
+
+  return ready;
+}

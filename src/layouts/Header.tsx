@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../components/content/Text';
+import { Button, CONTROL_SCALE } from '../components/controls/Button';
+import { useMetrics } from '../contexts/MetricsContext';
+import { SIZE, SPACE } from '../services/theme';
+import { useOpenPage } from './navigation/routes';
+
+function Title({ text, buttons }: { text: string; buttons: number }) {
+  const { innerWidth } = useMetrics();
+  return (
+    <Text
+      role="heading"
+      variant="title"
+      maxScale={CONTROL_SCALE}
+      fit={innerWidth - buttons * 60}
+      style={styles.title}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** The header of a tab: its title, its own actions, and the ways to the pages that all tabs share. */
+export function TabHeader({
+  title,
+  hidden,
+  children,
+}: PropsWithChildren<{ title: string; hidden?: boolean }>) {
+  const openPage = useOpenPage();
+  return (
+    <View style={[styles.header, hidden && styles.hidden]}>
+      <Title text={title} buttons={3} />
+      {children}
+      <Button
+        testID="open-settings"
+        kind="quiet"
+        icon="settings"
+        label="Settings"
+        onPress={() => openPage('settings')}
+      />
+    </View>
+  );
+}
+
+/** The header of a page that lies over the tabs. */
+export function PageHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Button
+        testID="back"
+        kind="quiet"
+        icon="back"
+        label="Back"
+        onPress={() => navigation.goBack()}
+      />
+      <Title text={title} buttons={children ? 3 : 1} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.header },
+  hidden: { display: 'none' },
+  title: { flex: 1, paddingLeft: SPACE.xs },
+});

@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PageHeader, TabHeader } from './Header';
+import { Screen } from './Screen';
+import { useMetrics } from '../contexts/MetricsContext';
+import { SPACE } from '../services/theme';
+
+interface Props {
+  title: string;
+  inTabs?: boolean;
+  /** Buttons for the header. */
+  actions?: ReactNode;
+  /** A list that does its own scrolling, in place of `children`. */
+  list?: ReactNode;
+  /** Controls that stay put at the bottom. */
+  controls?: ReactNode;
+}
+
+/** A screen to read or scroll through, in one column. */
+export function Page({
+  title,
+  inTabs,
+  actions,
+  list,
+  controls,
+  children,
+}: PropsWithChildren<Props>) {
+  const { columnWidth, gap } = useMetrics();
+  return (
+    <Screen inTabs={inTabs}>
+      {inTabs ? <TabHeader title={title} /> : <PageHeader title={title}>{actions}</PageHeader>}
+      <View style={[styles.column, { width: columnWidth, gap }]}>
+        {list ?? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {controls}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center' },
+  body: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+import { useColors, useScheme } from '../../contexts/ThemeContext';
+import { ARTICLES, type ArticleName } from '../../services/reference';
+import { AboutScreen } from '../screens/AboutScreen';
+import { ArticleScreen } from '../screens/reference/ArticleScreen';
+import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
+import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigation() {
+  const dark = useScheme() === 'dark';
+  const { background } = useColors();
+  const reducedMotion = useReducedMotion();
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="tabs" component={Tabs} />
+        <Stack.Screen name="settings" component={SettingsScreen} />
+        <Stack.Screen name="about" component={AboutScreen} />
+        <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
+        <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />
+        {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (
+          <Stack.Screen key={name} name={name}>
+            {() => <ArticleScreen article={ARTICLES[name]} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+import { Passages } from '../../../components/content/Passages';
+import { useDisplay } from '../../../hooks/useDisplay';
+import type { Article } from '../../../services/reference';
+import { Page } from '../../Page';
+
+export function ArticleScreen({ article }: { article: Article }) {
+  const display = useDisplay();
+  return (
+    <Page title={article.title}>
+      <Passages passages={article.passages(display)} />
+    </Page>
+  );
+}

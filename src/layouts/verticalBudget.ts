@@ -1,0 +1,61 @@
+import { SIZE, type Metrics } from '../services/theme';
+
+export const CARD_GAP = 4;
+
+/** A row of controls: the fields that it holds, and how many lines high it is. */
+export interface RowNeed {
+  fieldIds: string[];
+  lines: number;
+}
+
+interface Needs {
+  cards: number;
+  /** Lines of text under the cards, each as high as a button. */
+  noteLines: number;
+  rows: RowNeed[];
+  /** The field being typed into, when the keypad is up. */
+  activeId: string | null;
+}
+
+/**
+ * Divides a calculator's height. The results and the field being edited always show. To make room
+ * for the keypad, the diagram goes first, then the header, then chips, then the other fields.
+ */
+export function budget({ cards, noteLines, rows, activeId }: Needs, metrics: Metrics) {
+  const { safeHeight, keypadHeight, insets, textScale, gap, twoPanes, resultsWidth } = metrics;
+  const columns = cards > 1 && resultsWidth >= 640 * textScale ? 2 : 1;
+  const cardRows = Math.ceil(cards / columns);
+  const heightOf = ({ fieldIds, lines }: RowNeed) =>
+    lines * (gap + (fieldIds.length ? SIZE.field * Math.min(textScale, 1.35) : SIZE.target));
+
+  const bottom = activeId ? keypadHeight - insets.bottom : SIZE.tabBar + gap;
+  const results =
+    (cardRows * (SIZE.compactCard + CARD_GAP) + noteLines * SIZE.target) * textScale ** 1.5;
+  let spare = safeHeight - bottom - (twoPanes ? 0 : results);
+  const take = (height: number, needed: boolean) => {
+    spare -= height;
+    return needed || spare >= 0;
+  };
+
+  const rank = ({ fieldIds }: RowNeed) =>
+    activeId && fieldIds.includes(activeId) ? 0 : fieldIds.length ? 1 : 2;
+  const lowestFirst = [...rows].reverse().sort((a, b) => rank(a) - rank(b));
+  const shown = new Set(
+    lowestFirst.filter((row) => take(heightOf(row), !activeId || rank(row) === 0)),
+  );
+  const header = take(SIZE.header, !activeId);
+
+  const roomFor = (height: number) =>
+    spare - cardRows * (height - SIZE.compactCard) >= SIZE.diagram + 24;
+  return {
+    rowsShown: rows.map((row) => shown.has(row)),
+    header,
+    cardWidth: Math.floor((resultsWidth - CARD_GAP * (columns - 1)) / columns),
+    cardHeight:
+      cardRows <= 2 && spare >= (cardRows - 1) * 320 && roomFor(SIZE.heroCard)
+        ? ('hero' as const)
+        : roomFor(SIZE.card)
+          ? ('regular' as const)
+          : ('compact' as const),
+  };
+}
