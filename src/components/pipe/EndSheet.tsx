@@ -4,12 +4,13 @@ import { fittingChoices } from './choices';
 import { GapChoices } from './GapChoices';
 import { PipeChoices } from './PipeChoices';
 import { SizeChoices } from './SizeChoices';
-import { TakeoutSummary } from './TakeoutSummary';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe, usePipeChoice } from '../../hooks/usePipe';
+import { formatLength } from '../../services/calc';
 import {
+  endSource,
   FAMILY,
   fittingName,
   fittingsOffered,
@@ -18,14 +19,13 @@ import {
   OPEN_END,
   pipeName,
   reducerSizes,
+  sizedName,
   tableEnd,
   type End,
   type EndFitting,
   type FittingCode,
 } from '../../services/catalog';
 import { SIDES, type Side } from '../../services/jobs';
-import { Panel } from '../content/Panel';
-import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { TitledChoices } from '../controls/Choices';
 import { MyFittingsPages } from '../fittings/MyFittingsPages';
@@ -88,17 +88,9 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
         />
       ) : (
         <SheetPage
-          title={`Takeout ${side}`}
+          title={`Takeout ${side}${end ? `: ${formatLength(end.takeout, display)}` : ''}`}
           summary={
-            end ? (
-              <TakeoutSummary end={end} />
-            ) : (
-              <Panel>
-                <Text variant="tag" maxScale={1.2}>
-                  {missing}
-                </Text>
-              </Panel>
-            )
+            end ? `${sizedName(end.fitting, display)}. ${endSource(end.fitting, display)}` : missing
           }
           fields={<GapChoices joint={end ? jointOf(end.fitting) : FAMILY[choice.family].joint} />}
           buttons={

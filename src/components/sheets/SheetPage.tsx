@@ -12,7 +12,7 @@ import { Keys } from '../keypad/Keys';
 interface Props {
   title: string;
   /** What the choices so far come to. It stays in view above them. */
-  summary?: ReactNode;
+  summary?: string;
   /** A list that does its own scrolling, in place of `children`. */
   list?: ReactNode;
   /** Keypad fields. They stay put, and are all that shows above the keypad while it is up. */
@@ -40,7 +40,11 @@ export function SheetPage({
       >
         {title}
       </Text>
-      {!typing && summary}
+      {summary && !typing ? (
+        <Text testID="sheet-summary" variant="small" maxScale={1.2} style={styles.summary}>
+          {summary}
+        </Text>
+      ) : null}
       {list ?? (
         <ScrollView
           tabIndex={0}
@@ -61,6 +65,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     divided: { borderBottomWidth: 1, borderColor: colors.outline },
     title: { paddingHorizontal: SPACE.xs },
+    summary: { marginTop: -SPACE.sm, paddingHorizontal: SPACE.xs },
     body: { gap: SPACE.md, paddingBottom: SPACE.sm },
     hidden: { display: 'none' },
   }),

@@ -17,7 +17,8 @@ export interface Draft {
 }
 
 const TOKEN_OF_KEY = new Map([
-  ['feet', "'"],
+  // The space keeps a doubled feet key from reading as an inch mark.
+  ['feet', "' "],
   ['sep', '-'],
   ['dot', '.'],
 ]);
@@ -47,7 +48,7 @@ export function readDraft({ tokens, exact }: Draft, scale: Scale): Result<Measur
   if (exact) return ok(exact);
   const text = tokens.map((token) => (isFraction(token) ? ` ${token} ` : token)).join('');
   // A point with no digit yet is on its way to ".5", and is not an error.
-  return scale.read(text.replace(/(^|'-?)\.$/, (_, before: string) => `${before}0`));
+  return scale.read(text.replace(/(^|' ?-?)\.$/, (_, before: string) => `${before}0`));
 }
 
 function nudge(draft: Draft, direction: 1 | -1, scale: Scale): Draft {

@@ -28,8 +28,8 @@ const FITTINGS = [
   { code: '22.5', name: '22½° elbow' },
   { code: 'TEE', name: 'Tee' },
   { code: 'REDUCER', name: 'Reducer', dimension: 'End to end, by the large end' },
-  { code: 'WN150', name: 'WN flange 150', ...FLANGE },
-  { code: 'WN300', name: 'WN flange 300', ...FLANGE },
+  { code: 'WN150', name: 'WN150 flange', ...FLANGE },
+  { code: 'WN300', name: 'WN300 flange', ...FLANGE },
 ] as const satisfies FittingInfo[];
 
 export type FittingCode = (typeof FITTINGS)[number]['code'];
