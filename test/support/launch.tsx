@@ -1,0 +1,20 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { tapsFor } from './keys';
+import { App } from '../../src/App';
+import { fakeDevice } from '../fakes/device';
+
+export async function launch(records = {}, device = fakeDevice(records)) {
+  await render(<App device={device} />);
+  await screen.findByTestId('tab-rolling', {}, { timeout: 10_000 });
+  return device;
+}
+
+export const get = (id) => screen.getByTestId(id);
+export const result = (name) => get(`result-${name}-main`);
+
+export async function tap(...ids) {
+  for (const id of ids) await fireEvent.press(get(id));
+}
+
+export const enter = (values) => tap(...tapsFor(values));

@@ -1,0 +1,1 @@
+require('fast-check').configureGlobal({ seed: 1609, numRuns: 1000 });
