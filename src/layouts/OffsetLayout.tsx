@@ -1,6 +1,7 @@
+import { angleRow } from './angleRow';
 import { CalculatorLayout } from './CalculatorLayout';
+import { useOpenElbow } from './navigation/routes';
 import { TroubleNotice } from '../components/content/TroubleNotice';
-import { AngleChips } from '../components/controls/AngleChips';
 import { MeasureNote } from '../components/offsets/MeasureNote';
 import { PipeRow } from '../components/offsets/PipeRow';
 import { StockAngleNote } from '../components/offsets/StockAngleNote';
@@ -30,6 +31,7 @@ interface Props {
 export function OffsetLayout({ tab, offset, fields, draw, firstCard, lastCard, note }: Props) {
   const { state, edit, field, display } = useCalculator(tab);
   const { job, pipe, angleDeg, end, cut } = offset;
+  const openElbow = useOpenElbow();
   const piece = answerOf(cut);
   const fromRun = state.angleMode === 'run';
   const runField = { ...field('run', 'Run'), error: offset.runError };
@@ -81,14 +83,19 @@ export function OffsetLayout({ tab, offset, fields, draw, firstCard, lastCard, n
       announcement={announcement}
       draw={draw}
       rows={[
-        { key: 'pipe', node: <PipeRow angleDeg={angleDeg} end={end} cut={piece} /> },
-        { key: 'fields', fields },
         {
-          key: 'angle',
-          fields: fromRun ? [runField] : [],
-          lines: state.angleMode === 'stock' ? 1 : 2,
-          node: <AngleChips label="Angle" choice={state} onChange={edit} runField={runField} />,
+          key: 'pipe',
+          node: (
+            <PipeRow
+              angleDeg={angleDeg}
+              end={end}
+              cut={piece}
+              onMarkElbow={() => angleDeg && openElbow(angleDeg)}
+            />
+          ),
         },
+        { key: 'fields', fields },
+        angleRow({ label: 'Angle', choice: state, onChange: edit, runField }),
       ]}
     />
   );

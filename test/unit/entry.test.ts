@@ -44,7 +44,11 @@ test.each([
   ['1 1 15/16 plus', 12],
   ['1 2 0 0 0 plus', 12000],
   ['3 7 sep 6 plus', 'invalid'],
-  ['2 0 feet feet', 'invalid'], ['2 feet 3 feet feet', 'invalid'], ['2 feet sep 3', 27], ['2 feet dot', 24], ['dot', 0],
+  ['2 0 feet feet', 'invalid'],
+  ['2 feet 3 feet feet', 'invalid'],
+  ['2 feet sep 3', 27],
+  ['2 feet dot', 24],
+  ['dot', 0],
   ['dot 5', 0.5],
   ['5 clear', 'empty'],
 ])('%s gives %j', (keys, expected) => {

@@ -38,16 +38,7 @@ export function Button({
   const styles = useStyles();
   const look = rest.selected ? 'primary' : kind;
   return (
-    <Touchable
-      {...rest}
-      style={[
-        styles.button,
-        styles[look],
-        grow && styles.grow,
-        rest.disabled && styles.disabled,
-        style,
-      ]}
-    >
+    <Touchable {...rest} style={[styles.button, styles[look], grow && styles.grow, style]}>
       {icon ? (
         <Icon name={icon} tone={INK[look]} />
       ) : (
@@ -69,7 +60,7 @@ const useStyles = themed((colors) =>
       borderRadius: RADIUS.control,
     },
     grow: { flexGrow: 1, flexShrink: 1 },
-    disabled: { opacity: 0.45 },
+
     plain: { backgroundColor: colors.key },
     quiet: { paddingHorizontal: SPACE.xs },
     primary: { backgroundColor: colors.ink },

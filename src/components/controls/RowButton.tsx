@@ -27,7 +27,7 @@ export function RowButton({ title, detail, icon, look = 'control', grow, ...rest
       label={detail ? `${title}, ${detail}` : title}
       style={[styles.row, styles[look], grow && styles.grow]}
     >
-      <View style={styles.grow}>
+      <View style={styles.words}>
         <Text variant={look === 'control' ? 'label' : 'heading'} maxScale={maxScale}>
           {title}
         </Text>
@@ -51,6 +51,7 @@ const useStyles = themed((colors) =>
       paddingVertical: SPACE.xs,
     },
     item: { backgroundColor: colors.surface, borderRadius: RADIUS.card, paddingVertical: 10 },
-    grow: { flex: 1 },
+    grow: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+    words: { flex: 1 },
   }),
 );

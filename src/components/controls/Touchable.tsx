@@ -55,7 +55,12 @@ export function Touchable({
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     >
       {children}
     </Pressable>
@@ -65,4 +70,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   target: { minWidth: SIZE.target, minHeight: SIZE.target, userSelect: 'none' },
   pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.42 },
 });

@@ -53,7 +53,7 @@ export const Key = memo(function Key({ name, span, caption, onPress }: Props) {
       onPress={() => onPress(name)}
       style={[styles.cell, { flex: span }]}
     >
-      <View style={[styles.cap, styles[look], disabled && styles.disabled]}>
+      <View style={[styles.cap, styles[look]]}>
         {name === 'back' ? (
           <Icon name="backspace" size={26} />
         ) : (
@@ -86,6 +86,5 @@ const useStyles = themed((colors) =>
     fraction: { backgroundColor: colors.key },
     command: { backgroundColor: colors.command },
     done: { backgroundColor: colors.ink },
-    disabled: { opacity: 0.35 },
   }),
 );

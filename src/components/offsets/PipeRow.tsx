@@ -3,64 +3,43 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe } from '../../hooks/usePipe';
 import type { Cut } from '../../services/calc';
-import {
-  FAMILY,
-  gapAt,
-  gapName,
-  jointOf,
-  pipeName,
-  shortName,
-  type End,
-} from '../../services/catalog';
+import { fitUpName, type End } from '../../services/catalog';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
-import { RowButton } from '../controls/RowButton';
-import { PipeSheet } from '../pipe/PipeSheet';
+import { PipeButton } from '../pipe/PipeButton';
 
 interface Props {
   angleDeg: number | null;
   end: End | null;
   cut: Cut | null;
+  onMarkElbow(): void;
 }
 
-/** Names an offset's pipe, fitting and gap, and opens the sheet that picks them. */
-export function PipeRow({ angleDeg, end, cut }: Props) {
+/** Names an offset's pipe, fitting and gap, and leads to the math and to the marks for a cut elbow. */
+export function PipeRow({ angleDeg, end, cut, onMarkElbow }: Props) {
   const display = useDisplay();
   const pipe = usePipe();
-  const pipeSheet = useOpen();
-  const mathSheet = useOpen();
-
-  const joint = pipe && (end ? jointOf(end.fitting) : FAMILY[pipe.family].joint);
-  const detail =
-    pipe && joint
-      ? [end && shortName(end.fitting), gapName(joint, gapAt(joint, pipe), display)]
-          .filter(Boolean)
-          .join(' · ')
-      : 'to get the length to cut';
-
+  const math = useOpen();
   return (
     <Row>
-      <RowButton
-        grow
-        testID="pipe"
-        icon="expand"
-        title={pipe ? pipeName(pipe, display) : 'Choose your pipe'}
-        detail={detail}
-        onPress={pipeSheet.open}
+      <PipeButton
+        angleDeg={angleDeg}
+        detail={pipe ? fitUpName(pipe, end, display) : 'to get the length to cut'}
       />
+      {end?.fitting.kind === 'cut-elbow' && (
+        <Button testID="open-elbow" variant="tag" label={'Mark\nelbow'} onPress={onMarkElbow} />
+      )}
       {pipe && (
         <Button
           testID="show-equation"
+          variant="tag"
           text="Math"
           label="Math for the cut length"
           disabled={!cut}
-          onPress={mathSheet.open}
+          onPress={math.open}
         />
       )}
-      {pipeSheet.isOpen && <PipeSheet angleDeg={angleDeg} onClose={pipeSheet.close} />}
-      {mathSheet.isOpen && cut && end && (
-        <MathSheet cut={cut} end={end} onClose={mathSheet.close} />
-      )}
+      {math.isOpen && cut && end && <MathSheet cut={cut} end={end} onClose={math.close} />}
     </Row>
   );
 }

@@ -1,8 +1,7 @@
-import { fittingChoices } from './choices';
 import { GapChoices } from './GapChoices';
+import { NinetyChoices } from './NinetyChoices';
 import { PipeChoices } from './PipeChoices';
 import { TakeoutSummary } from './TakeoutSummary';
-import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
@@ -12,7 +11,6 @@ import {
   catalogElbow,
   FAMILY,
   ninetiesOf,
-  ninetyOf,
   noFittingAt,
   offsetEnd,
   slotOf,
@@ -21,7 +19,6 @@ import {
 import { Section } from '../content/Section';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
-import { TitledChoices } from '../controls/Choices';
 import { Row } from '../controls/Row';
 import { StandInPages } from '../fittings/StandInPages';
 import { DoneButton } from '../sheets/DoneButton';
@@ -30,11 +27,9 @@ import { SheetPage } from '../sheets/SheetPage';
 
 /** Picks the shared pipe and its gap, and shows the fitting that an offset at `angleDeg` gets. */
 export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onClose(): void }) {
-  const store = useAppStore();
   const { family } = usePipeChoice();
   const pipe = usePipe();
   const mine = useOpen();
-  const nineties = pipe ? ninetiesOf(pipe) : [];
 
   return (
     <Sheet label="Pipe" onClose={onClose}>
@@ -47,13 +42,10 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
           buttons={<DoneButton onPress={onClose} />}
         >
           <PipeChoices />
-          {pipe && nineties.length > 1 && (
-            <TitledChoices
-              label="Which 90"
-              choices={fittingChoices(nineties)}
-              value={ninetyOf(pipe)?.code}
-              onChange={(ninety) => store.choosePipe({ ninety })}
-            />
+          {pipe && ninetiesOf(pipe).length > 1 && (
+            <Section minor title="Which 90">
+              <NinetyChoices pipe={pipe} />
+            </Section>
           )}
           {pipe && angleDeg ? (
             <FittingAtAngle pipe={pipe} angleDeg={angleDeg} onMeasure={mine.open} />

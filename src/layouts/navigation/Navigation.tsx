@@ -8,6 +8,7 @@ import { Tabs } from './Tabs';
 import { useColors, useScheme } from '../../contexts/ThemeContext';
 import { ARTICLES, type ArticleName } from '../../services/reference';
 import { AboutScreen } from '../screens/AboutScreen';
+import { HangersScreen } from '../screens/HangersScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
 import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
@@ -32,6 +33,7 @@ export function Navigation() {
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="settings" component={SettingsScreen} />
         <Stack.Screen name="about" component={AboutScreen} />
+        <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
         <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />
         {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ComponentType, type PropsWithChildren } from 'react';
 
+import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/StoreContext';
 import { TABS, type TabName } from '../../services/store';
@@ -11,7 +12,7 @@ import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
 import { RollingScreen } from '../screens/RollingScreen';
 import { SimpleScreen } from '../screens/SimpleScreen';
 
-const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+const Tab = createBottomTabNavigator<TabRoutes>();
 
 const SCREENS: Record<TabName, ComponentType> = {
   rolling: RollingScreen,

@@ -1,12 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { useKeypad } from '../../contexts/KeypadContext';
+import { useAppStore } from '../../contexts/StoreContext';
+import { exactAngle } from '../../services/jobs';
 import type { ArticleName } from '../../services/reference';
+import type { TabName } from '../../services/store';
 
-type PageName = 'settings' | 'about' | 'sixteenths' | 'takeoutTables' | ArticleName;
+type PageName = 'settings' | 'about' | 'hangers' | 'sixteenths' | 'takeoutTables' | ArticleName;
 
 export type Routes = Record<'tabs' | PageName, undefined>;
+
+export type TabRoutes = Record<TabName, undefined>;
 
 /** Opens a page over the tabs, putting the keypad away first. */
 export function useOpenPage() {
@@ -15,5 +20,16 @@ export function useOpenPage() {
   return (page: PageName) => {
     keypad.close();
     navigation.navigate(page);
+  };
+}
+
+/** Goes to the Cut tab's Elbow mode, with an offset's unrounded angle filled in. */
+export function useOpenElbow() {
+  const navigation = useNavigation<NavigationProp<TabRoutes>>();
+  const store = useAppStore();
+  return (angleDeg: number) => {
+    store.edit('elbow', exactAngle(angleDeg));
+    store.edit('cut', { cutMode: 'elbow' });
+    navigation.navigate('cut');
   };
 }

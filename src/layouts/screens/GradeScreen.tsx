@@ -1,18 +1,21 @@
 import { Choices, type Choice } from '../../components/controls/Choices';
+import { RowButton } from '../../components/controls/RowButton';
 import { GradeCards } from '../../components/grade/GradeCards';
 import { GradeChips } from '../../components/grade/GradeChips';
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useCalculator, useLive } from '../../hooks/useCalculator';
 import {
   answerOf,
+  describeGrade,
   formatLength,
   GRADE_SCALES,
   reasonOf,
   type GradeUnit,
 } from '../../services/calc';
-import { describeGrade, drawGrade } from '../../services/drawing';
+import { drawGrade } from '../../services/drawing';
 import { gradeUnitOf, solveGrade, type GradeMode } from '../../services/jobs';
 import { CalculatorLayout, type ControlRow } from '../CalculatorLayout';
+import { useOpenPage } from '../navigation/routes';
 
 const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((value) => ({
   value,
@@ -21,6 +24,7 @@ const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((valu
 }));
 
 export function GradeScreen() {
+  const openPage = useOpenPage();
   const keypad = useKeypad();
   const { state, edit, field, display } = useCalculator('grade');
   const mode = state.gradeMode ?? 'drop';
@@ -39,6 +43,19 @@ export function GradeScreen() {
   const applyPreset = (inPerFt: number, gradeUnit: GradeUnit) => {
     keypad.settle('grade');
     edit({ inputs: { grade: inPerFt }, gradeUnit });
+  };
+  const hangers: ControlRow = {
+    key: 'hangers',
+    node: (
+      <RowButton
+        testID="open-hangers"
+        icon="forward"
+        title="Hangers"
+        detail={slope ? 'Drop or height at each one' : 'Fill in both fields first'}
+        disabled={!slope}
+        onPress={() => openPage('hangers')}
+      />
+    ),
   };
   const chips: ControlRow = {
     key: 'chips',
@@ -64,7 +81,7 @@ export function GradeScreen() {
         `The ${mode} is ${mode === 'grade' ? describeGrade(slope.inPerFt, unit) : formatLength(slope[mode], display)}`
       }
       draw={drawGrade(slope, unit, display)}
-      rows={[{ key: 'fields', fields }, ...(mode === 'grade' ? [] : [chips])]}
+      rows={[hangers, { key: 'fields', fields }, ...(mode === 'grade' ? [] : [chips])]}
       modes={
         <Choices
           look="segments"

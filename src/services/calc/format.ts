@@ -60,3 +60,7 @@ export function showLength(inches: number, display: Display): Shown {
 /** `1 piece`, `2,000 pieces`. */
 export const countOf = (count: number, noun: string) =>
   `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Runs and sticks are long, so they read in feet unless the user works in millimeters. */
+export const formatRun = (run: number, display: Display) =>
+  formatLength(run, display.lengths === 'mm' ? display : { lengths: 'feet' });

@@ -60,3 +60,12 @@ export function formatGrade(inPerFt: number, unit: GradeUnit): string {
   }
   return `${isWhole(inPerFt * 16) ? mixedNumber(Math.round(inPerFt * 16)) : fixed(inPerFt, 3)} in/ft`;
 }
+
+/** A grade in both usual units, led by 1:N where that is the chosen one. */
+export const describeGrade = (inPerFt: number, unit: GradeUnit) =>
+  (unit === 'ratio'
+    ? (['ratio', 'percent', 'inPerFt'] as const)
+    : (['inPerFt', 'percent'] as const)
+  )
+    .map((shown) => formatGrade(inPerFt, shown))
+    .join(' · ');

@@ -5,6 +5,7 @@ export * from './entry';
 export * from './equation';
 export * from './format';
 export * from './grade';
+export * from './hangers';
 export * from './offset';
 export * from './parse';
 export * from './result';

@@ -1,6 +1,6 @@
 import { elbowTakeout, formatAngle, type Display } from '../calc';
-import { myEnd, tableEnd, type End, type Gaps } from './ends';
-import { pipeName, type Pipe } from './families';
+import { gapAt, gapName, jointOf, myEnd, shortName, tableEnd, type End, type Gaps } from './ends';
+import { FAMILY, pipeName, type Pipe } from './families';
 import { tableTakeout, type FittingCode } from './fittings';
 import { slotOf, standInFor, type MyFitting } from './myFittings';
 
@@ -55,3 +55,11 @@ export function offsetEnd(pipe: PipeSetup, angleDeg: number, saved: MyFitting[])
 
 export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
   `No ${formatAngle(angleDeg)} fitting is listed for ${pipeName(pipe, display)}. Measure yours.`;
+
+/** An offset's fitting and gap, as they read beside the pipe: `LR 45 · 1/8″ gap`. */
+export function fitUpName(pipe: PipeSetup, end: End | null, display: Display): string {
+  const joint = end ? jointOf(end.fitting) : FAMILY[pipe.family].joint;
+  return [end && shortName(end.fitting), gapName(joint, gapAt(joint, pipe), display)]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,26 +1,25 @@
-import { formatGrade, formatLength, type Display, type GradeUnit, type Slope } from '../calc';
+import {
+  describeGrade,
+  formatLength,
+  formatRun,
+  type HangerRow,
+  type Display,
+  type GradeUnit,
+  type Slope,
+} from '../calc';
 import { between, DOWN, LEFT, move, RIGHT, UP, type Point } from './geometry';
 import { compose, label, letter } from './labels';
-import { line, pipeRun, tint } from './strokes';
+import { hairline, line, pipeRun, tint } from './strokes';
 import type { Draw } from './types';
 
 /** A drain's true slope would draw as level, so anything flatter is drawn at this rise over run. */
 const LEAST_VISIBLE = 0.2;
 
-/** Runs are long, so they read in feet unless the user works in millimeters. */
-export const formatRun = (run: number, display: Display) =>
-  formatLength(run, display.lengths === 'mm' ? display : { lengths: 'feet' });
-
-export const describeGrade = (inPerFt: number, unit: GradeUnit) =>
-  (unit === 'ratio'
-    ? (['ratio', 'percent', 'inPerFt'] as const)
-    : (['inPerFt', 'percent'] as const)
-  )
-    .map((shown) => formatGrade(inPerFt, shown))
-    .join(' · ');
+/** More hangers than this would draw as a smear. */
+const MOST_RODS = 40;
 
 export const drawGrade =
-  (slope: Slope | null, unit: GradeUnit, display: Display): Draw =>
+  (slope: Slope | null, unit: GradeUnit, display: Display, hangers: HangerRow[] = []): Draw =>
   (frame) => {
     const real = slope ? slope.inPerFt / 12 : LEAST_VISIBLE;
     const drawn = real === 0 ? 0 : Math.max(real, LEAST_VISIBLE);
@@ -29,10 +28,18 @@ export const drawGrade =
     const level = move(high, RIGHT, width);
     const low = move(level, DOWN, width * drawn);
 
+    const rods =
+      slope && hangers.length <= MOST_RODS
+        ? hangers.slice(0, -1).map(({ along }) => along / slope.run)
+        : [];
+
     const strokes = [
       tint([high, level, low], 'offset'),
       { ...line([high, level], 'run', 2), dashed: true },
       line([level, low], 'offset'),
+      ...rods.map((share) =>
+        hairline([move(between(high, level, share), UP, 6), between(high, low, share)]),
+      ),
       pipeRun([high, low]),
     ];
     const [runAt, dropAt] = [between(high, level, 0.62), between(level, low)];

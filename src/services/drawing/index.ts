@@ -4,3 +4,4 @@ export * from './rolling';
 export * from './simple';
 export * from './types';
 export { pathOf, type Point } from './geometry';
+export * from './elbow';

@@ -2,3 +2,5 @@ export * from './angleChoice';
 export * from './cut';
 export * from './grade';
 export * from './offsets';
+export * from './elbow';
+export * from './hangers';

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { GRADE_UNITS, MAX_GRADE } from '../calc';
 import { angle, between, blank, endFitting, gap, inches, pipe } from './shapes';
 
+export const CUT_MODES = ['length', 'elbow'] as const;
+
 const length = blank(inches);
 
 /** What Calc put behind a takeout. A typed takeout has none. */
@@ -50,8 +52,14 @@ export const CALCULATORS = {
   cut: calculator(
     'cut',
     { travel: length, takeoutA: length, takeoutB: length },
-    { travelFrom: blank(v.picklist(['rolling', 'simple'])), endA: filledEnd, endB: filledEnd },
+    {
+      cutMode: v.optional(v.picklist(CUT_MODES), 'length'),
+      travelFrom: blank(v.picklist(['rolling', 'simple'])),
+      endA: filledEnd,
+      endB: filledEnd,
+    },
   ),
+  elbow: calculator('elbow', {}, {}),
 };
 
 export type CalculatorName = keyof typeof CALCULATORS;

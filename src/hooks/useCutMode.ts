@@ -1,0 +1,3 @@
+import { useAppState } from '../contexts/StoreContext';
+
+export const useCutMode = () => useAppState((state) => state.cut?.cutMode ?? 'length');

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+
+import { CutModes } from './CutModes';
+import { Button } from '../../../components/controls/Button';
+import { Row } from '../../../components/controls/Row';
+import { FieldRow } from '../../../components/fields/FieldRow';
+import { TravelLink } from '../../../components/offsets/TravelLink';
+import { EndSheet } from '../../../components/pipe/EndSheet';
+import { CutCard } from '../../../components/results/CutCard';
+import { Equation } from '../../../components/results/Equation';
+import { useCalculator, useLive } from '../../../hooks/useCalculator';
+import { usePipe } from '../../../hooks/usePipe';
+import { answerOf, formatLength } from '../../../services/calc';
+import { endName } from '../../../services/catalog';
+import { drawCut } from '../../../services/drawing';
+import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
+import { CalculatorLayout, type ControlRow } from '../../CalculatorLayout';
+
+export function LengthMode() {
+  const { state, edit, field, display } = useCalculator('cut');
+  const pipe = usePipe();
+  const [calcSide, setCalcSide] = useState<Side | null>(null);
+  const result = useLive(solveCut(state));
+  const cut = answerOf(result);
+  const fittingAt = (side: Side) => state[`end${side}`]?.fitting ?? null;
+
+  const travel = {
+    ...field('travel', 'Travel', 'travelFrom'),
+    source: state.travelFrom ? `from ${OFFSET_TITLE[state.travelFrom]}` : 'center to center',
+  };
+  const takeoutRow = (side: Side): ControlRow => {
+    const filled = state[`end${side}`];
+    const fields = [
+      {
+        ...field(`takeout${side}`, `Takeout ${side}`, `end${side}`),
+        source: filled ? endName(filled, display) : undefined,
+      },
+    ];
+    return {
+      key: side,
+      fields,
+      node: (
+        <FieldRow fields={fields}>
+          <Button
+            testID={`calc-${side}`}
+            text="Calc"
+            label={`Calc takeout ${side}`}
+            onPress={() => setCalcSide(side)}
+          />
+        </FieldRow>
+      ),
+    };
+  };
+
+  return (
+    <>
+      <CalculatorLayout
+        tab="cut"
+        title="Cut length"
+        cardCount={1}
+        cards={<CutCard result={result} />}
+        noteLines={0.6}
+        notes={cut && <Equation cut={cut} />}
+        announcement={cut && `Cut length, ${formatLength(cut.length, display)}`}
+        draw={drawCut(cut, SIDES.map(fittingAt), display)}
+        rows={[
+          { key: 'travel', fields: [travel] },
+          {
+            key: 'links',
+            node: (
+              <Row>
+                <TravelLink source="rolling" />
+                <TravelLink source="simple" />
+              </Row>
+            ),
+          },
+          ...SIDES.map(takeoutRow),
+        ]}
+        modes={<CutModes />}
+      />
+      {calcSide && (
+        <EndSheet
+          side={calcSide}
+          fitting={fittingAt(calcSide)}
+          onFill={(sides, end) => sides.forEach((side) => edit(fillEnd(side, end, pipe)))}
+          onClose={() => setCalcSide(null)}
+        />
+      )}
+    </>
+  );
+}
