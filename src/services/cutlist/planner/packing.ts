@@ -1,0 +1,62 @@
+/** Sticks being packed. Sizes are whole numbers that include one kerf each, as the capacity does. */
+export interface Packing {
+  capacity: number;
+  /** Steps of search spent so far. */
+  work: number;
+}
+
+export interface Item {
+  index: number;
+  size: number;
+}
+
+export interface Stick {
+  items: Item[];
+  load: number;
+}
+
+export function stickOf(items: Item[]): Stick {
+  let load = 0;
+  for (const item of items) load += item.size;
+  return { items, load };
+}
+
+/** Of a larger pool only this many pieces are moved at once, which bounds the work on one pair. */
+const MOST_MOVED = 10;
+
+/** The load of each subset of the pieces being moved, a subset being the bits of its index. */
+const loads = new Float64Array(2 ** MOST_MOVED);
+
+/**
+ * Fills `fuller` as full as it will go from `pool`, which is its own pieces and those of one other
+ * stick. That moves their slack to the other stick, emptying it where it can. Among equal fillings
+ * the order of the pool decides. Gives null where the best is the filling that it has.
+ */
+export function refill(packing: Packing, fuller: Stick, pool: Item[]): [Stick, Stick] | null {
+  const moved = Math.min(pool.length, MOST_MOVED);
+  let present = 0;
+  for (let at = 0; at < moved; at++) {
+    const item = pool[at] as Item;
+    const bit = 1 << at;
+    if (fuller.items.includes(item)) present |= bit;
+    for (let subset = 0; subset < bit; subset++)
+      loads[bit + subset] = (loads[subset] ?? 0) + item.size;
+  }
+  packing.work += (1 << moved) + 8 * pool.length;
+
+  const room = packing.capacity - fuller.load + (loads[present] ?? 0);
+  let best = 0;
+  let bestLoad = 0;
+  for (let subset = 1; subset < 1 << moved; subset++) {
+    const load = loads[subset] ?? 0;
+    if (load <= room && load > bestLoad) {
+      best = subset;
+      bestLoad = load;
+    }
+  }
+  if (best === present) return null;
+
+  const stays = (item: Item, at: number) =>
+    at < moved ? (best >> at) & 1 : fuller.items.includes(item);
+  return [stickOf(pool.filter(stays)), stickOf(pool.filter((item, at) => !stays(item, at)))];
+}
