@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../components/content/Text';
 import { Button, CONTROL_SCALE } from '../components/controls/Button';
+import { ListButton } from '../components/cutlist/ListButton';
 import { useMetrics } from '../contexts/MetricsContext';
 import { SIZE, SPACE } from '../services/theme';
 import { useOpenPage } from './navigation/routes';
@@ -34,6 +35,7 @@ export function TabHeader({
     <View style={[styles.header, hidden && styles.hidden]}>
       <Title text={title} buttons={3} />
       {children}
+      <ListButton onPress={() => openPage('cutList')} />
       <Button
         testID="open-settings"
         kind="quiet"

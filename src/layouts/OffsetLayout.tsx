@@ -66,7 +66,12 @@ export function OffsetLayout({ tab, offset, fields, draw, firstCard, lastCard, n
             <LengthCard name="run" label="Run" letter="R" tone="run" inches={job?.run} />
           )}
           {lastCard && <LengthCard {...lastCard} />}
-          {pipe && <CutCard result={cut} />}
+          {pipe && (
+            <CutCard
+              result={cut}
+              origin={{ pipe, fittings: end ? [end.fitting, end.fitting] : [] }}
+            />
+          )}
         </>
       }
       noteLines={[unlisted, fromRun, note].filter(Boolean).length}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Picture } from './Picture';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { spoken } from '../../services/calc';
 import type { Draw, Frame } from '../../services/drawing';
 import { SIZE } from '../../services/theme';
 
@@ -29,17 +28,7 @@ export function Diagram({ draw, height }: { draw: Draw; height?: number }) {
         setRoom({ width: layout.width, height: layout.height })
       }
     >
-      {drawing && (
-        <View
-          accessible
-          testID="diagram"
-          role="img"
-          aria-label={spoken(drawing.description)}
-          style={StyleSheet.absoluteFill}
-        >
-          <Picture drawing={drawing} frame={frame} />
-        </View>
-      )}
+      {drawing && <Picture testID="diagram" drawing={drawing} frame={frame} />}
     </View>
   );
 }

@@ -1,59 +1,77 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
 import { useColors } from '../../contexts/ThemeContext';
+import { spoken } from '../../services/calc';
 import { pathOf, type Drawing, type Frame } from '../../services/drawing';
 import { TYPE } from '../../services/theme';
 
 /** From the middle of a line of capitals down to its baseline, in ems. */
 const BASELINE = 0.35;
 
-/** Paints a finished drawing in the theme's colors. */
-export function Picture({ drawing, frame }: { drawing: Drawing; frame: Frame }) {
+/** Paints a finished drawing over its parent, in the theme's colors. */
+export function Picture({
+  testID,
+  drawing,
+  frame,
+}: {
+  testID: string;
+  drawing: Drawing;
+  frame: Frame;
+}) {
   const colors = useColors();
   const { fontFamily, fontSize } = TYPE.tag;
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} aria-hidden>
-      {drawing.strokes.map(({ points, tone, width, dashed, square, fill, fillOpacity }, i) => (
-        <Path
-          key={i}
-          d={pathOf(points) + (fill ? 'Z' : '')}
-          stroke={colors[tone]}
-          strokeWidth={width}
-          strokeDasharray={dashed ? '5 5' : undefined}
-          strokeLinecap={square ? 'butt' : 'round'}
-          strokeLinejoin="round"
-          fill={fill ? colors[fill] : 'none'}
-          fillOpacity={fillOpacity}
-        />
-      ))}
-      {drawing.labels.map(({ text, tone, badge, box }, i) => {
-        const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-        return (
-          <Fragment key={i}>
-            {badge && (
-              <Circle
-                cx={x}
-                cy={y}
-                r={box.width / 2 - 1}
-                fill={colors[tone]}
-                stroke={colors.background}
-                strokeWidth={2}
-              />
-            )}
-            <Text
-              x={x}
-              y={y + fontSize * BASELINE}
-              textAnchor="middle"
-              fontFamily={fontFamily}
-              fontSize={fontSize}
-              fill={colors[badge ? 'surface' : tone]}
-            >
-              {text}
-            </Text>
-          </Fragment>
-        );
-      })}
-    </Svg>
+    <View
+      accessible
+      testID={testID}
+      role="img"
+      aria-label={spoken(drawing.description)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} aria-hidden>
+        {drawing.strokes.map(({ points, tone, width, dashed, square, fill, fillOpacity }, i) => (
+          <Path
+            key={i}
+            d={pathOf(points) + (fill ? 'Z' : '')}
+            stroke={colors[tone]}
+            strokeWidth={width}
+            strokeDasharray={dashed ? '5 5' : undefined}
+            strokeLinecap={square ? 'butt' : 'round'}
+            strokeLinejoin="round"
+            fill={fill ? colors[fill] : 'none'}
+            fillOpacity={fillOpacity}
+          />
+        ))}
+        {drawing.labels.map(({ text, tone, badge, box }, i) => {
+          const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+          return (
+            <Fragment key={i}>
+              {badge && (
+                <Circle
+                  cx={x}
+                  cy={y}
+                  r={box.width / 2 - 1}
+                  fill={colors[tone]}
+                  stroke={colors.background}
+                  strokeWidth={2}
+                />
+              )}
+              <Text
+                x={x}
+                y={y + fontSize * BASELINE}
+                textAnchor="middle"
+                fontFamily={fontFamily}
+                fontSize={fontSize}
+                fill={colors[badge ? 'surface' : tone]}
+              >
+                {text}
+              </Text>
+            </Fragment>
+          );
+        })}
+      </Svg>
+    </View>
   );
 }

@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
-import { useDisplay } from '../../hooks/useDisplay';
+import { useForm } from '../../hooks/useForm';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
-import { lengthScale, reasonOf } from '../../services/calc';
 import type { FittingDraft, Joint, MyFitting } from '../../services/catalog';
 import { Text } from '../content/Text';
 import { TitledChoices, type Choice } from '../controls/Choices';
@@ -24,22 +21,10 @@ interface Props {
 }
 
 export function FittingForm({ initial, onSaved, onBack }: Props) {
-  const display = useDisplay();
   const fittings = useMyFittings();
   const deleting = useOpen();
-  const [draft, setDraft] = useState(initial);
-  const [refusal, setRefusal] = useState<string>();
+  const { draft, change, page } = useForm(initial, fittings.save, onSaved);
   const { id } = initial;
-
-  const change = (patch: Partial<FittingDraft>) => {
-    setRefusal(undefined);
-    setDraft((before) => ({ ...before, ...patch }));
-  };
-  const save = () => {
-    const result = fittings.save(draft);
-    if (result.status === 'ok') onSaved(result.value);
-    else setRefusal(reasonOf(result));
-  };
 
   if (deleting.isOpen && id !== undefined) {
     return (
@@ -59,16 +44,13 @@ export function FittingForm({ initial, onSaved, onBack }: Props) {
   return (
     <FormPage
       title={id === undefined ? 'Measure a fitting' : 'Edit fitting'}
-      field={{
+      {...page}
+      length={{
         id: 'takeout',
         label: 'Takeout',
-        scale: lengthScale(display),
-        measure: draft.takeout === null ? null : { value: draft.takeout, feet: false },
-        onChange: (measure) => change({ takeout: measure?.value ?? null }),
+        inches: draft.takeout,
+        onChange: (takeout) => change({ takeout }),
       }}
-      changed={draft !== initial}
-      refusal={refusal}
-      onSave={save}
       onCancel={onBack}
       onDelete={id === undefined ? undefined : deleting.open}
     >

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FittingForm } from './FittingForm';
 import { useAppState } from '../../contexts/StoreContext';
@@ -7,6 +7,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { formatLength } from '../../services/calc';
 import type { FittingDraft, MyFitting } from '../../services/catalog';
+import { LongList } from '../content/LongList';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
 import { TroubleNotice } from '../content/TroubleNotice';
@@ -47,39 +48,38 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
   }
 
   const wanted = search.trim().toLowerCase();
+  const found = saved.filter(({ name }) => name.toLowerCase().includes(wanted));
+  const header = (
+    <View style={styles.header}>
+      <TroubleNotice record="fittings" />
+      {(saved.length > SHORT_LIST || search !== '') && (
+        <Row>
+          <TextField
+            testID="field-search"
+            label="Find by name"
+            value={search}
+            onChangeText={setSearch}
+          />
+        </Row>
+      )}
+      {found.length === 0 && !troubled && (
+        <Panel>
+          <Text>
+            {wanted
+              ? 'No fitting has that in its name.'
+              : 'Copper, press, grooved and no-hub fittings and valves differ by maker. Measure one once, name it, and it is here for every job.'}
+          </Text>
+        </Panel>
+      )}
+    </View>
+  );
   const list = (
-    <FlatList
-      data={saved.filter(({ name }) => name.toLowerCase().includes(wanted))}
-      keyExtractor={({ id }) => String(id)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.spaced}
-      ListHeaderComponent={
-        <View style={styles.spaced}>
-          <TroubleNotice record="fittings" />
-          {(saved.length > SHORT_LIST || search !== '') && (
-            <Row>
-              <TextField
-                testID="field-search"
-                label="Find by name"
-                value={search}
-                onChangeText={setSearch}
-              />
-            </Row>
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        troubled ? undefined : (
-          <Panel>
-            <Text>
-              {wanted
-                ? 'No fitting has that in its name.'
-                : 'Copper, press, grooved and no-hub fittings and valves differ by maker. Measure one once, name it, and it is here for every job.'}
-            </Text>
-          </Panel>
-        )
-      }
-      renderItem={({ item }) => (
+    <LongList
+      testID="fitting-list"
+      items={found}
+      keyOf={({ id }) => String(id)}
+      header={header}
+      render={(item) => (
         <Row>
           <RowButton
             grow
@@ -120,4 +120,4 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ spaced: { gap: 6 } });
+const styles = StyleSheet.create({ header: { gap: 6, paddingBottom: 6 } });

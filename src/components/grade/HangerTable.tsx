@@ -1,11 +1,12 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { spoken } from '../../services/calc';
 import { hangerLine, hangerMeasure, type HangerTableData } from '../../services/jobs';
-import { SIZE, SPACE } from '../../services/theme';
+import { RADIUS, SIZE, SPACE } from '../../services/theme';
+import { LongList } from '../content/LongList';
 import { Text } from '../content/Text';
 
 /** The drop at each hanger, or with a start height, the height at each. */
@@ -23,13 +24,11 @@ export function HangerTable({ table }: { table: HangerTableData }) {
           {measured}
         </Text>
       </View>
-      <FlatList
-        tabIndex={0}
+      <LongList
         testID="hanger-table"
-        data={table.rows}
-        windowSize={5}
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => (
+        items={table.rows}
+        keyOf={({ hanger }) => String(hanger)}
+        render={(item) => (
           <Line
             testID={`hanger-${item.hanger ?? 'end'}`}
             measured={measured}
@@ -81,8 +80,7 @@ const useStyles = themed((colors) =>
       alignContent: 'center',
       minHeight: SIZE.target,
       paddingHorizontal: SPACE.sm,
-      borderBottomWidth: 1,
-      borderColor: colors.key,
+      borderRadius: RADIUS.control,
       backgroundColor: colors.surface,
     },
     value: { marginLeft: 'auto' },

@@ -4,6 +4,7 @@ import { fittingChoices } from './choices';
 import { GapChoices } from './GapChoices';
 import { PipeChoices } from './PipeChoices';
 import { SizeChoices } from './SizeChoices';
+import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
@@ -45,6 +46,7 @@ interface Props {
 
 /** Calc: picks what is at one end of a piece, from the catalog or from My fittings. */
 export function EndSheet({ side, fitting, onFill, onClose }: Props) {
+  const store = useAppStore();
   const display = useDisplay();
   const choice = usePipeChoice();
   const pipe = usePipe();
@@ -106,7 +108,7 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
             </>
           }
         >
-          <PipeChoices>
+          <PipeChoices value={choice} onChange={store.choosePipe}>
             <TitledChoices<Picked>
               look="grid"
               label="Fitting"

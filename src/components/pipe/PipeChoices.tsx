@@ -2,28 +2,34 @@ import { useState, type PropsWithChildren } from 'react';
 
 import { familyChoices } from './choices';
 import { SizeChoices } from './SizeChoices';
-import { useAppStore } from '../../contexts/StoreContext';
-import { usePipeChoice } from '../../hooks/usePipe';
-import { FAMILIES, LISTED_FAMILIES, sizesOf, type Family } from '../../services/catalog';
+import {
+  FAMILIES,
+  LISTED_FAMILIES,
+  sizesOf,
+  type Family,
+  type PipePick,
+} from '../../services/catalog';
 import { TitledChoices, type Choice } from '../controls/Choices';
 
 const MORE: Choice<'more'> = {
   value: 'more',
-  text: 'Other…',
+  text: 'Other',
   label: 'Other kinds of pipe',
   testID: 'family-more',
 };
 
-/** The family and size of the shared pipe, with any `children` between the two. */
-export function PipeChoices({ children }: PropsWithChildren) {
-  const store = useAppStore();
-  const { family, size } = usePipeChoice();
+/** A pipe's family and size, with any `children` between the two. */
+export function PipeChoices({
+  value: { family, size },
+  onChange,
+  children,
+}: PropsWithChildren<{ value: PipePick; onChange(pipe: PipePick): void }>) {
   const [showAll, setShowAll] = useState(!LISTED_FAMILIES.includes(family));
   const families = showAll ? familyChoices(FAMILIES) : [...familyChoices(LISTED_FAMILIES), MORE];
 
   const chooseFamily = (next: Family | 'more') => {
     if (next === 'more') return setShowAll(true);
-    store.choosePipe({ family: next, size: size && sizesOf(next).includes(size) ? size : null });
+    onChange({ family: next, size: size && sizesOf(next).includes(size) ? size : null });
   };
 
   return (
@@ -41,7 +47,7 @@ export function PipeChoices({ children }: PropsWithChildren) {
         idPrefix="size"
         sizes={sizesOf(family)}
         value={size}
-        onChange={(next) => store.choosePipe({ size: next })}
+        onChange={(next) => onChange({ family, size: next })}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { GapChoices } from './GapChoices';
 import { NinetyChoices } from './NinetyChoices';
 import { PipeChoices } from './PipeChoices';
 import { TakeoutSummary } from './TakeoutSummary';
+import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
@@ -27,7 +28,8 @@ import { SheetPage } from '../sheets/SheetPage';
 
 /** Picks the shared pipe and its gap, and shows the fitting that an offset at `angleDeg` gets. */
 export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onClose(): void }) {
-  const { family } = usePipeChoice();
+  const store = useAppStore();
+  const choice = usePipeChoice();
   const pipe = usePipe();
   const mine = useOpen();
 
@@ -38,10 +40,10 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
       ) : (
         <SheetPage
           title="Pipe"
-          fields={<GapChoices joint={FAMILY[family].joint} />}
+          fields={<GapChoices joint={FAMILY[choice.family].joint} />}
           buttons={<DoneButton onPress={onClose} />}
         >
-          <PipeChoices />
+          <PipeChoices value={choice} onChange={store.choosePipe} />
           {pipe && ninetiesOf(pipe).length > 1 && (
             <Section minor title="Which 90">
               <NinetyChoices pipe={pipe} />

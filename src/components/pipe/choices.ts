@@ -1,3 +1,4 @@
+import { formatFine, MM_PER_INCH, type Display } from '../../services/calc';
 import { FAMILY, fittingName, type Family, type FittingCode } from '../../services/catalog';
 
 export const familyChoices = (families: Family[]) =>
@@ -5,3 +6,17 @@ export const familyChoices = (families: Family[]) =>
 
 export const fittingChoices = <Code extends FittingCode>(codes: Code[]) =>
   codes.map((value) => ({ value, text: fittingName(value), testID: `fitting-${value}` }));
+
+/** The usual root gaps, which are also the usual kerfs. */
+export const gapPresets = ({ lengths }: Display) =>
+  lengths === 'mm' ? [0, 2, 3, 4].map((mm) => mm / MM_PER_INCH) : [0, 1 / 16, 3 / 32, 1 / 8];
+
+export const gapChoices = (idPrefix: string, gaps: number[], display: Display) =>
+  gaps.map((value) => {
+    const text = formatFine(value, display);
+    return {
+      value,
+      text: value ? text : 'None',
+      testID: `${idPrefix}-${value && text.replace(/[″ ]/, '')}`,
+    };
+  });

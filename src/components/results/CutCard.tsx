@@ -1,31 +1,50 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LengthCard } from './LengthCard';
 import { useCardStyles } from './ResultCard';
-import { useCardSize } from '../../contexts/CardSizeContext';
+import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAlert } from '../../hooks/useAnnounce';
-import { answerOf, reasonOf, type Cut, type Result } from '../../services/calc';
+import { useCutList } from '../../hooks/useCutList';
+import { useDisplay } from '../../hooks/useDisplay';
+import { answerOf, type Cut, type Result } from '../../services/calc';
+import { pieceFrom, type CutOrigin } from '../../services/jobs';
+import { SIZE, SPACE } from '../../services/theme';
 import { Text } from '../content/Text';
+import { AddToListButton } from '../cutlist/AddToListButton';
 
-/** The length to cut: yellow, or red when the fittings leave no pipe. */
-export function CutCard({ result }: { result: Result<Cut> }) {
-  const styles = useCardStyles();
+/** The length to cut, with Add to list beside it: yellow, or red when the fittings leave no pipe. */
+export function CutCard({ result, origin }: { result: Result<Cut>; origin: CutOrigin }) {
+  const size = useCardSize();
+  const display = useDisplay();
+  const { add } = useCutList();
+  if (result.status === 'invalid') return <NoPipeLeft reason={result.reason} />;
+
+  const cut = answerOf(result);
+  return (
+    <View style={styles.row}>
+      <AddToListButton
+        disabled={!cut}
+        onPress={() => cut && add(pieceFrom(cut, origin, display))}
+      />
+      <CardSizeContext value={{ ...size, width: size.width - SIZE.target - SPACE.xs }}>
+        <LengthCard name="cut" label="Cut Length" tone="onCut" inches={cut?.length} />
+      </CardSizeContext>
+    </View>
+  );
+}
+
+function NoPipeLeft({ reason }: { reason: string }) {
+  const card = useCardStyles();
   const { width, height } = useCardSize();
-  const reason = reasonOf(result);
-  useAlert(reason ?? null);
-
-  if (!reason)
-    return (
-      <LengthCard name="cut" label="Cut Length" tone="onCut" inches={answerOf(result)?.length} />
-    );
+  useAlert(reason);
   return (
     <View
       accessible
       testID="result-cut"
       role="alert"
-      style={[styles.card, styles[height], styles.red, { width }]}
+      style={[card.card, card[height], card.red, { width }]}
     >
-      <View style={styles.words}>
+      <View style={card.words}>
         <Text variant="tag" tone="onDanger">
           Cut Length
         </Text>
@@ -36,3 +55,5 @@ export function CutCard({ result }: { result: Result<Cut> }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.xs } });

@@ -1,10 +1,12 @@
-import { use, useEffect, type PropsWithChildren } from 'react';
+import { use, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { ConfirmPage } from './ConfirmPage';
 import { SheetPage } from './SheetPage';
 import { useTyping } from '../../contexts/KeypadContext';
 import { SheetGuardContext } from '../../contexts/SheetGuardContext';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
+import { lengthScale } from '../../services/calc';
 import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
@@ -12,7 +14,13 @@ import { FieldRow } from '../fields/FieldRow';
 
 interface Props {
   title: string;
-  field: Field;
+  /** The one length that the form takes on the keypad. */
+  length: {
+    id: string;
+    label: string;
+    inches: number | null;
+    onChange(inches: number | null): void;
+  };
   /** Whether anything has been typed that closing the sheet would lose. */
   changed: boolean;
   /** Why the last Save was refused. */
@@ -25,7 +33,7 @@ interface Props {
 /** A sheet page that edits one saved thing. A stray tap outside it asks before it discards. */
 export function FormPage({
   title,
-  field,
+  length,
   changed,
   refusal,
   onSave,
@@ -37,6 +45,19 @@ export function FormPage({
   const guard = use(SheetGuardContext);
   const { isOpen: asking, open: ask, close: keepEditing } = useOpen();
   useEffect(() => (changed ? guard(ask) : undefined), [guard, changed, ask]);
+
+  const display = useDisplay();
+  const [feet, setFeet] = useState(false);
+  const field: Field = {
+    id: length.id,
+    label: length.label,
+    scale: lengthScale(display),
+    measure: length.inches === null ? null : { value: length.inches, feet },
+    onChange(measure) {
+      setFeet(measure?.feet ?? false);
+      length.onChange(measure?.value ?? null);
+    },
+  };
 
   if (asking) {
     return (

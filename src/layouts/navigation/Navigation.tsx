@@ -6,8 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 import { useColors, useScheme } from '../../contexts/ThemeContext';
+import { useSaveWarning } from '../../hooks/useSaveWarning';
 import { ARTICLES, type ArticleName } from '../../services/reference';
 import { AboutScreen } from '../screens/AboutScreen';
+import { CutListScreen } from '../screens/CutListScreen';
 import { HangersScreen } from '../screens/HangersScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
@@ -20,6 +22,8 @@ export function Navigation() {
   const dark = useScheme() === 'dark';
   const { background } = useColors();
   const reducedMotion = useReducedMotion();
+  useSaveWarning('cutlist');
+  useSaveWarning('fittings');
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -33,6 +37,7 @@ export function Navigation() {
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="settings" component={SettingsScreen} />
         <Stack.Screen name="about" component={AboutScreen} />
+        <Stack.Screen name="cutList" component={CutListScreen} />
         <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
         <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />

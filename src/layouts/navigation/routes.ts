@@ -7,7 +7,8 @@ import { exactAngle } from '../../services/jobs';
 import type { ArticleName } from '../../services/reference';
 import type { TabName } from '../../services/store';
 
-type PageName = 'settings' | 'about' | 'hangers' | 'sixteenths' | 'takeoutTables' | ArticleName;
+type PageName =
+  'settings' | 'about' | 'hangers' | 'cutList' | 'sixteenths' | 'takeoutTables' | ArticleName;
 
 export type Routes = Record<'tabs' | PageName, undefined>;
 

@@ -92,3 +92,13 @@ export const pipeName = ({ family, size }: Pipe, display: Display) =>
 
 /** Equal for two pipes exactly when they are the same family and size. */
 export const pipeKey = (pipe: Pipe | null) => (pipe ? `${pipe.family}|${pipe.size}` : 'none');
+
+/** A pipe while it is being picked: no size is ever assumed. */
+export interface PipePick {
+  family: Family;
+  size: string | null;
+}
+
+/** Family and size alone, for a record that should not keep the gaps too. */
+export const barePipe = (pipe: Pipe | null): Pipe | null =>
+  pipe && { family: pipe.family, size: pipe.size };

@@ -1,5 +1,5 @@
 import { formatFine, type Display } from '../calc';
-import { FAMILY, type Family, type Pipe } from './families';
+import { FAMILY, type Family, type Pipe, type PipePick } from './families';
 import dimensions from './fittings.json';
 import { SIZES, steelPipe } from './sizes';
 
@@ -56,7 +56,7 @@ export const fittingsOf = (family: Family) =>
   FITTING_CODES.filter((code) => DIMENSIONS[family]?.[code]);
 
 /** The fittings to choose from: those listed in the size, or before there is one, the usual patterns. */
-export const fittingsOffered = ({ family, size }: { family: Family; size: string | null }) =>
+export const fittingsOffered = ({ family, size }: PipePick) =>
   fittingsOf(family).filter((code) =>
     size && code !== 'REDUCER'
       ? tableTakeout({ family, size }, code) !== null

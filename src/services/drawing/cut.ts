@@ -1,7 +1,7 @@
 import { formatLength, type Cut, type Display } from '../calc';
 import type { EndFitting } from '../catalog';
 import { BORE, FITTING_DEPTH, fittingShape } from './fittingShape';
-import { DOWN, UP, type Point } from './geometry';
+import { DOWN, rectangle, UP, type Point } from './geometry';
 import { compose, ifRoom, label, letter } from './labels';
 import { guide, line, shape } from './strokes';
 import type { Draw } from './types';
@@ -64,15 +64,7 @@ export const drawCut =
         ],
         'travel',
       ),
-      shape(
-        [
-          [a.pipeEnd, upper],
-          [b.pipeEnd, upper],
-          [b.pipeEnd, lower],
-          [a.pipeEnd, lower],
-        ],
-        'cut',
-      ),
+      shape(rectangle([a.pipeEnd, upper], [b.pipeEnd, lower]), 'cut'),
     ];
     const description = cut
       ? `Travel of ${length(cut.travel)}, less takeouts of ${length(cut.ends[0].takeout)} and ${length(cut.ends[1].takeout)} and any gaps, leaves ${length(cut.length)} to cut.`

@@ -84,3 +84,11 @@ export function crosses([ax, ay]: Point, [bx, by]: Point, halfWidth: number, box
 /** SVG path data through the points. */
 export const pathOf = (points: Point[]) =>
   points.map(([x, y], i) => `${i ? 'L' : 'M'}${x.toFixed(2)} ${y.toFixed(2)}`).join('');
+
+/** The corners of the rectangle between two opposite ones. */
+export const rectangle = ([left, top]: Point, [right, bottom]: Point): Point[] => [
+  [left, top],
+  [right, top],
+  [right, bottom],
+  [left, bottom],
+];

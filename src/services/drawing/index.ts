@@ -5,3 +5,4 @@ export * from './simple';
 export * from './types';
 export { pathOf, type Point } from './geometry';
 export * from './elbow';
+export * from './stick';

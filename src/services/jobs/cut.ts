@@ -1,5 +1,5 @@
 import { cutLength, type Allowance, type Cut, type Result } from '../calc';
-import type { End, Pipe } from '../catalog';
+import { barePipe, type End, type Pipe } from '../catalog';
 import type { CalculatorPatch, CalculatorStates } from '../store';
 
 type CutState = CalculatorStates['cut'];
@@ -23,5 +23,5 @@ export const fillEnd = (
   pipe: Pipe | null,
 ): CalculatorPatch<'cut'> => ({
   inputs: { [`takeout${side}`]: takeout },
-  [`end${side}`]: { fitting, gap, pipe: pipe && { family: pipe.family, size: pipe.size } },
+  [`end${side}`]: { fitting, gap, pipe: barePipe(pipe) },
 });

@@ -4,3 +4,4 @@ export * from './grade';
 export * from './offsets';
 export * from './elbow';
 export * from './hangers';
+export * from './pieces';

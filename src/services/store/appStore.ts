@@ -16,7 +16,10 @@ import {
 import { createSaving, locks, type AppState } from './saving';
 import type { KeyValueStorage } from '../device/types';
 
-export const KEPT_TITLE: Record<KeptName, string> = { fittings: 'My fittings' };
+export const KEPT_TITLE: Record<KeptName, string> = {
+  fittings: 'My fittings',
+  cutlist: 'The cut list',
+};
 
 export function createAppStore(storage: KeyValueStorage) {
   const state = createStore<AppState>(() => ({ ...FRESH_RECORDS, loaded: false, trouble: {} }));

@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 
 import { MAX_FITTINGS, NINETIES } from '../catalog';
+import { COPY_STATES, countCopies, EMPTY_LIST, MAX_PIECES } from '../cutlist';
 import {
   CALCULATOR_NAMES,
   CALCULATORS,
   type CalculatorName,
   type CalculatorStates,
 } from './calculators';
-import { angle, blank, family, gap, inches, joint, name, serial, size } from './shapes';
+import { angle, blank, family, gap, inches, joint, name, pipe, serial, size } from './shapes';
 
 /** The storage format that this release writes. docs/storage.md describes it. */
 const VERSION = 1;
@@ -46,7 +47,31 @@ const myFitting = v.object({
 
 const fittings = v.object({ items: v.pipe(v.array(myFitting), v.maxLength(MAX_FITTINGS)) });
 
-const SHARED = { settings, pipe: pipeChoice, fittings };
+const piece = v.object({
+  number: serial,
+  name,
+  length: inches,
+  pipe: v.nullable(pipe),
+  ends: v.string(),
+  equation: v.string(),
+  copies: v.pipe(v.array(v.picklist(COPY_STATES)), v.minLength(1)),
+});
+
+const cutlist = v.pipe(
+  v.object({
+    nextNumber: serial,
+    pieces: v.array(piece),
+    stock: v.record(v.string(), v.object({ stick: inches, kerf: gap })),
+    planned: v.array(v.string()),
+  }),
+  v.check(({ pieces }) => countCopies(pieces) <= MAX_PIECES),
+  // A number given out twice would let one piece replace another.
+  v.check(({ pieces, nextNumber }) =>
+    pieces.every(({ number }, i) => number < (pieces[i + 1]?.number ?? nextNumber)),
+  ),
+);
+
+const SHARED = { settings, pipe: pipeChoice, fittings, cutlist };
 const SCHEMAS = { ...SHARED, ...CALCULATORS };
 
 /** Everything that is stored. A calculator is null until its first edit, and again after Reset. */
@@ -60,7 +85,7 @@ export type PipeChoice = Records['pipe'];
 export const RECORD_NAMES = Object.keys(SCHEMAS) as RecordName[];
 
 /** What the user built up. It is saved at once, and never written over when it could not be read. */
-const KEPT = ['fittings'] as const;
+const KEPT = ['fittings', 'cutlist'] as const;
 export type KeptName = (typeof KEPT)[number];
 export const isKept = (record: RecordName): record is KeptName =>
   KEPT.some((kept) => kept === record);
@@ -78,6 +103,7 @@ export const FRESH_RECORDS: Records = {
   ...NO_NUMBERS,
   settings: v.parse(settings, {}),
   fittings: { items: [] },
+  cutlist: EMPTY_LIST,
 };
 
 export const storageKey = (record: RecordName) =>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { CutModes } from './CutModes';
+import { Message } from '../../../components/content/Message';
 import { Button } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { FieldRow } from '../../../components/fields/FieldRow';
@@ -11,7 +12,7 @@ import { Equation } from '../../../components/results/Equation';
 import { useCalculator, useLive } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { answerOf, formatLength } from '../../../services/calc';
-import { endName } from '../../../services/catalog';
+import { endName, pipeKey, pipeName } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
 import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
 import { CalculatorLayout, type ControlRow } from '../../CalculatorLayout';
@@ -23,6 +24,11 @@ export function LengthMode() {
   const result = useLive(solveCut(state));
   const cut = answerOf(result);
   const fittingAt = (side: Side) => state[`end${side}`]?.fitting ?? null;
+  const [pipeA, pipeB] = SIDES.map((side) => state[`end${side}`]?.pipe);
+  const mismatch =
+    pipeA && pipeB && pipeKey(pipeA) !== pipeKey(pipeB)
+      ? `Check the ends: A is for ${pipeName(pipeA, display)} and B for ${pipeName(pipeB, display)}`
+      : null;
 
   const travel = {
     ...field('travel', 'Travel', 'travelFrom'),
@@ -58,9 +64,19 @@ export function LengthMode() {
         tab="cut"
         title="Cut length"
         cardCount={1}
-        cards={<CutCard result={result} />}
+        cards={
+          <CutCard
+            result={result}
+            origin={{ pipe: pipeA ?? pipeB ?? pipe, fittings: SIDES.map(fittingAt) }}
+          />
+        }
         noteLines={0.6}
-        notes={cut && <Equation cut={cut} />}
+        notes={
+          <>
+            {cut && <Equation cut={cut} />}
+            {mismatch && <Message reason={mismatch} />}
+          </>
+        }
         announcement={cut && `Cut length, ${formatLength(cut.length, display)}`}
         draw={drawCut(cut, SIDES.map(fittingAt), display)}
         rows={[

@@ -1,0 +1,78 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useMetrics } from '../../contexts/MetricsContext';
+import { themed } from '../../contexts/ThemeContext';
+import { RADIUS, SPACE } from '../../services/theme';
+import { Text } from '../content/Text';
+import { CheckBox } from '../controls/CheckBox';
+import { Touchable } from '../controls/Touchable';
+
+interface Props {
+  testID: string;
+  title: string;
+  amount: string;
+  ticked: boolean;
+  onTick(ticked: boolean): void;
+}
+
+/** A length in large type that a tap ticks off. */
+export function TickRow({
+  testID,
+  title,
+  amount,
+  ticked,
+  onTick,
+  children,
+}: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  const { columnWidth } = useMetrics();
+  return (
+    <Touchable
+      role="checkbox"
+      testID={testID}
+      label={`${title}, ${amount}`}
+      selected={ticked}
+      onPress={() => onTick(!ticked)}
+      style={styles.row}
+    >
+      <CheckBox checked={ticked} />
+      <View style={styles.words}>
+        <View style={styles.headline}>
+          <Text variant="label" tone="muted" style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            variant="figure"
+            tone={ticked ? 'muted' : 'ink'}
+            fit={columnWidth - 124}
+            style={[styles.amount, ticked && styles.struck]}
+          >
+            {amount}
+          </Text>
+        </View>
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    row: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      paddingHorizontal: 10,
+      paddingVertical: 6,
+      borderRadius: RADIUS.control,
+      backgroundColor: colors.surface,
+    },
+    words: { flex: 1 },
+    headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+    title: { maxWidth: '100%' },
+    amount: { marginLeft: 'auto', maxWidth: '100%' },
+    struck: { textDecorationLine: 'line-through' },
+  }),
+);
