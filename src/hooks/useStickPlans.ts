@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { useAppState } from '../contexts/StoreContext';
+import { useAppState, useAppStore } from '../contexts/StoreContext';
+import { ok } from '../services/calc';
 import {
   groupByPipe,
+  holdPlans,
   layOut,
   planInSteps,
   requestFor,
@@ -31,9 +33,10 @@ function runInSlices<T>(steps: Generator<void, T>, onDone: (value: T) => void) {
   return () => clearTimeout(timer);
 }
 
-/** Each pipe's stick plan, or null while they are being worked out. */
+/** Each pipe's stick plan, or null while they are being worked out. Once given, ticks leave them as they are. */
 export function useStickPlans(): GroupPlan[] | null {
-  const groups = groupByPipe(useAppState((state) => state.cutlist));
+  const list = useAppState((state) => state.cutlist);
+  const groups = groupByPipe(list);
   // As text, the question is equal after a tick or a rename, and is not planned again.
   const question = JSON.stringify(groups.map(requestFor));
   const [answer, setAnswer] = useState<{ question: string; plans: StickPlan[] }>();
@@ -46,6 +49,12 @@ export function useStickPlans(): GroupPlan[] | null {
     [question],
   );
 
-  if (answer?.question !== question) return null;
+  const store = useAppStore();
+  const ready = answer?.question === question;
+  useEffect(() => {
+    if (ready) store.changeKept('cutlist', (current) => ok(holdPlans(current)));
+  }, [ready, list, store]);
+
+  if (!ready) return null;
   return groups.flatMap((group, i) => (answer.plans[i] ? layOut(group, answer.plans[i]) : []));
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { GroupHeading } from './GroupHeading';
 import { StickBar } from './StickBar';
@@ -8,7 +8,6 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useStickPlans } from '../../hooks/useStickPlans';
 import { formatLength } from '../../services/calc';
 import {
-  holdPlans,
   leftoverName,
   listSummary,
   pieceTitle,
@@ -36,11 +35,7 @@ interface Props {
 /** Each pipe's sticks, with the pieces to saw from each. */
 export function PlanList({ onStock }: Props) {
   const display = useDisplay();
-  const { change } = useCutList();
   const plans = useStickPlans();
-  useEffect(() => {
-    if (plans) change(holdPlans);
-  }, [plans, change]);
 
   const rows = plans?.flatMap((plan) => [
     <PlanHeading key={plan.key} plan={plan} onStock={onStock} />,

@@ -9,6 +9,7 @@ import { useColors, useScheme } from '../../contexts/ThemeContext';
 import { useSaveWarning } from '../../hooks/useSaveWarning';
 import { ARTICLES, type ArticleName } from '../../services/reference';
 import { AboutScreen } from '../screens/AboutScreen';
+import { MarksScreen } from '../screens/cut/MarksScreen';
 import { CutListScreen } from '../screens/CutListScreen';
 import { HangersScreen } from '../screens/HangersScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
@@ -38,6 +39,7 @@ export function Navigation() {
         <Stack.Screen name="settings" component={SettingsScreen} />
         <Stack.Screen name="about" component={AboutScreen} />
         <Stack.Screen name="cutList" component={CutListScreen} />
+        <Stack.Screen name="marks" component={MarksScreen} />
         <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
         <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />

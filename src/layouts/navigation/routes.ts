@@ -8,7 +8,14 @@ import type { ArticleName } from '../../services/reference';
 import type { TabName } from '../../services/store';
 
 type PageName =
-  'settings' | 'about' | 'hangers' | 'cutList' | 'sixteenths' | 'takeoutTables' | ArticleName;
+  | 'settings'
+  | 'about'
+  | 'hangers'
+  | 'marks'
+  | 'cutList'
+  | 'sixteenths'
+  | 'takeoutTables'
+  | ArticleName;
 
 export type Routes = Record<'tabs' | PageName, undefined>;
 

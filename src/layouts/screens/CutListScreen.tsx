@@ -10,6 +10,7 @@ import { Row } from '../../components/controls/Row';
 import { PieceList } from '../../components/cutlist/PieceList';
 import { PieceSheet } from '../../components/cutlist/PieceSheet';
 import { PlanList } from '../../components/cutlist/PlanList';
+import { PrintListButton } from '../../components/cutlist/PrintListButton';
 import { StockSheet } from '../../components/cutlist/StockSheet';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
 import { useAppState } from '../../contexts/StoreContext';
@@ -70,6 +71,7 @@ export function CutListScreen() {
             onPress={() => copy(listAsText(list, display), 'the cut list')}
           />
         )}
+        {filled && <PrintListButton />}
       </Row>
       {filled && (
         <Choices look="segments" label="View" choices={VIEWS} value={view} onChange={setView} />

@@ -1,5 +1,5 @@
 import type { Cut } from './cut';
-import { formatLength, mixedNumber, trimmed } from './format';
+import { formatShort, mixedNumber, trimmed } from './format';
 import { HAIR, isWhole, MM_PER_INCH, roundAsShown, roundTo, type Display } from './units';
 
 const subtract = (terms: number[]) => terms.reduce((rest, term) => rest - term);
@@ -12,7 +12,7 @@ const subtract = (terms: number[]) => terms.reduce((rest, term) => rest - term);
 export function writeEquation({ travel, ends, length }: Cut, display: Display): string {
   const metric = display.lengths === 'mm';
   const perInch = metric ? MM_PER_INCH : 1;
-  const answer = formatLength(length, { lengths: metric ? 'mm' : 'inches' });
+  const answer = formatShort(length, display);
   const isAnswer = (inches: number) => Math.abs(inches - roundAsShown(length, display)) < HAIR;
 
   const lengths = [travel, ...ends.map((end) => end.takeout)];

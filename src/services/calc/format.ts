@@ -41,6 +41,10 @@ export function formatLength(inches: number, { lengths }: Pick<Display, 'lengths
   return lengths === 'feet' ? formatFeet(inches) : formatInches(inches);
 }
 
+/** A length that never reads in feet: a mark on a pipe, or the answer to an equation. */
+export const formatShort = (inches: number, display: Display) =>
+  display.lengths === 'mm' ? formatLength(inches, display) : formatInches(inches);
+
 /** A gap, kerf or wall, which a sixteenth is too coarse for: `3/32″`, `0.154″`, `2.4 mm`. */
 export function formatFine(inches: number, { lengths }: Pick<Display, 'lengths'>): string {
   if (lengths === 'mm') return `${trimmed(inches * MM_PER_INCH, 1)} mm`;

@@ -1,4 +1,5 @@
 export * from './angle';
+export * from './branch';
 export * from './cut';
 export * from './elbow';
 export * from './entry';
@@ -6,9 +7,11 @@ export * from './equation';
 export * from './format';
 export * from './grade';
 export * from './hangers';
+export * from './miter';
 export * from './offset';
 export * from './parse';
 export * from './result';
 export * from './scales';
 export * from './speech';
+export * from './stations';
 export * from './units';

@@ -18,6 +18,18 @@ export interface Haptics {
   tap(strength: HapticStrength): Promise<void>;
 }
 
+/** A page of HTML, and the size of its paper in points. */
+export interface PrintDocument {
+  html: string;
+  width: number;
+  height: number;
+}
+
+export interface Printer {
+  /** Opens the system's print dialog. Rejects if printing fails, and not if the user cancels. */
+  print(document: PrintDocument): Promise<void>;
+}
+
 export interface Lifecycle {
   /** The app is going out of sight, and may not come back. */
   onBackground(listener: () => void): Unsubscribe;
@@ -40,6 +52,7 @@ export interface Device {
   storage: KeyValueStorage;
   clipboard: Clipboard;
   haptics: Haptics;
+  printer: Printer;
   lifecycle: Lifecycle;
   screen: ScreenControl;
 }

@@ -1,8 +1,11 @@
+export * from './branch';
 export * from './cut';
+export * from './elbow';
+export { pathOf, type Point } from './geometry';
 export * from './grade';
+export * from './miter';
 export * from './rolling';
 export * from './simple';
-export * from './types';
-export { pathOf, type Point } from './geometry';
-export * from './elbow';
 export * from './stick';
+export * from './types';
+export * from './wrap';

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 
-import { GRADE_UNITS, MAX_GRADE } from '../calc';
-import { angle, between, blank, endFitting, gap, inches, pipe } from './shapes';
+import { GRADE_UNITS, MAX_GRADE, MIN_BRANCH_ANGLE, STATION_COUNTS, WELD_COUNTS } from '../calc';
+import { SCHEDULES } from '../catalog';
+import { angle, between, blank, endFitting, gap, inches, pipe, size } from './shapes';
 
-export const CUT_MODES = ['length', 'elbow'] as const;
+export const CUT_MODES = ['length', 'elbow', 'miter', 'branch'] as const;
 
 const length = blank(inches);
+const stations = v.optional(v.picklist(STATION_COUNTS), 16);
 
 /** What Calc put behind a takeout. A typed takeout has none. */
 const filledEnd = blank(v.object({ fitting: endFitting, gap, pipe: v.nullable(pipe) }));
@@ -60,6 +62,21 @@ export const CALCULATORS = {
     },
   ),
   elbow: calculator('elbow', {}, {}),
+  miter: calculator(
+    'miter',
+    { radius: length },
+    { welds: v.optional(v.picklist(WELD_COUNTS), 1), stations },
+  ),
+  branch: calculator(
+    'branch',
+    { wall: length },
+    {
+      branchSize: blank(size),
+      schedule: v.optional(v.picklist([...SCHEDULES, 'measured']), 'STD'),
+      laidOutOn: v.optional(v.picklist(['inside', 'outside']), 'inside'),
+      stations,
+    },
+  ),
 };
 
 export type CalculatorName = keyof typeof CALCULATORS;
@@ -76,4 +93,8 @@ export const CALCULATOR_NAMES = Object.keys(CALCULATORS) as CalculatorName[];
 
 /** A calculator that has no record: never edited, or reset. */
 export const freshCalculator = <Name extends CalculatorName>(tab: Name, angleDeg: number) =>
-  v.parse(CALCULATORS[tab], { tab, inputs: {}, angleDeg }) as CalculatorStates[Name];
+  v.parse(CALCULATORS[tab], {
+    tab,
+    inputs: {},
+    angleDeg: tab === 'branch' && angleDeg < MIN_BRANCH_ANGLE ? 90 : angleDeg,
+  }) as CalculatorStates[Name];

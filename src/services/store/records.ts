@@ -25,6 +25,8 @@ const settings = v.object({
   theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   hand: v.fallback(v.picklist(['right', 'left']), 'right'),
   keepAwake: v.fallback(v.boolean(), false),
+  /** Until it is picked, the paper goes with the lengths: Letter for inches, A4 for millimeters. */
+  paper: v.fallback(v.nullable(v.picklist(['letter', 'a4'])), null),
   defaultAngleDeg: v.fallback(angle, 45),
   lastTab: v.fallback(v.picklist(TABS), 'rolling'),
 });

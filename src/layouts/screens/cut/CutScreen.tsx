@@ -1,8 +1,10 @@
+import { BranchMode } from './BranchMode';
 import { ElbowMode } from './ElbowMode';
 import { LengthMode } from './LengthMode';
+import { MiterMode } from './MiterMode';
 import { useCutMode } from '../../../hooks/useCutMode';
 
-const MODES = { length: LengthMode, elbow: ElbowMode };
+const MODES = { length: LengthMode, elbow: ElbowMode, miter: MiterMode, branch: BranchMode };
 
 export function CutScreen() {
   const Mode = MODES[useCutMode()];

@@ -5,6 +5,7 @@ import type { Device } from '../types';
 import { clipboard } from './clipboard';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
+import { printer } from './printer';
 import { screen } from './screen';
 
 export const expoDevice: Device = {
@@ -12,6 +13,7 @@ export const expoDevice: Device = {
   storage: AsyncStorage,
   clipboard,
   haptics,
+  printer,
   lifecycle,
   screen,
 };

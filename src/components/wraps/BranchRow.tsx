@@ -1,0 +1,71 @@
+import { useCalculator } from '../../hooks/useCalculator';
+import { useOpen } from '../../hooks/useOpen';
+import { scheduleName, SCHEDULES, sizeName, SIZES } from '../../services/catalog';
+import { wallName } from '../../services/jobs';
+import { Message } from '../content/Message';
+import { TitledChoices } from '../controls/Choices';
+import { RowButton } from '../controls/RowButton';
+import { SizeChoices } from '../pipe/SizeChoices';
+import { DoneButton } from '../sheets/DoneButton';
+import { Sheet } from '../sheets/Sheet';
+import { SheetPage } from '../sheets/SheetPage';
+
+const WALLS = [
+  ...SCHEDULES.map((value) => ({ value, text: scheduleName(value), testID: `wall-${value}` })),
+  { value: 'measured' as const, text: 'Other', testID: 'wall-other' },
+];
+
+const DIAMETERS = [
+  { value: 'inside' as const, text: 'Inside diameter', testID: 'layout-inside' },
+  { value: 'outside' as const, text: 'Outside diameter', testID: 'layout-outside' },
+];
+
+/** Names the branch pipe, and opens the sheet that picks its size, wall and layout diameter. */
+export function BranchRow({ fault }: { fault?: string }) {
+  const { state, edit, display } = useCalculator('branch');
+  const sheet = useOpen();
+  const { branchSize, laidOutOn } = state;
+  const message = fault ? <Message reason={fault} /> : null;
+  return (
+    <>
+      {!sheet.isOpen && message}
+      <RowButton
+        testID="branch"
+        icon="expand"
+        title={branchSize ? `${sizeName(branchSize, display)} branch` : 'Choose the branch'}
+        detail={
+          laidOutOn === 'inside' ? `Inside diameter · ${wallName(state)}` : 'Outside diameter'
+        }
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <Sheet label="Branch" onClose={sheet.close}>
+          <SheetPage title="Branch" fields={message} buttons={<DoneButton onPress={sheet.close} />}>
+            <SizeChoices
+              label="Size"
+              idPrefix="branch-size"
+              sizes={SIZES}
+              value={branchSize}
+              onChange={(size) => edit({ branchSize: size })}
+            />
+            <TitledChoices
+              label="Lay it out on its"
+              choices={DIAMETERS}
+              value={laidOutOn}
+              onChange={(side) => edit({ laidOutOn: side })}
+            />
+            {laidOutOn === 'inside' && (
+              <TitledChoices
+                look="grid"
+                label="Wall"
+                choices={WALLS}
+                value={state.schedule}
+                onChange={(schedule) => edit({ schedule })}
+              />
+            )}
+          </SheetPage>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { Section } from '../../../components/content/Section';
+import { Text } from '../../../components/content/Text';
+import { Button } from '../../../components/controls/Button';
+import { Choices } from '../../../components/controls/Choices';
+import { Diagram } from '../../../components/diagrams/Diagram';
+import { PrintSheet } from '../../../components/sheets/PrintSheet';
+import { MarksTable } from '../../../components/wraps/MarksTable';
+import { useCopy } from '../../../hooks/useCopy';
+import { useCutMode } from '../../../hooks/useCutMode';
+import { useOpen } from '../../../hooks/useOpen';
+import { useBranch, useMiter } from '../../../hooks/useShapedCuts';
+import { countOf, STATION_COUNTS } from '../../../services/calc';
+import { drawWrapGuide } from '../../../services/drawing';
+import { markInWords, marksOf, wrapSteps, wrapSummary } from '../../../services/jobs';
+import { templateDocument, tilesOf } from '../../../services/print';
+import { Page } from '../../Page';
+
+const STATIONS = STATION_COUNTS.map((value, i) => ({
+  value,
+  text: i === 0 ? countOf(value, 'station') : String(value),
+  label: countOf(value, 'station'),
+  testID: `stations-${value}`,
+}));
+
+/** The tape marks for the miter or branch on the Cut tab. */
+export function MarksScreen() {
+  const [miter, branch] = [useMiter(), useBranch()];
+  const { state, edit, wrap, display } = useCutMode() === 'miter' ? miter : branch;
+  const copy = useCopy();
+  const printing = useOpen();
+  const { stations } = state;
+  if (!wrap) return <Page title="Marks" />;
+
+  const asText = () =>
+    [
+      wrap.title,
+      wrapSummary(wrap, display),
+      ...marksOf(wrap, stations).map((mark) => markInWords(mark, display)),
+      ...wrapSteps(wrap),
+    ].join('\n');
+  return (
+    <Page
+      title="Marks"
+      actions={
+        <>
+          <Button
+            silent
+            testID="copy-marks"
+            kind="quiet"
+            label="Copy"
+            onPress={() => copy(asText(), 'the marks')}
+          />
+          <Button
+            testID="print"
+            kind="quiet"
+            text="Print 1:1"
+            label="Print a full-size template"
+            onPress={printing.open}
+          />
+        </>
+      }
+      controls={
+        <Choices
+          look="segments"
+          label="Stations"
+          choices={STATIONS}
+          value={stations}
+          onChange={(count) => edit({ stations: count })}
+        />
+      }
+    >
+      <Section title={wrap.title}>
+        <Text variant="small" tone="muted">
+          {wrapSummary(wrap, display)}
+        </Text>
+        <Diagram height={150} draw={drawWrapGuide(wrap, stations)} />
+        <MarksTable wrap={wrap} stations={stations} />
+      </Section>
+      <Section title="How to lay it out">
+        {wrapSteps(wrap).map((step, i) => (
+          <Text key={step}>
+            {i + 1}. {step}
+          </Text>
+        ))}
+      </Section>
+      {printing.isOpen && (
+        <PrintSheet
+          title="Print a wrap template"
+          describe={(paper) =>
+            `Full size, on ${countOf(tilesOf(wrap, paper).length, 'page')}. Print at 100%, and check the scale bar with a tape.`
+          }
+          build={(paper) => templateDocument(wrap, stations, paper, display)}
+          onClose={printing.close}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { stationAngles } from './stations';
+import { radians } from './units';
+
+export const MIN_BRANCH_ANGLE = 30;
+
+/** A branch that sits on a header, their center lines meeting. */
+export interface Saddle {
+  headerOd: number;
+  /** The branch's inside diameter, or its outside one, whichever is to touch the header. */
+  branchDiameter: number;
+  angleDeg: number;
+}
+
+/**
+ * The cutback at each station, in inches. It is zero in the crotch, where the branch is shortest,
+ * and is measured from there toward the header. With R and r the two radii:
+ * (R − √(R² − r² sin² φ)) / sin θ + r (1 − cos φ) / tan θ.
+ * An 88 mm branch at 45° on a 114 mm header reaches 73.4 mm further at its side, and 88 at its heel.
+ */
+export function branchOrdinates({
+  headerOd,
+  branchDiameter,
+  angleDeg,
+  stations,
+}: Saddle & { stations: number }): number[] {
+  if (!(branchDiameter > 0 && branchDiameter <= headerOd))
+    throw new RangeError('A branch must be no larger than its header');
+  if (!(angleDeg >= MIN_BRANCH_ANGLE && angleDeg <= 90))
+    throw new RangeError('A branch angle must be 30° to 90°');
+
+  const [header, branch, lean] = [headerOd / 2, branchDiameter / 2, radians(90 - angleDeg)];
+  return stationAngles(stations).map((angle) => {
+    const fall = header - Math.sqrt(header ** 2 - (branch * Math.sin(angle)) ** 2);
+    return fall / Math.cos(lean) + branch * (1 - Math.cos(angle)) * Math.tan(lean);
+  });
+}

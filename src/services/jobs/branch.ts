@@ -1,0 +1,96 @@
+import {
+  answerOf,
+  branchOrdinates,
+  formatAngle,
+  formatFine,
+  incomplete,
+  invalid,
+  MIN_BRANCH_ANGLE,
+  ok,
+  reasonOf,
+  type Display,
+  type Result,
+  type Saddle,
+} from '../calc';
+import { scheduleName, sizeName, steelPipe, type Pipe } from '../catalog';
+import type { CalculatorStates } from '../store';
+import { chosenAngle } from './angleChoice';
+import { outsideDiameter, type Wrap } from './wrap';
+
+type BranchState = CalculatorStates['branch'];
+
+export interface Branch extends Saddle {
+  headerSize: string;
+  branchSize: string;
+  branchOd: number;
+  laidOutOn: BranchState['laidOutOn'];
+}
+
+/** The wall that comes off the branch's diameter: null until measured, undefined where none is listed. */
+function wallOf({ branchSize, schedule, laidOutOn, inputs }: BranchState) {
+  if (laidOutOn === 'outside') return 0;
+  if (schedule === 'measured' || !branchSize) return inputs.wall;
+  return steelPipe(branchSize).walls[schedule];
+}
+
+/** What is wrong with each input, so that the screen can say it beside that input. */
+export function branchFaults(state: BranchState, header: Pipe | null) {
+  const { branchSize } = state;
+  const branchOd = branchSize ? steelPipe(branchSize).od : 0;
+  const wall = wallOf(state);
+  const angleDeg = answerOf(chosenAngle(state));
+  const tooLarge = header && branchOd > steelPipe(header.size).od;
+  return {
+    header: reasonOf(outsideDiameter(header)),
+    branch: tooLarge
+      ? 'The branch is larger than its header'
+      : wall === undefined
+        ? 'That schedule has no wall listed in this size. Pick another, or measure it'
+        : undefined,
+    wall:
+      wall && branchSize && wall >= branchOd / 2
+        ? 'Wall must be less than half the branch’s diameter'
+        : undefined,
+    angle:
+      angleDeg && angleDeg < MIN_BRANCH_ANGLE ? 'Branch angle must be from 30° to 90°' : undefined,
+  };
+}
+
+export function solveBranch(state: BranchState, header: Pipe | null): Result<Branch> {
+  const fault = Object.values(branchFaults(state, header)).find(Boolean);
+  if (fault) return invalid(fault);
+  const { branchSize, laidOutOn } = state;
+  const wall = wallOf(state) ?? null;
+  const angleDeg = answerOf(chosenAngle(state));
+  if (!header || !branchSize || wall === null || !angleDeg) return incomplete;
+
+  const branchOd = steelPipe(branchSize).od;
+  const headerOd = steelPipe(header.size).od;
+  return ok({
+    headerSize: header.size,
+    headerOd,
+    branchSize,
+    branchOd,
+    branchDiameter: branchOd - 2 * wall,
+    laidOutOn,
+    angleDeg,
+  });
+}
+
+const layoutBasis = ({ laidOutOn, branchDiameter }: Branch, display: Display) =>
+  `Laid out on the branch’s ${laidOutOn} diameter, ${formatFine(branchDiameter, display)}`;
+
+export const wallName = ({ schedule }: BranchState) =>
+  `${schedule === 'measured' ? 'measured' : scheduleName(schedule)} wall`;
+
+export const branchWrap = (job: Branch, display: Display): Wrap => ({
+  title: `${sizeName(job.branchSize, display)} on ${sizeName(job.headerSize, display)}, ${formatAngle(job.angleDeg)} ${job.angleDeg === 90 ? 'tee' : 'lateral'}`,
+  detail: layoutBasis(job, display),
+  od: job.branchOd,
+  zeroAt:
+    job.angleDeg === 90
+      ? 'on top of the header, in line with it'
+      : 'in the crotch, the tight side of the joint',
+  howToCut: `Cut with the torch aimed at the pipe’s center, then ${job.laidOutOn === 'inside' ? 'bevel' : 'grind the inside edge to seat it'}.`,
+  ordinates: (stations) => branchOrdinates({ ...job, stations }),
+});
