@@ -1,6 +1,7 @@
 import { bestFitDecreasing } from 'bin-packer';
 
 import { lowerBoundOf } from './bound';
+import { fitInto } from './exhaustive';
 import { stickOf, type Item } from './packing';
 import { dropSticks, gatherLeftovers } from './search';
 
@@ -38,13 +39,18 @@ export function* planInSteps({ cuts, stick, kerf }: PlanRequest): Generator<void
     .filter(({ size }) => size <= capacity);
   if (items.length === 0) return { sticks: [], lowerBound: 0 };
 
-  const lowerBound = lowerBoundOf(
+  let lowerBound = lowerBoundOf(
     items.map(({ size }) => size),
     capacity,
   );
   yield;
   const greedy = bestFitDecreasing(items, ({ size }) => size, capacity).bins.map(stickOf);
-  const fewest = yield* dropSticks(greedy, capacity, lowerBound, workFor(items.length));
+  let fewest = yield* dropSticks(greedy, capacity, lowerBound, workFor(items.length));
+  if (fewest.length > lowerBound) {
+    const verdict = yield* fitInto(items, capacity, fewest.length - 1);
+    if (verdict === 'impossible') lowerBound = fewest.length;
+    else if (verdict !== 'unknown') fewest = verdict;
+  }
   const sticks = yield* gatherLeftovers(fewest, capacity, workFor(items.length) / 4);
   sticks.sort((a, b) => b.load - a.load);
 
