@@ -59,14 +59,15 @@ export function PageHeader({ title, children }: PropsWithChildren<{ title: strin
         label="Back"
         onPress={() => navigation.goBack()}
       />
-      <Title text={title} buttons={children ? 3 : 1} />
-      {children}
+      <Title text={title} buttons={children ? 4 : 1} />
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.header },
+  actions: { flexDirection: 'row', gap: SPACE.sm },
   hidden: { display: 'none' },
   title: { flex: 1, paddingLeft: SPACE.xs },
 });

@@ -4,7 +4,13 @@ import { Button } from './Button';
 import { Choices, type Choice } from './Choices';
 import { Row } from './Row';
 import { angleText, FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
-import { chosenAngle, exactAngle, typedAngle, type AngleChoice } from '../../services/jobs';
+import {
+  chosenAngle,
+  exactAngle,
+  isCustom,
+  typedAngle,
+  type AngleChoice,
+} from '../../services/jobs';
 import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { FieldRow } from '../fields/FieldRow';
@@ -34,7 +40,7 @@ export function AngleChips({
 }: Props) {
   const [justChosen, setJustChosen] = useState(false);
   const { angleDeg, angleMode, angleText: text } = choice;
-  const custom = angleMode !== 'stock' || !angles.includes(angleDeg);
+  const custom = isCustom(choice, angles);
   const fromRun = angleMode === 'run' && runField;
   const problem = fromRun ? undefined : (reasonOf(chosenAngle(choice)) ?? error);
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
 
 import { useGlovedPress } from '../../hooks/useGlovedPress';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -7,8 +7,10 @@ import { spoken } from '../../services/calc';
 import { SIZE } from '../../services/theme';
 
 export interface TouchableProps extends Pick<ViewProps, 'style' | 'testID'> {
-  /** What a screen reader says. Nothing tappable can be made without it. */
+  /** What a screen reader says, which takes in all that is written on it. Nothing tappable goes without. */
   label: string;
+  /** A shorter thing to say, where the label has the same value in several forms. */
+  summary?: string;
   hint?: string;
   role?: 'button' | 'radio' | 'checkbox' | 'tab';
   selected?: boolean;
@@ -20,9 +22,16 @@ export interface TouchableProps extends Pick<ViewProps, 'style' | 'testID'> {
   onLongPress?(): void;
 }
 
+function accessibleName(label: string, summary?: string) {
+  if (Platform.OS !== 'web') return spoken(summary ?? label);
+  // A browser's voice control finds a control by its text as written (WCAG 2.5.3).
+  return summary ? `${spoken(summary)}. Shown as ${label}` : label;
+}
+
 /** Everything tappable: at least 48 pt, spoken, felt, visibly pressed, and tolerant of gloves. */
 export function Touchable({
   label,
+  summary,
   hint,
   role = 'button',
   selected = false,
@@ -50,7 +59,7 @@ export function Touchable({
       {...handlers}
       testID={testID}
       role={role}
-      aria-label={spoken(label)}
+      aria-label={accessibleName(label, summary)}
       accessibilityHint={hint}
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}

@@ -17,7 +17,6 @@ import {
   type PipeGroup,
 } from '../../services/cutlist';
 import { LongList } from '../content/LongList';
-import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 
@@ -59,13 +58,8 @@ const PieceRow = memo(function PieceRow({
         amount={pieceAmount(piece, display)}
         ticked={ticked}
         onTick={(cut) => tick(piece, cut)}
-      >
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </TickRow>
+        detail={detail}
+      />
       <Button
         testID={`edit-piece-${piece.number}`}
         icon="edit"

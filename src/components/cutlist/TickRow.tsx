@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -12,26 +11,20 @@ interface Props {
   testID: string;
   title: string;
   amount: string;
+  detail?: string;
   ticked: boolean;
   onTick(ticked: boolean): void;
 }
 
 /** A length in large type that a tap ticks off. */
-export function TickRow({
-  testID,
-  title,
-  amount,
-  ticked,
-  onTick,
-  children,
-}: PropsWithChildren<Props>) {
+export function TickRow({ testID, title, amount, ticked, onTick, detail }: Props) {
   const styles = useStyles();
   const { columnWidth } = useMetrics();
   return (
     <Touchable
       role="checkbox"
       testID={testID}
-      label={`${title}, ${amount}`}
+      label={[title, amount, detail].filter(Boolean).join(', ')}
       selected={ticked}
       onPress={() => onTick(!ticked)}
       style={styles.row}
@@ -51,7 +44,11 @@ export function TickRow({
             {amount}
           </Text>
         </View>
-        {children}
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );

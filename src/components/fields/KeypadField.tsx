@@ -21,7 +21,7 @@ const MAX_SHOWN = 20;
 
 /** A number edited on the app's own keypad. A tap opens the keypad, and a long press pastes. */
 export function KeypadField({ field }: { field: Field }) {
-  const { id, label, source, scale, measure, placeholder = 'Tap to enter' } = field;
+  const { id, label, source, scale, measure, placeholder } = field;
   const fieldStyles = useFieldStyles();
   const display = useDisplay();
   const keypad = useKeypad();
@@ -36,13 +36,15 @@ export function KeypadField({ field }: { field: Field }) {
 
   const [typed, small] = previewDraft(entry?.draft ?? startDraft(measure, scale), scale, display);
   const large = typed.length > MAX_SHOWN ? `…${typed.slice(-MAX_SHOWN)}` : typed;
+  const rest = large ? ` ${small}` : (placeholder ?? (entry ? ' ' : 'Tap to enter'));
   const title = source ? `${label} · ${source}` : label;
   const invalid = Boolean(entry?.problem ?? field.error);
 
   return (
     <Touchable
       testID={`field-${id}`}
-      label={[title, large || 'empty', entry && 'editing', invalid && 'invalid']
+      label={`${title} ${large}${rest}`}
+      summary={[title, large || 'empty', entry && 'editing', invalid && 'invalid']
         .filter(Boolean)
         .join(', ')}
       hint="Opens the keypad. A long press pastes."
@@ -59,7 +61,7 @@ export function KeypadField({ field }: { field: Field }) {
       <Text variant="title" maxScale={CONTROL_SCALE}>
         {large}
         <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} style={styles.small}>
-          {large ? ` ${small}` : entry ? ' ' : placeholder}
+          {rest}
         </Text>
       </Text>
     </Touchable>

@@ -11,7 +11,7 @@ import { Touchable } from '../controls/Touchable';
 
 const NAMED: Record<string, [text: string, label?: string]> = {
   clear: ['Clear'],
-  feet: ["ft '", 'Feet'],
+  feet: ["ft '", 'Feet, ft'],
   sep: ['–', 'Separator'],
   back: ['', 'Backspace'],
   dot: ['.', 'Decimal point'],

@@ -1,6 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
 
 import { Keys } from './Keys';
 import { useTyping } from '../../contexts/KeypadContext';
@@ -18,8 +17,9 @@ export function KeypadSheet() {
   const sheet = useRef<BottomSheet>(null);
   const typing = useTyping();
   const hand = useAppState((state) => state.settings.hand);
-  const { keypadHeight, innerWidth, controlsWidth, twoPanes } = useMetrics();
-  const side = !twoPanes ? 'center' : hand === 'left' ? 'flex-start' : 'flex-end';
+  const { keypadHeight, width, innerWidth, controlsWidth, twoPanes } = useMetrics();
+  const across = !twoPanes ? 0.5 : hand === 'left' ? 0 : 1;
+  const marginLeft = (width - innerWidth) / 2 + (innerWidth - controlsWidth) * across;
 
   useEffect(() => {
     if (typing) sheet.current?.expand();
@@ -32,6 +32,7 @@ export function KeypadSheet() {
       index={-1}
       // Otherwise it sits in a clipping box that a browser scrolls when a key takes focus.
       detached
+      style={{ width: controlsWidth, marginLeft }}
       snapPoints={[keypadHeight]}
       animationConfigs={SLIDE}
       enableDynamicSizing={false}
@@ -42,13 +43,7 @@ export function KeypadSheet() {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      {typing && (
-        <View style={{ width: innerWidth, alignSelf: 'center' }}>
-          <View style={{ width: controlsWidth, alignSelf: side }}>
-            <Keys />
-          </View>
-        </View>
-      )}
+      {typing && <Keys />}
     </BottomSheet>
   );
 }

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PADDING } from './fitCard';
 import { LengthCard } from './LengthCard';
 import { useCardStyles } from './ResultCard';
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
-import { answerOf, type Cut, type Result } from '../../services/calc';
+import { answerOf, formatLength, type Cut, type Result } from '../../services/calc';
 import { pieceFrom, type CutOrigin } from '../../services/jobs';
-import { SIZE, SPACE } from '../../services/theme';
+import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
 import { AddToListButton } from '../cutlist/AddToListButton';
 
@@ -20,13 +21,16 @@ export function CutCard({ result, origin }: { result: Result<Cut>; origin: CutOr
   if (result.status === 'invalid') return <NoPipeLeft reason={result.reason} />;
 
   const cut = answerOf(result);
+  const beside = size.width - SIZE.target - SPACE.xs;
+  const tooLong =
+    cut && textWidth(formatLength(cut.length, display), 'result') > beside - 2 * PADDING;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { width: size.width }]}>
       <AddToListButton
         disabled={!cut}
         onPress={() => cut && add(pieceFrom(cut, origin, display))}
       />
-      <CardSizeContext value={{ ...size, width: size.width - SIZE.target - SPACE.xs }}>
+      <CardSizeContext value={{ ...size, width: tooLong ? size.width : beside }}>
         <LengthCard name="cut" label="Cut Length" tone="onCut" inches={cut?.length} />
       </CardSizeContext>
     </View>
@@ -56,4 +60,6 @@ function NoPipeLeft({ reason }: { reason: string }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.xs },
+});

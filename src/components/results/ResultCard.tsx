@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from './Badge';
+import { fitCard, GAP, PADDING } from './fitCard';
 import { useCardSize } from '../../contexts/CardSizeContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
-import { RADIUS, SIZE, textWidth, type Tone } from '../../services/theme';
+import { RADIUS, SIZE, type Tone } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
-
-const PADDING = 10;
-const GAP = 6;
 
 interface Props {
   name: string;
@@ -32,15 +30,14 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const yellow = tone === 'onCut';
   const smallTone = yellow ? tone : 'muted';
   const main = shown?.main ?? '—';
-  const other = shown?.other ? ` · ${shown.other}` : '';
-  const inner = width - 2 * PADDING;
-  const captionWidth = Math.max(
-    textWidth(label, 'label'),
-    textWidth((shown?.decimal ?? '') + other, 'small'),
+  const { variant, smallLine: arrangement } = fitCard(
+    { label, badge: Boolean(letter), main, shown, hero: height === 'hero' },
+    width,
+    textScale,
   );
-  const room = (inner - GAP - (letter ? SIZE.badge + GAP : 0)) / textScale - captionWidth;
-  const variant = height === 'hero' && textWidth(main, 'hero') <= room ? 'hero' : 'result';
-  const long = textWidth(main, variant) > room;
+  const long = arrangement === 'below';
+  const other = shown?.other ? `${arrangement === 'stacked' ? '\n' : ' · '}${shown.other}` : '';
+  const small = shown && shown.decimal + other;
 
   const smallLine = shown && (
     <Text variant="small" tone={smallTone} style={long && styles.below}>
@@ -55,7 +52,8 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
     <Touchable
       silent
       testID={`result-${name}`}
-      label={`${label}, ${shown ? main : 'no result yet'}`}
+      summary={`${label}, ${shown ? main : 'no result yet'}`}
+      label={[letter, label, ...(long ? [main, small] : [small, main])].filter(Boolean).join(' ')}
       hint="Copies it. A long press copies the decimal."
       onPress={() => shown && copy(shown.main)}
       onLongPress={() => shown && copy(shown.decimal)}
@@ -80,7 +78,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
         testID={`result-${name}-main`}
         variant={variant}
         tone={tone}
-        fit={inner}
+        fit={width - 2 * PADDING}
         style={styles.main}
       >
         {main}

@@ -57,7 +57,11 @@ function Tab({
       <View collapsable={false} style={[styles.pill, selected && styles.selected]}>
         <Icon name={tab} tone={selected ? 'onCut' : 'muted'} size={22} />
       </View>
-      <Text variant="small" tone={selected ? 'ink' : 'muted'} maxScale={columnWidth / 290}>
+      <Text
+        variant="small"
+        tone={selected ? 'ink' : 'muted'}
+        maxScale={Math.min(columnWidth / 290, 1.6)}
+      >
         {TITLES[tab]}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ export function spoken(text: string): string {
     .replace(/″/g, ' inches')
     .replace(/in\/ft/g, 'inches per foot')
     .replace(/\bmm\b/g, 'millimeters')
-    .replace(/\b1:(?=[\dN])/g, '1 in ')
+    .replace(/\b1:(?=[\dN])(?!1\b)/g, '1 in ')
     .replace(/½/g, ' and a half')
     .replace(/°/g, ' degrees')
     .replace(/−/g, 'minus ')

@@ -68,15 +68,15 @@ export function shortName(fitting: EndFitting): string {
   }
 }
 
-/** `2″ LR 90`. */
-export const sizedName = (fitting: EndFitting, display: Display) =>
-  'size' in fitting
+/** `2″ LR 90`, leaving out a size that is already `known`. */
+export const sizedName = (fitting: EndFitting, display: Display, known?: string) =>
+  'size' in fitting && fitting.size !== known
     ? `${sizeName(fitting.size, display)} ${shortName(fitting)}`
     : shortName(fitting);
 
 /** `2″ LR 90 · 1/8″ gap`. */
-export const endName = ({ fitting, gap }: Omit<End, 'takeout'>, display: Display) =>
-  [sizedName(fitting, display), gapName(jointOf(fitting), gap, display)]
+export const endName = ({ fitting, gap }: Omit<End, 'takeout'>, display: Display, known?: string) =>
+  [sizedName(fitting, display, known), gapName(jointOf(fitting), gap, display)]
     .filter(Boolean)
     .join(' · ');
 

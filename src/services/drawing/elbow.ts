@@ -44,7 +44,7 @@ export const drawElbow =
 
     const strokes = [
       { ...shape(band(turn, Math.PI / 2), 'key'), tone: 'outline' as const },
-      shape(band(0, turn), 'cut', 0.45),
+      shape(band(0, turn), 'cut', 0.3),
       guide([at(-0.5, 0), center, at(-0.5, turn)]),
       guide([move(foot, UP, takeout * scale), move(at(0, 0), UP, takeout * scale)]),
       line([foot, move(foot, UP, takeout * scale)], 'ink', 2),

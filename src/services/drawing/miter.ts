@@ -45,8 +45,7 @@ export const drawMiter =
         const from = joints[i] ?? to;
         return shape(
           [from.throat, to.throat, to.heel, from.heel].map(place),
-          'cut',
-          i % 2 ? 0.55 : 1,
+          i % 2 ? 'cutPale' : 'cut',
         );
       }),
       guide(joints.map((joint) => place(joint.center))),

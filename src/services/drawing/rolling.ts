@@ -26,7 +26,7 @@ export const drawRolling =
       move(move(move([0, 0], ALONG, along * run), ACROSS, across * roll), UP, up * set);
     const { place, scale } = fit(
       [corner(0, 0, 0), corner(1, 0, 0), corner(1, 1, 0), corner(0, 1, 1)],
-      inset(frame, [8, 74, 14, STUB + 8]),
+      inset(frame, [8, 74, 24, STUB + 8]),
     );
     const at = (along: number, across: number, up: number) => place(corner(along, across, up));
     const [start, foot, side, end] = [at(0, 0, 0), at(1, 0, 0), at(1, 1, 0), at(1, 1, 1)];
@@ -58,13 +58,14 @@ export const drawRolling =
       : 'A rolling offset: travel is the diagonal of a box whose edges are the set, the roll and the run.';
 
     return compose(frame, description, strokes, [
+      job && { text: `Rolled ${rolled}`, tone: 'offset', at: [foot[0] + 76, foot[1] + 14] },
       letter('T', travelAt, 'travel'),
       letter('O', offsetAt, 'offset'),
       letter('R', runAt, 'run'),
       label(job ? `Set ${length(set)}` : 'Set', between(side, end, 0.35), RIGHT),
       label(job ? `Roll ${length(roll)}` : 'Roll', between(foot, side, 0.7), [1, 0.5]),
       job && label(formatAngle(job.angleDeg), start, [-0.4, 1]),
-      job && label(rolled, foot, [1, 0.3], 'offset'),
+
       job && ifRoom(label(length(job.travel), travelAt, [-0.5, -1], 'travel')),
       job && ifRoom(label(length(run), runAt, [-0.5, 1], 'run')),
       job && ifRoom(label(length(job.offset), offsetAt, RIGHT, 'offset')),

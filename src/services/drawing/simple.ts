@@ -92,13 +92,13 @@ export const drawRack =
     return compose(frame, description, strokes, [
       letter('T', travelAt, 'travel'),
       letter('N', move(under(0), LEFT, 18), 'offset'),
-      label(`Spread ${length(spread)}`, between(...spreadLine), LEFT),
       label(
         `2nd ${length(advance)} · 3rd ${length(2 * advance)}`,
         move(under(0), DOWN, 3),
         [1, 1],
         'offset',
       ),
+      label(`Spread ${length(spread)}`, between(...spreadLine), LEFT),
       ifRoom(
         label(
           `${length(job.travel)} at ${formatAngle(job.angleDeg)}`,

@@ -79,7 +79,7 @@ export const drawUnwrapped =
       frame,
       'The cut unwrapped, with the same station numbers as the table.',
       [
-        shape(curve.map(place), 'cut', 0.6),
+        shape(curve.map(place), 'cut'),
         hairline(
           marks.flatMap(({ around, ordinate }) => [
             place([around, 0]),

@@ -1,4 +1,4 @@
-import { answerOf, MAX_TEXT, ok, parseAngle, type Result } from '../calc';
+import { answerOf, FITTING_ANGLES, MAX_TEXT, ok, parseAngle, type Result } from '../calc';
 import type { CalculatorStates } from '../store';
 
 /** What the angle chips and the Custom field hold. */
@@ -6,6 +6,9 @@ export type AngleChoice = Pick<CalculatorStates['rolling'], 'angleDeg' | 'angleM
 
 export const chosenAngle = ({ angleDeg, angleText }: AngleChoice): Result<number> =>
   angleText === null ? ok(angleDeg) : parseAngle(angleText);
+
+export const isCustom = ({ angleDeg, angleMode }: AngleChoice, chips = FITTING_ANGLES) =>
+  angleMode !== 'stock' || !chips.includes(angleDeg);
 
 /** An angle from a chip or from another calculator. One that has no chip shows under Custom. */
 export const exactAngle = (angleDeg: number): AngleChoice => ({

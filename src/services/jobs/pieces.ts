@@ -13,7 +13,7 @@ export function pieceFrom(cut: Cut, { pipe, fittings }: CutOrigin, display: Disp
   const [a, b] = cut.ends.map(({ takeout, gap }, i) => {
     const fitting = fittings[i];
     return fitting
-      ? endName({ fitting, gap }, display)
+      ? endName({ fitting, gap }, display, pipe?.size)
       : `${formatLength(takeout, display)} takeout`;
   });
   return {

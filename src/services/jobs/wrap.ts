@@ -26,13 +26,11 @@ export const girthOf = ({ od }: Wrap) => Math.PI * od;
 export const depthOf = (wrap: Wrap, stations: number) => Math.max(...wrap.ordinates(stations));
 
 export const marksOf = (wrap: Wrap, stations: number): Mark[] =>
-  wrap
-    .ordinates(stations)
-    .map((ordinate, station) => ({
-      station,
-      ordinate,
-      around: (girthOf(wrap) * station) / stations,
-    }));
+  wrap.ordinates(stations).map((ordinate, station) => ({
+    station,
+    ordinate,
+    around: (girthOf(wrap) * station) / stations,
+  }));
 
 /** The whole cut unwrapped, as [around, ordinate] points that end back at station 0. */
 export const curveOf = (wrap: Wrap, points: number): [number, number][] => [

@@ -12,6 +12,7 @@ const light = {
   travel: '#8A3200',
   run: '#3A3EA6',
   cut: '#FFCB26',
+  cutPale: '#FFE493',
   onCut: '#14181C',
   error: '#A01414',
   danger: '#A01414',

@@ -34,7 +34,7 @@ export function measureViewport(viewport: Viewport) {
   const safeWidth = Math.min(width - insets.left - insets.right, SIZE.content);
   // Six 48 pt chips must fit across a 320 pt phone.
   const narrow = safeWidth < 350;
-  const gutter = narrow ? SPACE.xs : safeWidth < 380 ? SPACE.sm : SPACE.md;
+  const gutter = narrow ? SPACE.xs : safeWidth < 380 ? 6 : SPACE.md;
   const twoPanes = safeWidth >= 720 && width > height;
   const innerWidth = safeWidth - 2 * gutter;
   const columnWidth = Math.min(innerWidth, SIZE.column);

@@ -9,7 +9,7 @@ export const TYPE = {
   label: { fontFamily: FONT.bold, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: FONT.semiBold, fontSize: 16, lineHeight: 23 },
   tag: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 18 },
-  small: { fontFamily: FONT.semiBold, fontSize: 13, lineHeight: 17 },
+  small: { fontFamily: FONT.semiBold, fontSize: 13, lineHeight: 16 },
 };
 
 export type Variant = keyof typeof TYPE;

@@ -54,7 +54,7 @@ export function MarksScreen() {
             testID="print"
             kind="quiet"
             text="Print 1:1"
-            label="Print a full-size template"
+            label="Print 1:1 template"
             onPress={printing.open}
           />
         </>
