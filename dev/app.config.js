@@ -1,0 +1,17 @@
+const {
+  name,
+  slug,
+  platforms,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+} = require('../app.config');
+
+module.exports = {
+  name: `${name} samples`,
+  slug,
+  platforms,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+};

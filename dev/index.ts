@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { ScenarioPicker } from './ScenarioPicker';
+
+registerRootComponent(ScenarioPicker);
