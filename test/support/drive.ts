@@ -21,6 +21,16 @@ export function drive(page, url) {
       tap('pipe', `family-${family}`, `size-${size}`, ...more, 'sheet-done'),
     stored: (key) => page.evaluate((name) => localStorage.getItem(name), key),
 
+    /** Waits until the page has stopped changing. */
+    async settle() {
+      let [before, now] = ['', await page.content()];
+      while (now !== before) {
+        await page.waitForTimeout(120);
+        await page.evaluate('new Promise(requestAnimationFrame)');
+        [before, now] = [now, await page.content()];
+      }
+    },
+
     /** Opens the app over the given storage, and nothing else. Text is stored as it is. */
     async openWith(records) {
       await page.goto(`${url}icon-192.png`);

@@ -18,3 +18,21 @@ export const fittings = (count, each = (_i) => ({})) => ({
     })),
   },
 });
+
+export const cutList = (count, each = (_i) => ({})) => ({
+  cutlist: {
+    nextNumber: count + 1,
+    stock: {},
+    planned: [],
+    pieces: Array.from({ length: count }, (_, i) => ({
+      number: i + 1,
+      name: '',
+      length: 12 + ((i * 737) % 2112) / 16,
+      pipe: { family: 'butt-weld', size: '2' },
+      ends: 'LR 45 · 1/8″ gap, both ends',
+      equation: '28-5/16 − 1-3/8 − 1-3/8 − 1/8 − 1/8 = 25-5/16″',
+      copies: ['uncut'],
+      ...each(i),
+    })),
+  },
+});

@@ -1,0 +1,98 @@
+import { expect, test } from '../support/e2e';
+import { layoutFaults } from '../support/layoutFaults';
+import { pipe, tab } from '../support/records';
+import { takeTour, TOURS } from '../support/scenes';
+
+const DEVICES = [
+  [320, 568, { top: 20, bottom: 0 }],
+  [360, 640, { top: 24, bottom: 48 }],
+  [390, 844, { top: 47, bottom: 34 }],
+  [768, 1024, { top: 24, bottom: 20 }],
+  [1280, 720, { top: 0, bottom: 0 }],
+];
+
+async function emulate(page, [width, height, insets], textScale = 1) {
+  const cdp = await page.context().newCDPSession(page);
+  await page.setViewportSize({ width, height });
+  await cdp.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+}
+
+for (const device of DEVICES) {
+  for (const textScale of [1, 2]) {
+    const [width, height, insets] = device;
+    test(`every screen fits ${width}×${height} at ${textScale * 100}% text`, async ({
+      app,
+      page,
+    }) => {
+      test.slow();
+      await emulate(page, device, textScale);
+      const faults = [];
+      for (const [name, tour] of Object.entries(TOURS)) {
+        await takeTour(app, tour, async (stop) => {
+          faults.push(
+            ...(await page.evaluate(layoutFaults, insets)).map(
+              (fault) => `${name}, ${stop}: ${fault}`,
+            ),
+          );
+        });
+      }
+      expect(faults).toEqual([]);
+    });
+  }
+}
+
+test('results grow with the text size', async ({ app, page }) => {
+  await emulate(page, DEVICES[2], 2);
+  await app.openWith(tab('rolling', { set: 12, roll: 16 }));
+  await expect(app.result('run')).toHaveCSS('font-size', '80px');
+});
+
+test('at 360×640 the keypad covers neither the results nor the field', async ({ app, page }) => {
+  await emulate(page, DEVICES[1]);
+  await app.openWith(pipe('butt-weld', '2', { rootGap: 1 / 8 }));
+  await app.tap('field-set', 'key-1', 'key-2', 'key-next', 'key-1', 'key-6');
+  await expect(app.result('cut')).toHaveText('25-5/16″');
+  const keypad = await app.get('keypad').boundingBox();
+  for (const id of ['result-trueOffset-main', 'result-cut-main', 'add-to-list', 'field-roll']) {
+    await expect(app.get(id)).toBeInViewport({ ratio: 0.95 });
+    const { y, height } = await app.get(id).boundingBox();
+    expect(y + height).toBeLessThanOrEqual(keypad.y);
+  }
+});
+
+test('at 390×844 no calculator scrolls', async ({ app, page }) => {
+  await emulate(page, DEVICES[2]);
+  await app.openWith({
+    ...pipe('butt-weld', '2'),
+    ...tab('rolling', { set: 12, roll: 16 }),
+    ...tab('simple', { offset: 12, spread: 8 }),
+  });
+  for (const id of [
+    'angle-30',
+    'tab-simple',
+    'tab-grade',
+    'tab-cut',
+    'mode-elbow',
+    'mode-miter',
+    'welds-3',
+    'mode-branch',
+  ]) {
+    await app.tap(id);
+    await expect(app.get('diagram')).toBeVisible();
+    expect(
+      await app.get('results').evaluate((view) => view.scrollHeight - view.clientHeight),
+      id,
+    ).toBe(0);
+  }
+});
+
+test('a desktop puts the controls beside the results', async ({ app, page }) => {
+  await emulate(page, DEVICES[4]);
+  await app.settle();
+  const [results, field] = [
+    await app.get('results').boundingBox(),
+    await app.get('field-set').boundingBox(),
+  ];
+  expect(field.x).toBeGreaterThan(results.x + results.width);
+});

@@ -1,0 +1,23 @@
+import { expect, test } from '@playwright/test';
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { expo } from '../../scripts/expo';
+
+const OUT = 'build/bundles';
+
+test('all three bundles export, and hold only the app and its libraries', () => {
+  expo(['export', '--platform', 'all', '--source-maps', '--output-dir', OUT]);
+
+  for (const platform of ['ios', 'android', 'web']) {
+    const folder = `${OUT}/_expo/static/js/${platform}`;
+    const ownFiles = readdirSync(folder)
+      .filter((file) => file.endsWith('.map'))
+      .flatMap((file) => JSON.parse(readFileSync(`${folder}/${file}`, 'utf8')).sources)
+      .filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
+    expect(ownFiles, platform).toContain('/src/services/device/expo/haptics.ts');
+    expect(ownFiles.filter((source) => !source.startsWith('/src/')).sort(), platform).toEqual([
+      '/index.ts',
+      '/package.json',
+    ]);
+  }
+});

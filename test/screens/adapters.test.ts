@@ -1,0 +1,32 @@
+import { setStringAsync } from 'expo-clipboard';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { printAsync } from 'expo-print';
+import { Platform } from 'react-native';
+
+import { clipboard } from '../../src/services/device/expo/clipboard';
+import { haptics } from '../../src/services/device/expo/haptics';
+import { printer } from '../../src/services/device/expo/printer';
+
+jest.mock('expo-clipboard');
+jest.mock('expo-haptics');
+jest.mock('expo-print');
+
+test('a key tap uses the haptic that needs no permission', async () => {
+  await haptics.tap('light');
+  const calls = [impactAsync.mock.calls, performAndroidHapticsAsync.mock.calls];
+  expect(calls).toEqual(Platform.OS === 'android' ? [[], [['keyboard-tap']]] : [[['light']], []]);
+});
+
+test('a copy stays on this device, and a false from the clipboard is a failure', async () => {
+  setStringAsync.mockResolvedValue(false);
+  await expect(clipboard.copy('3″')).rejects.toThrow();
+  expect(setStringAsync).toHaveBeenCalledWith('3″', { ios: { localOnly: true } });
+});
+
+test('a canceled print is no failure, and any other refusal is', async () => {
+  printAsync
+    .mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' })
+    .mockRejectedValueOnce(new Error('Jammed'));
+  await expect(printer.print({ html: '' })).resolves.toBeUndefined();
+  await expect(printer.print({ html: '' })).rejects.toThrow('Jammed');
+});

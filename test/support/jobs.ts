@@ -1,0 +1,124 @@
+import { keysFor } from './keys';
+import { pipe } from './records';
+
+/** Test ids to tap, with what is typed on the keypad in brackets. */
+const taps = (script) =>
+  script.match(/\[.*?\]|\S+/g).flatMap((step) => (step.startsWith('[') ? keysFor(step) : step));
+
+const ROLL = 'field-set [12] key-next [16]';
+const ODD_ANGLE = `pipe size-6 gap-1/8 sheet-done angle-custom angle-from-run ${ROLL} key-next [30] key-done`;
+const METRIC = { settings: { lengths: 'mm' } };
+const MITER = 'tab-cut mode-miter pipe size-6 sheet-done';
+const LATERAL =
+  'tab-cut mode-branch pipe size-4 sheet-done branch branch-size-3 sheet-done open-marks';
+
+/** Worked jobs, from launch. The browser tests check each answer, and the benchmark counts the taps. */
+export const JOBS = [
+  { name: 'Rolling offset', taps: taps(ROLL), shows: { 'result-travel-main': '28-5/16″' } },
+  {
+    name: 'Rolling cut, pipe remembered',
+    records: pipe('butt-weld', '2', { rootGap: 1 / 8 }),
+    taps: taps(ROLL),
+    shows: { 'result-cut-main': '25-5/16″' },
+  },
+  {
+    name: 'Rolling cut, 2″ butt-weld',
+    taps: taps(`pipe size-2 gap-1/8 sheet-done ${ROLL}`),
+    shows: { 'result-cut-main': '25-5/16″' },
+  },
+  {
+    name: 'Simple cut, 4″ butt-weld',
+    taps: taps('tab-simple pipe size-4 gap-1/8 sheet-done field-offset [12]'),
+    shows: { 'result-cut-main': '11-3/4″' },
+  },
+  {
+    name: 'Simple cut, 1″ threaded',
+    taps: taps('tab-simple pipe family-threaded-150 size-1 sheet-done field-offset [8]'),
+    shows: { 'result-cut-main': '10-7/16″' },
+  },
+  {
+    name: 'Simple cut, 3″ PVC at 22½°',
+    taps: taps('tab-simple pipe family-pvc-dwv size-3 sheet-done angle-22.5 field-offset [10]'),
+    shows: { 'result-cut-main': '24-1/2″' },
+  },
+  {
+    name: 'Cut between two socket-weld 90s',
+    taps: taps(
+      'tab-cut calc-A family-socket-weld-3000 fitting-90 size-1 same-both-ends field-travel [24]',
+    ),
+    shows: { 'result-cut-main': '22-1/8″', equation: '24 − 7/8 − 7/8 − 1/16 − 1/16 = 22-1/8″' },
+  },
+  {
+    name: 'Angle from the run',
+    taps: taps(ODD_ANGLE),
+    shows: {
+      'result-angle-main': '33.7°',
+      'result-travel-main': '36-1/16″',
+      'result-cut-main': '30-3/8″',
+      diagram: '53.1° from plumb',
+      'nearest-stock': '30°, with a run of 34-5/8″',
+    },
+  },
+  {
+    name: 'Angle from the run, then elbow marks',
+    taps: taps(`${ODD_ANGLE} open-elbow`),
+    shows: {
+      'result-takeout-main': '2-3/4″',
+      'result-outerArc-main': '7-1/4″',
+      'result-centerArc-main': '5-5/16″',
+      'result-innerArc-main': '3-3/8″',
+    },
+  },
+  {
+    name: 'Parallel lines',
+    taps: taps('tab-simple field-offset [12] key-next [8]'),
+    shows: { 'result-advance-main': '3-5/16″', note: 'the third 6-5/8″' },
+  },
+  {
+    name: 'Drop from grade',
+    taps: taps("tab-grade preset-1/4 field-run [20']"),
+    shows: { 'result-drop-main': '5″' },
+  },
+  {
+    name: 'Run from drop',
+    taps: taps('tab-grade mode-run preset-1/4 field-drop [21]'),
+    shows: { 'result-run': "84'-0″" },
+  },
+  {
+    name: 'Hanger drops',
+    taps: taps("tab-grade preset-1/4 field-run [37'6] open-hangers field-spacing [4']"),
+    shows: { 'hanger-1': "4'-0″1″", 'hanger-9': "36'-0″9″", 'hanger-end': '9-3/8″' },
+  },
+  {
+    name: 'Rolling cut, DN50',
+    records: METRIC,
+    taps: taps('pipe size-2 gap-3mm sheet-done field-set [300] key-next [400]'),
+    shows: {
+      'result-travel-main': '707 mm',
+      'result-cut-main': '631 mm',
+      'result-cut': '631.3 mm · 24-7/8″',
+    },
+  },
+  {
+    name: '6″ 45° miter',
+    taps: taps(MITER),
+    shows: { 'result-angle-main': '22.5°', 'result-cutback-main': '1-3/8″' },
+  },
+  {
+    name: 'DN150 45° miter marks',
+    records: METRIC,
+    taps: taps(`${MITER} open-marks`),
+    shows: { 'station-4': '132 mm35 mm', 'station-8': '264 mm70 mm' },
+  },
+  {
+    name: '3″ on 4″ lateral marks',
+    taps: taps(LATERAL),
+    shows: { 'station-4': '2-3/4″2-3/8″', 'station-8': '5-1/2″3-1/16″' },
+  },
+  {
+    name: 'DN80 on DN100 lateral marks',
+    records: METRIC,
+    taps: taps(LATERAL),
+    shows: { 'station-8': '140 mm78 mm' },
+  },
+];

@@ -1,0 +1,143 @@
+import { cutList, fittings, pipe, tab } from './records';
+
+const LONG_NAME = 'Chilled water return to the west mechanical room mezzanine W';
+
+/** The longest values and names that a user is likely to have, all at once. */
+const CROWDED = {
+  ...tab('rolling', { set: 5727.8125, roll: 5729.9375, run: 9999.6875 }, { feet: ['set', 'roll'] }),
+  ...tab('simple', { offset: 4383.9375, spread: 1234.8125 }, { angleDeg: 22.5 }),
+  ...tab('grade', {
+    run: 11459.8125,
+    grade: 11.9375,
+    drop: 11400.3125,
+    spacing: 47.9375,
+    startHeight: 11999.9375,
+  }),
+  ...tab('miter', {}, { welds: 6, angleDeg: 90, stations: 32 }),
+  ...tab('branch', { wall: 0.594 }, { branchSize: '22', schedule: 'measured', angleDeg: 33.3 }),
+  ...pipe('butt-weld', '24', { rootGap: 3 / 32 }),
+  ...fittings(9, () => ({ name: LONG_NAME })),
+  ...cutList(4, (i) => ({
+    name: LONG_NAME,
+    length: i ? 107.8125 : 11459.8125,
+    copies: Array(i ? 1 : 1990).fill('uncut'),
+  })),
+};
+
+const MY_END = {
+  fitting: { kind: 'mine', name: LONG_NAME, joint: 'butt-weld' },
+  gap: 3 / 32,
+  pipe: null,
+};
+
+const crowded = (lastTab, lengths = 'feet') => ({
+  ...CROWDED,
+  ...tab(
+    'cut',
+    { travel: 11999.33, takeoutA: 123.8125, takeoutB: 415.33 },
+    { travelFrom: 'rolling', endA: MY_END },
+  ),
+  settings: { lastTab, lengths, decimals: 3 },
+});
+
+/** Walks through every screen and sheet. Each tour is its stored records, then each stop's taps. */
+export const TOURS = {
+  fresh: [
+    {},
+    {
+      rolling: '',
+      keypad: 'field-set',
+      'empty list': 'key-done open-list',
+      'new piece': 'type-piece',
+      'piece keypad': 'field-length',
+      simple: 'key-done cancel back tab-simple',
+      grade: 'tab-grade',
+      cut: 'tab-cut',
+      elbow: 'mode-elbow',
+      miter: 'mode-miter',
+      branch: 'mode-branch',
+    },
+  ],
+  offsets: [
+    crowded('rolling'),
+    {
+      rolling: '',
+      sixteenths: 'field-roll key-16ths',
+      invalid: 'key-3 key-7 key-sep key-6',
+      reset: 'entry-cancel reset',
+      math: 'cancel show-equation',
+      pipe: 'sheet-done pipe',
+      'typed gap': 'gap-other',
+      'from run': 'key-done sheet-done angle-custom angle-from-run',
+      'run keypad': 'field-run',
+      rack: 'key-done tab-simple',
+      unlisted: 'pipe family-threaded-3000 size-1-1/4 sheet-done',
+      'my fittings': 'measure-takeout',
+      'fitting form': 'edit-fitting-1',
+    },
+  ],
+  grade: [
+    crowded('grade'),
+    {
+      drop: '',
+      grade: 'mode-grade',
+      run: 'mode-run',
+      hangers: 'open-hangers',
+      'hanger keypad': 'field-spacing',
+    },
+  ],
+  cut: [
+    crowded('cut'),
+    {
+      length: '',
+      keypad: 'field-takeoutA',
+      'no pipe left': 'key-done field-travel key-1 key-done',
+      calc: 'calc-B fitting-REDUCER',
+      elbow: 'sheet-done mode-elbow',
+      miter: 'mode-miter',
+      'miter marks': 'open-marks',
+      branch: 'back mode-branch',
+      'branch sheet': 'branch',
+      'branch marks': 'sheet-done open-marks',
+      print: 'print',
+    },
+  ],
+  list: [
+    crowded('rolling'),
+    { pieces: 'open-list', piece: 'edit-piece-1', plan: 'cancel view-plan', stock: 'stock' },
+  ],
+  metric: [
+    crowded('rolling', 'mm'),
+    {
+      keypad: 'field-set',
+      pipe: 'key-done pipe',
+      grade: 'sheet-done tab-grade',
+      marks: 'tab-cut mode-branch open-marks',
+    },
+  ],
+  reference: [
+    crowded('reference', 'inches'),
+    {
+      index: '',
+      takeout: 'reference-takeout',
+      rules: 'back reference-rules',
+      tables: 'back reference-tables',
+      pipe: 'back reference-pipe',
+      multipliers: 'back reference-multipliers',
+      slope: 'back reference-slope',
+      sixteenths: 'back reference-sixteenths',
+      settings: 'back open-settings',
+      about: 'open-about',
+    },
+  ],
+};
+
+export async function takeTour(app, [records, stops], atStop) {
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.openWith(records);
+  for (const [stop, taps] of Object.entries(stops)) {
+    await app.tap(...taps.split(' ').filter(Boolean));
+    await app.settle();
+    await atStop(stop);
+  }
+}

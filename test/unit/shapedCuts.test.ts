@@ -1,0 +1,104 @@
+import * as fc from 'fast-check';
+
+import { branchOrdinates, miter, miterOrdinates } from '../../src/services/calc';
+import { solveBranch, solveElbow } from '../../src/services/jobs';
+import { freshCalculator } from '../../src/services/store';
+import { angle, between } from '../support/arbitraries';
+
+const stations = fc.constantFrom(4, 8, 16, 32);
+const { sin, cos, tan, hypot, PI } = Math;
+
+test('every point of a branch cut, measured from the crotch toward the header, lies on both cylinders', () => {
+  fc.assert(
+    fc.property(
+      between(0.8, 24),
+      fc.oneof(fc.constant(1), between(0.05, 0.999)),
+      between(30, 90),
+      stations,
+      (headerOd, share, angleDeg, count) => {
+        const [R, r, lean] = [headerOd / 2, (headerOd * share) / 2, (angleDeg * PI) / 180];
+        // The header lies along x, and the branch rises toward +x, so the crotch is on its +x side.
+        const axis = [cos(lean), 0, sin(lean)];
+        const toCrotch = [sin(lean), 0, -cos(lean)];
+        const wrapLine = (R + r * cos(lean)) / sin(lean);
+        const ordinates = branchOrdinates({
+          headerOd,
+          branchDiameter: 2 * r,
+          angleDeg,
+          stations: count,
+        });
+        const misses = ordinates.flatMap((ordinate, i) => {
+          const round = (2 * PI * i) / count;
+          const [x, , z] = axis.map(
+            (along, k) => along * (wrapLine - ordinate) + toCrotch[k] * r * cos(round),
+          );
+          const y = r * sin(round);
+          return [hypot(y, z) - R, hypot(y, x * axis[2] - z * axis[0]) - r, Math.min(ordinate, 0)];
+        });
+        expect([ordinates.length, ordinates[0]]).toEqual([count, 0]);
+        expect(Math.max(...misses.map(Math.abs))).toBeLessThan(1e-9);
+      },
+    ),
+  );
+});
+
+test('every point of a miter lies in the one plane that halves its share of the turn', () => {
+  fc.assert(
+    fc.property(
+      between(0.8, 24),
+      angle,
+      fc.integer({ min: 1, max: 6 }),
+      stations,
+      (od, turnDeg, welds, count) => {
+        const { value } = miter({ od, turnDeg, welds, radius: 1000 });
+        const tilt = (turnDeg * PI) / 180 / welds / 2;
+        const misses = miterOrdinates(value, count).map(
+          (along, i) => along * cos(tilt) + (od / 2) * (cos((2 * PI * i) / count) - 1) * sin(tilt),
+        );
+        expect(Math.max(...misses.map(Math.abs))).toBeLessThan(1e-9);
+        if (welds > 1)
+          expect(value.pieces.middle.short).toBeCloseTo(2 * (1000 - od / 2) * tan(tilt), 9);
+      },
+    ),
+  );
+});
+
+test('a radius too tight to build is refused with the reason', () => {
+  expect(miter({ od: 6.625, turnDeg: 90, welds: 2, radius: 3 }).reason).toContain(
+    'cuts would cross',
+  );
+  expect(miter({ od: 6.625, turnDeg: 90, welds: 6, radius: 3.35 }).reason).toContain(
+    'no pipe is left',
+  );
+  expect(miter({ od: 6.625, turnDeg: 90, welds: 1, radius: 3 }).status).toBe('ok');
+});
+
+const header = (size, family = 'butt-weld') => ({ family, size });
+
+test.each([
+  [{ branchSize: '6' }, header('4'), 'larger than its header'],
+  [{ branchSize: '4', schedule: '160' }, header('3'), 'larger than its header'],
+  [{ branchSize: '22', schedule: '40' }, header('24'), 'no wall listed'],
+  [{ branchSize: '2', schedule: 'measured', inputs: { wall: 2 } }, header('4'), 'less than half'],
+  [{ branchSize: '2', angleDeg: 22.5 }, header('4'), 'from 30° to 90°'],
+  [{ branchSize: '2' }, header('4', 'copper'), 'No diameter is listed for copper'],
+])('a branch of %j on %j is refused', (state, pipe, cause) => {
+  expect(solveBranch({ ...freshCalculator('branch', 45), ...state }, pipe).reason).toContain(cause);
+});
+
+test.each([
+  ['inside', 3.068],
+  ['outside', 3.5],
+])('a 3″ branch laid out on its %s diameter is %d across', (laidOutOn, diameter) => {
+  const { value } = solveBranch(
+    { ...freshCalculator('branch', 45), branchSize: '3', laidOutOn },
+    header('4'),
+  );
+  expect(value.branchDiameter).toBeCloseTo(diameter, 9);
+});
+
+test('only a butt-weld elbow can be cut', () => {
+  expect(solveElbow(freshCalculator('elbow', 30), header('2', 'pvc-dwv')).reason).toContain(
+    'butt-weld',
+  );
+});
