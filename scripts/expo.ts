@@ -17,8 +17,9 @@ export function expo(args, { env = {}, ...options } = {}) {
 }
 
 /** Every address in the export is relative, so it can be served from any path. */
-export const exportWeb = (root, folder) =>
+export const exportWeb = (root, folder, options) =>
   expo(['export', '--platform', 'web', '--output-dir', folder], {
+    ...options,
     cwd: root,
     env: { WEB_BASE_URL: '.' },
   });

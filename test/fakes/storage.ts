@@ -1,11 +1,8 @@
+import { asStored } from '../support/records';
+
 /** Storage in memory. Set `onRead` or `onWrite` to make a call throw, stall or wait its turn. */
 export function fakeStorage(records = {}) {
-  const texts = new Map(
-    Object.entries(records).map(([key, value]) => [
-      key,
-      typeof value === 'string' ? value : JSON.stringify({ version: 1, ...value }),
-    ]),
-  );
+  const texts = new Map(asStored(records));
   const storage = {
     texts,
     writes: [],

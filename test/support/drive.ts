@@ -1,4 +1,5 @@
 import { tapsFor } from './keys';
+import { asStored } from './records';
 
 /** Works the web build by touch, through its test ids. */
 export function drive(page, url) {
@@ -9,6 +10,14 @@ export function drive(page, url) {
   const open = async () => {
     await page.goto(url);
     await get('tab-rolling').waitFor();
+  };
+  /** Replaces all that is stored, from a page of the same origin that does not run the app. */
+  const store = async (records) => {
+    await page.goto(`${url}metadata.json`);
+    await page.evaluate((entries) => {
+      localStorage.clear();
+      for (const [key, text] of entries) localStorage.setItem(key, text);
+    }, asStored(records));
   };
   return {
     page,
@@ -31,19 +40,7 @@ export function drive(page, url) {
       }
     },
 
-    /** Opens the app over the given storage, and nothing else. Text is stored as it is. */
-    async openWith(records) {
-      await page.goto(`${url}icon-192.png`);
-      await page.evaluate((entries) => {
-        localStorage.clear();
-        for (const [key, value] of entries) {
-          localStorage.setItem(
-            key,
-            typeof value === 'string' ? value : JSON.stringify({ version: 1, ...value }),
-          );
-        }
-      }, Object.entries(records));
-      await open();
-    },
+    store,
+    openWith: (records) => store(records).then(open),
   };
 }

@@ -36,3 +36,10 @@ export const cutList = (count, each = (_i) => ({})) => ({
     })),
   },
 });
+
+/** Records as [key, text] pairs. Text is stored as it is, so that it can be corrupt. */
+export const asStored = (records) =>
+  Object.entries(records).map(([key, value]) => [
+    key,
+    typeof value === 'string' ? value : JSON.stringify({ version: 1, ...value }),
+  ]);
