@@ -1,10 +1,10 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TabHeader } from './Header';
+import { ResultsPane, type Results } from './ResultsPane';
 import { Screen } from './Screen';
 import { budget, CARD_GAP } from './verticalBudget';
-import { Diagram } from '../components/diagrams/Diagram';
 import { FieldRow } from '../components/fields/FieldRow';
 import { ConfirmButton } from '../components/sheets/ConfirmButton';
 import { CardSizeContext } from '../contexts/CardSizeContext';
@@ -12,9 +12,8 @@ import { FieldOrderContext, useKeypadState } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
 import { useAppState, useAppStore } from '../contexts/StoreContext';
 import { useAnnounce } from '../hooks/useAnnounce';
-import type { Draw } from '../services/drawing';
 import type { CalculatorName, Field } from '../services/store';
-import { SIZE, SPACE } from '../services/theme';
+import { SPACE } from '../services/theme';
 
 /** A row of controls. Given only `fields`, it is those fields side by side. */
 export interface ControlRow {
@@ -24,18 +23,13 @@ export interface ControlRow {
   lines?: number;
 }
 
-interface Props {
+interface Props extends Results {
   tab: CalculatorName;
   title: string;
-  cards: ReactNode;
   cardCount: number;
-  /** The last card is the one that matters most, and stays in view when not all of them can. */
-  favorLastCard?: boolean;
-  notes?: ReactNode;
   noteLines?: number;
   /** The answer in a sentence, for a screen reader. */
   announcement: string | null;
-  draw: Draw;
   rows: ControlRow[];
   /** The switch between a tab's modes. It keeps its place above the tab bar, and hides with it. */
   modes?: ReactNode;
@@ -45,19 +39,16 @@ interface Props {
 export function CalculatorLayout({
   tab,
   title,
-  cards,
   cardCount,
-  favorLastCard,
-  notes,
   noteLines = 0,
   announcement,
-  draw,
   rows,
   modes,
+  ...results
 }: Props) {
   const store = useAppStore();
   const metrics = useMetrics();
-  const { twoPanes, controlsWidth, gap, keypadHeight, insets } = metrics;
+  const { twoPanes, controlsWidth, gap, insets } = metrics;
   const hand = useAppState((state) => state.settings.hand);
   const needs = rows.map(({ fields = [], lines = 1 }) => ({
     fieldIds: fields.map(({ id }) => id),
@@ -71,13 +62,6 @@ export function CalculatorLayout({
     metrics,
   );
   useAnnounce(announcement);
-
-  const results = useRef<ComponentRef<typeof ScrollView>>(null);
-  const showLastCard = () =>
-    typing && favorLastCard && results.current?.scrollToEnd({ animated: false });
-  useEffect(() => {
-    if (!typing) results.current?.scrollTo({ y: 0, animated: false });
-  }, [typing]);
 
   return (
     <Screen inTabs>
@@ -96,34 +80,12 @@ export function CalculatorLayout({
         style={
           twoPanes
             ? [styles.panes, hand === 'left' && styles.mirrored]
-            : [styles.stack, { gap: CARD_GAP }]
+            : [styles.stack, !header && insets.top === 0 && styles.offTheEdge]
         }
       >
-        <ScrollView
-          ref={results}
-          testID="results"
-          keyboardShouldPersistTaps="handled"
-          onLayout={showLastCard}
-          onContentSizeChange={showLastCard}
-          style={[
-            styles.results,
-            twoPanes && typing && { marginBottom: insets.bottom - keypadHeight },
-          ]}
-          contentContainerStyle={[
-            styles.resultsContent,
-            !header && insets.top === 0 && styles.offTheEdge,
-          ]}
-        >
-          <CardSizeContext value={{ width: cardWidth, height: cardHeight }}>
-            <View style={styles.answers}>
-              <View style={styles.cards}>{cards}</View>
-              {notes}
-            </View>
-          </CardSizeContext>
-          <View style={[styles.diagram, !typing && styles.keptInView]}>
-            <Diagram draw={draw} />
-          </View>
-        </ScrollView>
+        <CardSizeContext value={{ width: cardWidth, height: cardHeight }}>
+          <ResultsPane {...results} />
+        </CardSizeContext>
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
@@ -145,16 +107,10 @@ export function CalculatorLayout({
 }
 
 const styles = StyleSheet.create({
-  stack: { flex: 1 },
+  stack: { flex: 1, gap: CARD_GAP },
+  offTheEdge: { paddingTop: CARD_GAP },
   panes: { flex: 1, flexDirection: 'row', gap: SPACE.xl },
   mirrored: { flexDirection: 'row-reverse' },
-  results: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
-  resultsContent: { flexGrow: 1 },
-  offTheEdge: { paddingTop: CARD_GAP },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  answers: { gap: CARD_GAP },
-  diagram: { flexGrow: 1 },
-  keptInView: { minHeight: SIZE.diagram },
   controls: { flexGrow: 0, alignSelf: 'center' },
   controlsPane: { alignSelf: 'flex-end', flexShrink: 0, maxHeight: '100%' },
   hidden: { display: 'none' },

@@ -23,7 +23,7 @@ interface Needs {
  */
 export function budget({ cards, noteLines, rows, activeId }: Needs, metrics: Metrics) {
   const { safeHeight, keypadHeight, insets, textScale, gap, twoPanes, resultsWidth } = metrics;
-  const columns = cards > 1 && resultsWidth >= 640 * textScale ? 2 : 1;
+  const columns = cards > 1 && resultsWidth >= 700 * textScale ? 2 : 1;
   const cardRows = Math.ceil(cards / columns);
   const heightOf = ({ fieldIds, lines }: RowNeed) =>
     lines * (gap + (fieldIds.length ? SIZE.field * Math.min(textScale, 1.35) : SIZE.target));

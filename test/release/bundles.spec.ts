@@ -5,6 +5,9 @@ import { expo } from '../../scripts/expo';
 
 const OUT = 'build/bundles';
 
+const sourcesOf = ({ sources, sections }) =>
+  sources ?? sections.flatMap(({ map }) => sourcesOf(map));
+
 test('all three bundles export, and hold only the app and its libraries', () => {
   expo(['export', '--platform', 'all', '--source-maps', '--output-dir', OUT]);
 
@@ -12,7 +15,7 @@ test('all three bundles export, and hold only the app and its libraries', () => 
     const folder = `${OUT}/_expo/static/js/${platform}`;
     const ownFiles = readdirSync(folder)
       .filter((file) => file.endsWith('.map'))
-      .flatMap((file) => JSON.parse(readFileSync(`${folder}/${file}`, 'utf8')).sources)
+      .flatMap((file) => sourcesOf(JSON.parse(readFileSync(`${folder}/${file}`, 'utf8'))))
       .filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
     expect(ownFiles, platform).toContain('/src/services/device/expo/haptics.ts');
     expect(ownFiles.filter((source) => !source.startsWith('/src/')).sort(), platform).toEqual([

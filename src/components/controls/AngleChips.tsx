@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from './Button';
 import { Choices, type Choice } from './Choices';
 import { Row } from './Row';
+import { useKeypadState } from '../../contexts/KeypadContext';
 import { angleText, FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
 import {
   chosenAngle,
@@ -42,6 +43,8 @@ export function AngleChips({
   const { angleDeg, angleMode, angleText: text } = choice;
   const custom = isCustom(choice, angles);
   const fromRun = angleMode === 'run' && runField;
+  // The chips share the run's row, and would take height from the results.
+  const typingRun = useKeypadState(({ activeId }) => activeId === runField?.id);
   const problem = fromRun ? undefined : (reasonOf(chosenAngle(choice)) ?? error);
 
   const chips: Choice<number | 'custom'>[] = [
@@ -87,12 +90,14 @@ export function AngleChips({
           {runSwitch}
         </Row>
       )}
-      <Choices
-        label={label}
-        choices={chips}
-        value={custom ? 'custom' : angleDeg}
-        onChange={choose}
-      />
+      {!typingRun && (
+        <Choices
+          label={label}
+          choices={chips}
+          value={custom ? 'custom' : angleDeg}
+          onChange={choose}
+        />
+      )}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { RowButton } from '../controls/RowButton';
 import { NameField } from '../fields/NameField';
 import { TextField } from '../fields/TextField';
 import { PipeChoices } from '../pipe/PipeChoices';
+import { Equation } from '../results/Equation';
 import { DoneButton } from '../sheets/DoneButton';
 import { FormPage } from '../sheets/FormPage';
 import { Sheet } from '../sheets/Sheet';
@@ -81,12 +82,10 @@ export function PieceSheet({ piece, onClose }: { piece: Piece | null; onClose():
         >
           {piece?.equation && piece.length === draft.length ? (
             <Panel>
-              <Text variant="small" tone="muted">
+              <Text variant="small" tone="muted" center>
                 {piece.ends}
               </Text>
-              <Text testID="piece-equation" variant="tag">
-                {piece.equation}
-              </Text>
+              <Equation testID="piece-equation" text={piece.equation} />
             </Panel>
           ) : null}
           <RowButton

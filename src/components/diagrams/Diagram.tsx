@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Picture } from './Picture';
@@ -10,8 +10,18 @@ import { SIZE } from '../../services/theme';
 const NATURAL = { width: 440, height: 300 };
 const LEAST_WIDTH = 300;
 
+interface Props {
+  draw: Draw;
+  height?: number;
+}
+
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
-export function Diagram({ draw, height }: { draw: Draw; height?: number }) {
+export function Diagram({ draw, height }: Props) {
+  // The cards paint first, and the drawing in the frame after.
+  return <FittedPicture draw={useDeferredValue(draw)} height={height} />;
+}
+
+function FittedPicture({ draw, height }: Props) {
   const { textScale } = useMetrics();
   const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
 

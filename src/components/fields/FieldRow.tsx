@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { KeypadField } from './KeypadField';
 import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
+import { useMetrics } from '../../contexts/MetricsContext';
 import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
+
+const BUTTON_WIDTH = 110;
+const FIELD_PADDING = 26;
 
 /** Keypad fields side by side, any `children` after them, and above them what is wrong with one. */
 export function FieldRow({ fields, children }: PropsWithChildren<{ fields: Field[] }>) {
@@ -14,6 +18,8 @@ export function FieldRow({ fields, children }: PropsWithChildren<{ fields: Field
   const problem = useKeypadState((state) =>
     fields.some(({ id }) => id === state.activeId) ? state.problem : null,
   );
+  const room =
+    (useMetrics().controlsWidth - (children ? BUTTON_WIDTH : 0)) / fields.length - FIELD_PADDING;
   const error = fields.find((field) => field.error)?.error;
   return (
     <>
@@ -31,7 +37,7 @@ export function FieldRow({ fields, children }: PropsWithChildren<{ fields: Field
       {!problem && error ? <Message reason={error} /> : null}
       <Row>
         {fields.map((field) => (
-          <KeypadField key={field.id} field={field} />
+          <KeypadField key={field.id} field={field} room={room} />
         ))}
         {children}
       </Row>

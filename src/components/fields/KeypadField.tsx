@@ -1,5 +1,5 @@
 import { use, useLayoutEffect } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useFieldStyles } from './fieldStyles';
 import {
@@ -12,15 +12,16 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { usePaste } from '../../hooks/usePaste';
 import { previewDraft, startDraft } from '../../services/calc';
 import type { Field } from '../../services/store';
+import { textWidth, TYPE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 
 /** Of an entry longer than any real length, only the end shows, so that the field stays small. */
-const MAX_SHOWN = 20;
+const MAX_SHOWN = 15;
 
-/** A number edited on the app's own keypad. A tap opens the keypad, and a long press pastes. */
-export function KeypadField({ field }: { field: Field }) {
+/** A tap opens the keypad, and a long press pastes. `room` is the width that its text has. */
+export function KeypadField({ field, room }: { field: Field; room: number }) {
   const { id, label, source, scale, measure, placeholder } = field;
   const fieldStyles = useFieldStyles();
   const display = useDisplay();
@@ -36,14 +37,14 @@ export function KeypadField({ field }: { field: Field }) {
 
   const [typed, small] = previewDraft(entry?.draft ?? startDraft(measure, scale), scale, display);
   const large = typed.length > MAX_SHOWN ? `…${typed.slice(-MAX_SHOWN)}` : typed;
-  const rest = large ? ` ${small}` : (placeholder ?? (entry ? ' ' : 'Tap to enter'));
+  const rest = large ? small : (placeholder ?? (entry ? '' : 'Tap to enter'));
   const title = source ? `${label} · ${source}` : label;
   const invalid = Boolean(entry?.problem ?? field.error);
 
   return (
     <Touchable
       testID={`field-${id}`}
-      label={`${title} ${large}${rest}`}
+      label={`${title} ${large} ${rest}`}
       summary={[title, large || 'empty', entry && 'editing', invalid && 'invalid']
         .filter(Boolean)
         .join(', ')}
@@ -55,18 +56,32 @@ export function KeypadField({ field }: { field: Field }) {
       onLongPress={() => paste(id)}
       style={[fieldStyles.box, entry && fieldStyles.active, invalid && fieldStyles.invalid]}
     >
-      <Text variant="small" tone="muted" maxScale={CONTROL_SCALE}>
+      <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} fit={room}>
         {title}
       </Text>
-      <Text variant="title" maxScale={CONTROL_SCALE}>
-        {large}
-        <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} style={styles.small}>
+      <View style={styles.value}>
+        <Text
+          variant={textWidth(large, 'title') > room ? 'label' : 'title'}
+          maxScale={CONTROL_SCALE}
+          fit={room}
+        >
+          {large && `${large} `}
+        </Text>
+        <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} fit={room} style={styles.rest}>
           {rest}
         </Text>
-      </Text>
+      </View>
     </Touchable>
   );
 }
 
-// A phone gives a line the height of its last run of text, which here is the small one.
-const styles = StyleSheet.create({ small: { lineHeight: undefined } });
+const styles = StyleSheet.create({
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignContent: 'center',
+    minHeight: TYPE.title.lineHeight,
+  },
+  rest: { flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useKeypadState } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -51,36 +51,34 @@ export const Key = memo(function Key({ name, span, caption, onPress }: Props) {
       label={label ?? text}
       disabled={disabled}
       onPress={() => onPress(name)}
-      style={[styles.cell, { flex: span }]}
+      style={[styles.key, styles[look], { width: `${(span / 6) * 100}%` }]}
     >
-      <View style={[styles.cap, styles[look]]}>
-        {name === 'back' ? (
-          <Icon name="backspace" size={26} />
-        ) : (
-          <Text
-            variant={variant}
-            tone={look === 'done' ? 'background' : 'ink'}
-            maxScale={1.7}
-            fit={(controlsWidth / 6) * span - 8}
-          >
-            {text}
-          </Text>
-        )}
-      </View>
+      {name === 'back' ? (
+        <Icon name="backspace" size={26} />
+      ) : (
+        <Text
+          variant={variant}
+          tone={look === 'done' ? 'background' : 'ink'}
+          maxScale={1.7}
+          fit={(controlsWidth / 6) * span - 8}
+        >
+          {text}
+        </Text>
+      )}
     </Touchable>
   );
 });
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    // The cell takes the tap, so there is no dead strip between keys.
-    cell: { height: SIZE.keyPitch },
-    cap: {
-      flex: 1,
-      margin: 2,
+    // The space between keys is their own border, so it takes taps too.
+    key: {
+      height: SIZE.keyPitch,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.control,
+      borderWidth: 2,
+      borderColor: colors.background,
     },
     digit: { backgroundColor: colors.digit },
     fraction: { backgroundColor: colors.key },

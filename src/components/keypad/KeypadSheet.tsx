@@ -1,5 +1,5 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 
 import { Keys } from './Keys';
 import { useTyping } from '../../contexts/KeypadContext';
@@ -14,21 +14,13 @@ const SLIDE = { duration: 90 };
  * and cannot be dragged, so a sliding tap stays a tap.
  */
 export function KeypadSheet() {
-  const sheet = useRef<BottomSheet>(null);
-  const typing = useTyping();
   const hand = useAppState((state) => state.settings.hand);
   const { keypadHeight, width, innerWidth, controlsWidth, twoPanes } = useMetrics();
   const across = !twoPanes ? 0.5 : hand === 'left' ? 0 : 1;
   const marginLeft = (width - innerWidth) / 2 + (innerWidth - controlsWidth) * across;
 
-  useEffect(() => {
-    if (typing) sheet.current?.expand();
-    else sheet.current?.close();
-  }, [typing]);
-
   return (
     <BottomSheet
-      ref={sheet}
       index={-1}
       // Otherwise it sits in a clipping box that a browser scrolls when a key takes focus.
       detached
@@ -43,7 +35,19 @@ export function KeypadSheet() {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      {typing && <Keys />}
+      <WhileTyping />
     </BottomSheet>
   );
+}
+
+/** Opens and closes the sheet from inside it, because the sheet itself is slow to re-render. */
+function WhileTyping() {
+  const { expand, close } = useBottomSheet();
+  const typing = useTyping();
+  useEffect(() => {
+    if (!typing) return;
+    expand();
+    return () => close();
+  }, [typing, expand, close]);
+  return typing && <Keys />;
 }

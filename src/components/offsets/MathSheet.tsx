@@ -1,4 +1,5 @@
-import type { Cut } from '../../services/calc';
+import { useDisplay } from '../../hooks/useDisplay';
+import { writeEquation, type Cut } from '../../services/calc';
 import type { End } from '../../services/catalog';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
@@ -11,6 +12,7 @@ import { SheetPage } from '../sheets/SheetPage';
 const TITLE = 'How the cut is figured';
 
 export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose(): void }) {
+  const display = useDisplay();
   return (
     <Sheet label={TITLE} onClose={onClose}>
       <SheetPage title={TITLE} buttons={<DoneButton onPress={onClose} />}>
@@ -18,7 +20,7 @@ export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose()
           <Text variant="small" tone="muted" center>
             Travel less two takeouts{end.gap > 0 ? ' and two gaps' : ''}
           </Text>
-          <Equation cut={cut} />
+          <Equation text={writeEquation(cut, display)} />
         </Panel>
         <TakeoutSummary end={end} />
       </SheetPage>

@@ -1,16 +1,22 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useDisplay } from '../../hooks/useDisplay';
-import { spoken, writeEquation, type Cut } from '../../services/calc';
+import { spoken } from '../../services/calc';
 import { Text } from '../content/Text';
 
-export function Equation({ cut }: { cut: Cut }) {
-  const equation = writeEquation(cut, useDisplay());
+/** Wraps between terms only: `25-` at the end of a line would read as a subtraction. */
+export function Equation({ text, testID = 'equation' }: { text: string; testID?: string }) {
+  const terms = text.match(/.+?(?: [−=≈] |$)/g) ?? [];
   return (
-    <View accessible role="math" aria-label={spoken(equation)}>
-      <Text testID="equation" variant={equation.length > 36 ? 'label' : 'heading'} center>
-        {equation}
-      </Text>
+    <View accessible testID={testID} role="math" aria-label={spoken(text)} style={styles.terms}>
+      {terms.map((term, i) => (
+        <Text key={i} variant={text.length > 36 ? 'label' : 'heading'}>
+          {term}
+        </Text>
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -7,7 +7,7 @@ import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
-import { RADIUS, SIZE, type Tone } from '../../services/theme';
+import { RADIUS, SIZE, textWidth, type Tone } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
@@ -39,9 +39,15 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const other = shown?.other ? `${arrangement === 'stacked' ? '\n' : ' · '}${shown.other}` : '';
   const small = shown && shown.decimal + other;
 
+  const smallScale = long && small ? (width - 2 * PADDING) / textWidth(small, 'small') : undefined;
   const smallLine = shown && (
-    <Text variant="small" tone={smallTone} style={long && styles.below}>
-      <Text testID={`result-${name}-decimal`} variant="small" tone={smallTone}>
+    <Text variant="small" tone={smallTone} maxScale={smallScale} style={long && styles.below}>
+      <Text
+        testID={`result-${name}-decimal`}
+        variant="small"
+        tone={smallTone}
+        maxScale={smallScale}
+      >
         {shown.decimal}
       </Text>
       {other}

@@ -48,6 +48,7 @@ export function SheetPage({
       {list ?? (
         <ScrollView
           tabIndex={0}
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={[fields ? styles.divided : null, typing && styles.hidden]}
           contentContainerStyle={styles.body}

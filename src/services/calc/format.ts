@@ -61,9 +61,11 @@ export function showLength(inches: number, display: Display): Shown {
   return { main, decimal, other: other === main ? undefined : other };
 }
 
+export const withCommas = (count: number) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** `1 piece`, `2,000 pieces`. */
 export const countOf = (count: number, noun: string) =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+  `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Runs and sticks are long, so they read in feet unless the user works in millimeters. */
 export const formatRun = (run: number, display: Display) =>

@@ -6,6 +6,7 @@ import {
   MM_PER_INCH,
   roundAsShown,
   trimmed,
+  withCommas,
   type Display,
 } from '../calc';
 import { pipeName, type Pipe } from '../catalog';
@@ -29,7 +30,7 @@ export function pieceProgress({ copies }: Piece): string {
 }
 
 export const listSummary = (pieces: Piece[]) =>
-  `${countOf(countCopies(pieces), 'piece')}, ${countUncut(pieces) || 'none'} to cut`;
+  `${countOf(countCopies(pieces), 'piece')}, ${withCommas(countUncut(pieces))} to cut`;
 
 export const stickName = (stick: number, display: Display) =>
   display.lengths === 'mm'

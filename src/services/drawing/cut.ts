@@ -73,9 +73,9 @@ export const drawCut =
     return compose(frame, description, strokes, [
       letter('T', [middle, top], 'travel'),
       label(
-        cut ? `Travel ${length(cut.travel)}` : 'Travel, center to center',
-        [middle, top - 11],
-        UP,
+        cut ? `Travel ${length(cut.travel)}` : 'Travel',
+        top > 36 ? [middle, top - 11] : [middle - 10, top],
+        top > 36 ? UP : [-1, -1],
         'travel',
       ),
       label(

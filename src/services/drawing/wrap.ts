@@ -13,10 +13,10 @@ export const drawWrapGuide =
   (wrap: Wrap, stations: number): Draw =>
   (frame) => {
     const curve = curveOf(wrap, SAMPLES).slice(0, SAMPLES / 2 + 1);
-    const scale = Math.min((frame.height - 74) / wrap.od, (frame.width - 190) / deepest(curve));
+    const scale = Math.min((frame.height - 80) / wrap.od, (frame.width - 190) / deepest(curve));
     const depth = deepest(curve) * scale;
     const radius = (wrap.od * scale) / 2;
-    const [x, axis] = [(frame.width - depth) / 2 + 12, frame.height / 2 - 8];
+    const [x, axis] = [(frame.width - depth) / 2 + 12, frame.height / 2 - 9];
     const [top, bottom] = [axis - radius, axis + radius];
     const cut = curve.map(([around, ordinate]): Point => [
       x + ordinate * scale,

@@ -54,7 +54,7 @@ function drawTile(wrap: Wrap, stations: number, { x, y, width, height }: Tile) {
     ...marks
       .filter(({ station }) => station % numberEvery === 0)
       .map(({ station, around }) => text('', [around + 0.03, -0.1], station)),
-    text('mid', [x + width / 2, -0.5], 'KEEP. Green line on the wrap line.'),
+    text('mid', [x + width / 2, -0.5], 'KEEP. The numbered line is the wrap line.'),
     text('mid halo', [x + width / 2, bottom + 0.35], 'SCRAP'),
   ];
 }

@@ -11,7 +11,7 @@ import { CutCard } from '../../../components/results/CutCard';
 import { Equation } from '../../../components/results/Equation';
 import { useCalculator, useLive } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
-import { answerOf, formatLength } from '../../../services/calc';
+import { answerOf, formatLength, writeEquation } from '../../../services/calc';
 import { endName, pipeKey, pipeName } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
 import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
@@ -73,7 +73,7 @@ export function LengthMode() {
         noteLines={0.6}
         notes={
           <>
-            {cut && <Equation cut={cut} />}
+            {cut && <Equation text={writeEquation(cut, display)} />}
             {mismatch && <Message reason={mismatch} />}
           </>
         }

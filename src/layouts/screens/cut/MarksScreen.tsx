@@ -73,7 +73,7 @@ export function MarksScreen() {
         <Text variant="small" tone="muted">
           {wrapSummary(wrap, display)}
         </Text>
-        <Diagram height={150} draw={drawWrapGuide(wrap, stations)} />
+        <Diagram height={156} draw={drawWrapGuide(wrap, stations)} />
         <MarksTable wrap={wrap} stations={stations} />
       </Section>
       <Section title="How to lay it out">

@@ -1,0 +1,61 @@
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { CARD_GAP } from './verticalBudget';
+import { Diagram } from '../components/diagrams/Diagram';
+import { useTyping } from '../contexts/KeypadContext';
+import { useMetrics } from '../contexts/MetricsContext';
+import type { Draw } from '../services/drawing';
+import { SIZE } from '../services/theme';
+
+export interface Results {
+  cards: ReactNode;
+  /** The last card is the one that matters most, and stays in view when not all of them can. */
+  favorLastCard?: boolean;
+  notes?: ReactNode;
+  draw: Draw;
+}
+
+/** Cards, notes and the diagram. Where they do not fit, they scroll. */
+export function ResultsPane({ cards, favorLastCard, notes, draw }: Results) {
+  const typing = useTyping();
+  const { twoPanes, insets, keypadHeight } = useMetrics();
+  const view = useRef<ComponentRef<typeof ScrollView>>(null);
+  const heights = useRef({ view: Infinity, cards: 0 });
+  const measured = (part: 'view' | 'cards', { nativeEvent }: LayoutChangeEvent) => {
+    const hidden = () => Math.max(0, heights.current.cards - heights.current.view);
+    const before = hidden();
+    heights.current[part] = nativeEvent.layout.height;
+    if (favorLastCard && hidden() !== before)
+      view.current?.scrollTo({ y: hidden(), animated: false });
+  };
+
+  return (
+    <ScrollView
+      ref={view}
+      testID="results"
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => measured('view', event)}
+      // Beside the controls, the results run on down past the keypad.
+      style={[styles.pane, twoPanes && typing && { marginBottom: insets.bottom - keypadHeight }]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
+        {cards}
+      </View>
+      {notes}
+      <View style={[styles.diagram, !typing && styles.keptInView]}>
+        <Diagram draw={draw} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
+  content: { flexGrow: 1, gap: CARD_GAP },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  diagram: { flexGrow: 1, marginTop: -CARD_GAP },
+  keptInView: { minHeight: SIZE.diagram },
+});
