@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, View } from 'react-native';
 
-import { SCENARIOS } from './scenarios';
 import { App } from '../src/App';
+import { SCENARIOS } from './scenarios';
 
 /** Starts the real app on the stand-in device that is picked. Reload to pick another. */
 export function ScenarioPicker() {

@@ -1,3 +1,4 @@
+require('promise.withresolvers/auto');
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolve } = require('node:path');
 

@@ -1,7 +1,7 @@
-import { SAMPLES } from './samples';
 import { fakeDevice } from '../test/fakes/device';
 import { refuse } from '../test/fakes/storage';
 import { cutList, fittings } from '../test/support/records';
+import { SAMPLES } from './samples';
 
 function refusing(...calls) {
   const device = fakeDevice(SAMPLES);

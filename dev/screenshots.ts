@@ -1,9 +1,9 @@
 // Takes the README's pictures from the web build.
 import { chromium } from '@playwright/test';
 
-import { SAMPLES } from './samples';
 import { launchOptions, serve } from '../test/support/browser';
 import { drive } from '../test/support/drive';
+import { SAMPLES } from './samples';
 
 const SHOTS = {
   rolling: ['light', []],
