@@ -33,11 +33,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

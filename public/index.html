@@ -32,6 +32,11 @@
         overflow: clip;
         background: url(icon-192.png) center / 96px no-repeat;
       }
+      /* Neither takes its size from its content, so a key need not lay out the page around them. */
+      [role='main'],
+      [data-testid='results'] {
+        contain: size layout;
+      }
       /* A thumb that slides on a key is tapping, not panning. */
       #keypad {
         touch-action: none;

@@ -1,4 +1,4 @@
-import { requiredContext } from './requiredContext';
 import type { Device } from '../services/device/types';
+import { requiredContext } from './requiredContext';
 
 export const [DeviceContext, useDevice] = requiredContext<Device>('DeviceContext');

@@ -1,10 +1,10 @@
 import { createContext, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
+import { createKeypad, type Keypad, type KeypadHost, type KeypadState } from '../services/store';
 import { requiredContext } from './requiredContext';
 import { useAppStore } from './StoreContext';
 import { useShowToast } from './ToastContext';
-import { createKeypad, type Keypad, type KeypadHost, type KeypadState } from '../services/store';
 
 const [KeypadContext, useKeypad] = requiredContext<Keypad>('KeypadProvider');
 export { useKeypad };

@@ -2,8 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { requiredContext } from './requiredContext';
 import { measureViewport, type Metrics } from '../services/theme';
+import { requiredContext } from './requiredContext';
 
 const [MetricsContext, useMetrics] = requiredContext<Metrics>('MetricsProvider');
 export { useMetrics };

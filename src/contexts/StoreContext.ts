@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { requiredContext } from './requiredContext';
 import type { AppState, AppStore } from '../services/store';
+import { requiredContext } from './requiredContext';
 
 export const [StoreContext, useAppStore] = requiredContext<AppStore>('StoreContext');
 

@@ -1,8 +1,8 @@
 import { createContext, use, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useAppState } from './StoreContext';
 import { COLORS, type Colors, type Scheme } from '../services/theme';
+import { useAppState } from './StoreContext';
 
 const ThemeContext = createContext<Scheme>('light');
 

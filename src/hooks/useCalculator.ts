@@ -1,4 +1,3 @@
-import { useDisplay } from './useDisplay';
 import { useKeypadState } from '../contexts/KeypadContext';
 import { useAppState, useAppStore } from '../contexts/StoreContext';
 import { incomplete, lengthScale, type Result } from '../services/calc';
@@ -9,6 +8,7 @@ import {
   type CalculatorStates,
   type Field,
 } from '../services/store';
+import { useDisplay } from './useDisplay';
 
 export function useCalculatorState<Name extends CalculatorName>(tab: Name): CalculatorStates[Name] {
   const stored = useAppState((state) => state[tab]) as CalculatorStates[Name] | null;

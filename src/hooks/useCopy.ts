@@ -1,6 +1,6 @@
-import { useHaptics } from './useHaptics';
 import { useDevice } from '../contexts/DeviceContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { useHaptics } from './useHaptics';
 
 /** Copies text and says so. The toast repeats the text, or gives `summary` for one too long to. */
 export function useCopy() {

@@ -1,4 +1,3 @@
-import { useDisplay } from './useDisplay';
 import { useAppStore } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { formatLength, ok, reasonOf } from '../services/calc';
@@ -13,6 +12,7 @@ import {
   type PieceDraft,
   type PieceFacts,
 } from '../services/cutlist';
+import { useDisplay } from './useDisplay';
 
 /** The ways to change the cut list. It does not subscribe to the list itself. */
 export function useCutList() {

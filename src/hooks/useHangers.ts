@@ -1,5 +1,3 @@
-import { useAnnounce } from './useAnnounce';
-import { useCalculator, useLive } from './useCalculator';
 import {
   andThen,
   answerOf,
@@ -10,6 +8,8 @@ import {
   reasonOf,
 } from '../services/calc';
 import { gradeUnitOf, solveGrade } from '../services/jobs';
+import { useAnnounce } from './useAnnounce';
+import { useCalculator, useLive } from './useCalculator';
 
 /** The hanger table for the slope that the Grade tab shows. */
 export function useHangers() {

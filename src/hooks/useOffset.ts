@@ -1,10 +1,10 @@
-import { useLive } from './useCalculator';
-import { usePipe } from './usePipe';
 import { useAppState } from '../contexts/StoreContext';
 import { answerOf, cutLength, reasonOf } from '../services/calc';
 import { offsetEnd } from '../services/catalog';
 import { chosenAngle, solveOffset, type OffsetTab } from '../services/jobs';
 import type { CalculatorStates } from '../services/store';
+import { useLive } from './useCalculator';
+import { usePipe } from './usePipe';
 
 /** An offset's triangle, and on the shared pipe its fitting and its cut. */
 export function useOffset(state: CalculatorStates[OffsetTab]) {

@@ -1,7 +1,7 @@
-import { useCalculator, useLive } from './useCalculator';
-import { usePipe } from './usePipe';
 import { answerOf, incomplete } from '../services/calc';
 import { branchWrap, miterWrap, solveBranch, solveMiter } from '../services/jobs';
+import { useCalculator, useLive } from './useCalculator';
+import { usePipe } from './usePipe';
 
 export function useMiter() {
   const calculator = useCalculator('miter');

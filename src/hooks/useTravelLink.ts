@@ -1,7 +1,7 @@
-import { useCalculator, useCalculatorState } from './useCalculator';
 import { useKeypad } from '../contexts/KeypadContext';
 import { answerOf, MAX_INCHES } from '../services/calc';
 import { solveOffset, type OffsetTab } from '../services/jobs';
+import { useCalculator, useCalculatorState } from './useCalculator';
 
 /** Carries an offset's unrounded travel to the Cut tab, and notices when its source moves on. */
 export function useTravelLink(source: OffsetTab) {

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { TabHeader } from './Header';
-import { ResultsPane, type Results } from './ResultsPane';
-import { Screen } from './Screen';
-import { budget, CARD_GAP } from './verticalBudget';
 import { FieldRow } from '../components/fields/FieldRow';
 import { ConfirmButton } from '../components/sheets/ConfirmButton';
 import { CardSizeContext } from '../contexts/CardSizeContext';
@@ -14,6 +10,10 @@ import { useAppState, useAppStore } from '../contexts/StoreContext';
 import { useAnnounce } from '../hooks/useAnnounce';
 import type { CalculatorName, Field } from '../services/store';
 import { SPACE } from '../services/theme';
+import { TabHeader } from './Header';
+import { ResultsPane, type Results } from './ResultsPane';
+import { Screen } from './Screen';
+import { budget, CARD_GAP } from './verticalBudget';
 
 /** A row of controls. Given only `fields`, it is those fields side by side. */
 export interface ControlRow {
@@ -57,7 +57,7 @@ export function CalculatorLayout({
   const fieldIds = needs.flatMap((need) => need.fieldIds);
   const activeId = useKeypadState((state) => (state.host === 'screen' ? state.activeId : null));
   const typing = activeId !== null;
-  const { rowsShown, header, cardWidth, cardHeight } = budget(
+  const { rowsShown, header, scrolls, cardWidth, cardHeight } = budget(
     { cards: cardCount, noteLines, rows: needs, activeId },
     metrics,
   );
@@ -84,7 +84,7 @@ export function CalculatorLayout({
         }
       >
         <CardSizeContext value={{ width: cardWidth, height: cardHeight }}>
-          <ResultsPane {...results} />
+          <ResultsPane {...results} scrolls={scrolls} />
         </CardSizeContext>
         <ScrollView
           bounces={false}

@@ -1,12 +1,12 @@
 import { Component, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen } from './Screen';
 import { Text } from '../components/content/Text';
 import { Button } from '../components/controls/Button';
 import { ClearNumbersButton } from '../components/controls/ClearNumbersButton';
 import { useAppStore } from '../contexts/StoreContext';
 import { SIZE, SPACE } from '../services/theme';
+import { Screen } from './Screen';
 
 function CrashScreen({ onBack }: { onBack(): void }) {
   const store = useAppStore();

@@ -1,6 +1,3 @@
-import { angleRow } from './angleRow';
-import { CalculatorLayout } from './CalculatorLayout';
-import { useOpenElbow } from './navigation/routes';
 import { TroubleNotice } from '../components/content/TroubleNotice';
 import { MeasureNote } from '../components/offsets/MeasureNote';
 import { PipeRow } from '../components/offsets/PipeRow';
@@ -15,6 +12,9 @@ import { answerOf, formatLength, showAngle } from '../services/calc';
 import type { Draw } from '../services/drawing';
 import { exactAngle, OFFSET_TITLE, type OffsetTab } from '../services/jobs';
 import type { Field } from '../services/store';
+import { angleRow } from './angleRow';
+import { CalculatorLayout } from './CalculatorLayout';
+import { useOpenElbow } from './navigation/routes';
 
 interface Props {
   tab: OffsetTab;

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PageHeader, TabHeader } from './Header';
-import { Screen } from './Screen';
 import { useMetrics } from '../contexts/MetricsContext';
 import { SPACE } from '../services/theme';
+import { PageHeader, TabHeader } from './Header';
+import { Screen } from './Screen';
 
 interface Props {
   title: string;

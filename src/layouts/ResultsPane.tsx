@@ -1,12 +1,13 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { CARD_GAP } from './verticalBudget';
 import { Diagram } from '../components/diagrams/Diagram';
 import { useTyping } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
+import { themed } from '../contexts/ThemeContext';
 import type { Draw } from '../services/drawing';
 import { SIZE } from '../services/theme';
+import { CARD_GAP } from './verticalBudget';
 
 export interface Results {
   cards: ReactNode;
@@ -17,7 +18,14 @@ export interface Results {
 }
 
 /** Cards, notes and the diagram. Where they do not fit, they scroll. */
-export function ResultsPane({ cards, favorLastCard, notes, draw }: Results) {
+export function ResultsPane({
+  cards,
+  favorLastCard,
+  notes,
+  draw,
+  scrolls,
+}: Results & { scrolls: boolean }) {
+  const styles = useStyles();
   const typing = useTyping();
   const { twoPanes, insets, keypadHeight } = useMetrics();
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -38,24 +46,32 @@ export function ResultsPane({ cards, favorLastCard, notes, draw }: Results) {
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => measured('view', event)}
       // Beside the controls, the results run on down past the keypad.
-      style={[styles.pane, twoPanes && typing && { marginBottom: insets.bottom - keypadHeight }]}
+      style={[
+        styles.pane,
+        scrolls && styles.divided,
+        twoPanes && typing && { marginBottom: insets.bottom - keypadHeight },
+      ]}
       contentContainerStyle={styles.content}
     >
       <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
         {cards}
       </View>
       {notes}
-      <View style={[styles.diagram, !typing && styles.keptInView]}>
+      <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
         <Diagram draw={draw} />
       </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  pane: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
-  content: { flexGrow: 1, gap: CARD_GAP },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  diagram: { flexGrow: 1, marginTop: -CARD_GAP },
-  keptInView: { minHeight: SIZE.diagram },
-});
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    divided: { borderBottomWidth: 1, borderColor: colors.outline },
+    pane: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
+    content: { flexGrow: 1, gap: CARD_GAP },
+    cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+    diagram: { flexGrow: 1, marginTop: -CARD_GAP },
+    keptInView: { minHeight: SIZE.diagram },
+    scrolledTo: { minHeight: SIZE.diagram * 1.5 },
+  }),
+);

@@ -50,6 +50,8 @@ export function budget({ cards, noteLines, rows, activeId }: Needs, metrics: Met
   return {
     rowsShown: rows.map((row) => shown.has(row)),
     header,
+    /** The diagram will not fit under the cards, so the results will scroll to it. */
+    scrolls: !activeId && spare < SIZE.diagram - 8,
     cardWidth: Math.floor((resultsWidth - CARD_GAP * (columns - 1)) / columns),
     cardHeight:
       cardRows <= 2 && spare >= (cardRows - 1) * 320 && roomFor(SIZE.heroCard)

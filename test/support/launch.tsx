@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { tapsFor } from './keys';
 import { App } from '../../src/App';
 import { fakeDevice } from '../fakes/device';
+import { tapsFor } from './keys';
 
 export async function launch(records = {}, device = fakeDevice(records)) {
   await render(<App device={device} />);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { useAlert } from '../../hooks/useAnnounce';
 import { SPACE } from '../../services/theme';
+import { Text } from './Text';
 
 /** Says what is wrong with an input, on screen and aloud. */
 export function Message({ reason, hint }: { reason: string; hint?: string }) {

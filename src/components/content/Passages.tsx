@@ -1,8 +1,8 @@
+import type { Passage } from '../../services/reference';
+import { Diagram } from '../diagrams/Diagram';
 import { Section } from './Section';
 import { Table } from './Table';
 import { Text } from './Text';
-import type { Passage } from '../../services/reference';
-import { Diagram } from '../diagrams/Diagram';
 
 export function Passages({ passages }: { passages: Passage[] }) {
   return passages.map(({ heading, paragraphs = [], draw, table }) => (

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import type { Cell, TableData } from '../../services/reference';
 import { RADIUS, SPACE, textWidth } from '../../services/theme';
+import { Text } from './Text';
 
 const textOf = (cell: Cell = '') => (typeof cell === 'string' ? cell : cell.text);
 

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useCurrentToast, useShowToast } from '../../contexts/ToastContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { RADIUS, SIZE, SPACE } from '../../services/theme';
 import { Button } from '../controls/Button';
+import { Text } from './Text';
 
 const SHOWN_MS = 2500;
 const UNDO_MS = 8000;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { Message } from './Message';
-import { Panel } from './Panel';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
 import { KEPT_TITLE, type KeptName, type Trouble } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
+import { Message } from './Message';
+import { Panel } from './Panel';
 
 const SET_ASIDE = 'Starting over sets it aside and does not erase it.';
 

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from './Button';
-import { Choices, type Choice } from './Choices';
-import { Row } from './Row';
 import { useKeypadState } from '../../contexts/KeypadContext';
 import { angleText, FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
 import {
@@ -16,6 +13,9 @@ import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { FieldRow } from '../fields/FieldRow';
 import { TextField } from '../fields/TextField';
+import { Button } from './Button';
+import { Choices, type Choice } from './Choices';
+import { Row } from './Row';
 
 interface Props {
   label: string;

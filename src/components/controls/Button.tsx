@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Touchable, type TouchableProps } from './Touchable';
 import { themed } from '../../contexts/ThemeContext';
 import { RADIUS, SPACE, type Tone, type Variant } from '../../services/theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const INK = {
   plain: 'ink',

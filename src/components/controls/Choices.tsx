@@ -1,11 +1,11 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { Button, CONTROL_SCALE } from './Button';
-import { Row } from './Row';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { RADIUS, SIZE, textWidth, type Metrics } from '../../services/theme';
 import { Section } from '../content/Section';
+import { Button, CONTROL_SCALE } from './Button';
+import { Row } from './Row';
 
 export interface Choice<T> {
   value: T;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CONTROL_SCALE } from './Button';
-import { Touchable, type TouchableProps } from './Touchable';
 import { themed } from '../../contexts/ThemeContext';
 import { RADIUS, SPACE } from '../../services/theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { CONTROL_SCALE } from './Button';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'label'> {
   title: string;

@@ -1,7 +1,5 @@
 import { memo } from 'react';
 
-import { GroupHeading } from './GroupHeading';
-import { TickRow } from './TickRow';
 import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -19,6 +17,8 @@ import {
 import { LongList } from '../content/LongList';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
+import { GroupHeading } from './GroupHeading';
+import { TickRow } from './TickRow';
 
 export function PieceList({ onEdit }: { onEdit(piece: Piece): void }) {
   const display = useDisplay();

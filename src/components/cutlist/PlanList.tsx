@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { GroupHeading } from './GroupHeading';
-import { StickBar } from './StickBar';
-import { TickRow } from './TickRow';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useStickPlans } from '../../hooks/useStickPlans';
@@ -27,6 +24,9 @@ import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { RowButton } from '../controls/RowButton';
+import { GroupHeading } from './GroupHeading';
+import { StickBar } from './StickBar';
+import { TickRow } from './TickRow';
 
 interface Props {
   onStock(group: PipeGroup): void;

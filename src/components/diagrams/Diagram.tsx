@@ -1,10 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Picture } from './Picture';
 import { useMetrics } from '../../contexts/MetricsContext';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { Draw, Frame } from '../../services/drawing';
 import { SIZE } from '../../services/theme';
+import { Picture } from './Picture';
 
 /** A drawing is laid out at about this size, and magnified where there is more room. */
 const NATURAL = { width: 440, height: 300 };
@@ -18,7 +19,7 @@ interface Props {
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
 export function Diagram({ draw, height }: Props) {
   // The cards paint first, and the drawing in the frame after.
-  return <FittedPicture draw={useDeferredValue(draw)} height={height} />;
+  return <FittedPicture draw={useAfterPaint(draw)} height={height} />;
 }
 
 function FittedPicture({ draw, height }: Props) {

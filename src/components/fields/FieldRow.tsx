@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { KeypadField } from './KeypadField';
 import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
+import { KeypadField } from './KeypadField';
 
 const BUTTON_WIDTH = 110;
 const FIELD_PADDING = 26;

@@ -1,7 +1,6 @@
 import { use, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useFieldStyles } from './fieldStyles';
 import {
   FieldOrderContext,
   KeypadHostContext,
@@ -16,6 +15,7 @@ import { textWidth, TYPE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
+import { useFieldStyles } from './fieldStyles';
 
 /** Of an entry longer than any real length, only the end shows, so that the field stays small. */
 const MAX_SHOWN = 15;

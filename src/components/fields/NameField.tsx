@@ -1,8 +1,8 @@
-import { TextField } from './TextField';
 import { reasonOf } from '../../services/calc';
 import { cleanName } from '../../services/catalog';
 import { Message } from '../content/Message';
 import { Row } from '../controls/Row';
+import { TextField } from './TextField';
 
 /** A name that is too long is refused with its length, and never cut short. */
 export function NameField({

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FieldRow } from './FieldRow';
 import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
 import { HAIR, type Scale } from '../../services/calc';
 import { TitledChoices, type Choice } from '../controls/Choices';
+import { FieldRow } from './FieldRow';
 
 interface Props {
   id: string;

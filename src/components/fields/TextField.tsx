@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useFieldStyles } from './fieldStyles';
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed, useScheme } from '../../contexts/ThemeContext';
 import { FONT, TYPE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
+import { useFieldStyles } from './fieldStyles';
 
 interface Props extends Pick<
   TextInputProps,

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittingForm } from './FittingForm';
 import { useAppState } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
@@ -16,6 +15,7 @@ import { Row } from '../controls/Row';
 import { RowButton } from '../controls/RowButton';
 import { TextField } from '../fields/TextField';
 import { SheetPage } from '../sheets/SheetPage';
+import { FittingForm } from './FittingForm';
 
 const BLANK: FittingDraft = { name: '', takeout: null, joint: 'other' };
 

@@ -42,7 +42,7 @@ export function GradeChips({ inPerFt, unit, onPreset, onUnit }: Props) {
       <Choices
         label="Grade presets"
         choices={presets}
-        value={current?.value}
+        value={unit === presetUnit ? current?.value : null}
         onChange={(value) => onPreset(value, presetUnit)}
         style={styles.share}
       />

@@ -1,10 +1,10 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 
-import { Keys } from './Keys';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState } from '../../contexts/StoreContext';
+import { Keys } from './Keys';
 
 /** Over before a thumb can get from the field to a key. Reanimated skips it under reduced motion. */
 const SLIDE = { duration: 90 };

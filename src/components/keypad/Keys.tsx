@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Key } from './Key';
-import { keyRows } from './keyRows';
 import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
 import { useAppState } from '../../contexts/StoreContext';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
+import { Key } from './Key';
+import { keyRows } from './keyRows';
 
 /** The keypad's keys, for whichever field is open. */
 export function Keys() {

@@ -1,9 +1,8 @@
 import { useDisplay } from '../../hooks/useDisplay';
 import { writeEquation, type Cut } from '../../services/calc';
-import type { End } from '../../services/catalog';
+import { describeEnd, type End } from '../../services/catalog';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
-import { TakeoutSummary } from '../pipe/TakeoutSummary';
 import { Equation } from '../results/Equation';
 import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
@@ -22,7 +21,9 @@ export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose()
           </Text>
           <Equation text={writeEquation(cut, display)} />
         </Panel>
-        <TakeoutSummary end={end} />
+        <Panel>
+          <Text>{describeEnd(end, display)}</Text>
+        </Panel>
       </SheetPage>
     </Sheet>
   );

@@ -12,7 +12,7 @@ export function MeasureNote({ pipe, angleDeg }: { pipe: Pipe; angleDeg: number }
   const sheet = useOpen();
   return (
     <Note testID="no-fitting" text={noFittingAt(pipe, angleDeg, display)}>
-      <Button testID="measure-takeout" kind="primary" label="Enter takeout" onPress={sheet.open} />
+      <Button testID="measure-takeout" kind="primary" label="Measure it" onPress={sheet.open} />
       {sheet.isOpen && (
         <Sheet label="My fittings" onClose={sheet.close}>
           <StandInPages

@@ -1,4 +1,3 @@
-import { MathSheet } from './MathSheet';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe } from '../../hooks/usePipe';
@@ -7,6 +6,7 @@ import { fitUpName, type End } from '../../services/catalog';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { PipeButton } from '../pipe/PipeButton';
+import { MathSheet } from './MathSheet';
 
 interface Props {
   angleDeg: number | null;

@@ -1,17 +1,12 @@
 import { useState } from 'react';
 
-import { fittingChoices } from './choices';
-import { GapChoices } from './GapChoices';
-import { PipeChoices } from './PipeChoices';
-import { SizeChoices } from './SizeChoices';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe, usePipeChoice } from '../../hooks/usePipe';
-import { formatLength } from '../../services/calc';
 import {
-  endSource,
+  describeEnd,
   FAMILY,
   fittingName,
   fittingsOffered,
@@ -20,7 +15,6 @@ import {
   OPEN_END,
   pipeName,
   reducerSizes,
-  sizedName,
   tableEnd,
   type End,
   type EndFitting,
@@ -33,6 +27,10 @@ import { MyFittingsPages } from '../fittings/MyFittingsPages';
 import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
 import { SheetPage } from '../sheets/SheetPage';
+import { fittingChoices } from './choices';
+import { GapChoices } from './GapChoices';
+import { PipeChoices } from './PipeChoices';
+import { SizeChoices } from './SizeChoices';
 
 type Picked = FittingCode | 'open' | 'mine';
 
@@ -90,10 +88,8 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
         />
       ) : (
         <SheetPage
-          title={`Takeout ${side}${end ? `: ${formatLength(end.takeout, display)}` : ''}`}
-          summary={
-            end ? `${sizedName(end.fitting, display)}. ${endSource(end.fitting, display)}` : missing
-          }
+          title={`Takeout ${side}`}
+          summary={end ? describeEnd(end, display) : missing}
           fields={<GapChoices joint={end ? jointOf(end.fitting) : FAMILY[choice.family].joint} />}
           buttons={
             <>
@@ -108,7 +104,11 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
             </>
           }
         >
-          <PipeChoices value={choice} onChange={store.choosePipe}>
+          <PipeChoices
+            label="Kind of pipe, for every calculator"
+            value={choice}
+            onChange={store.choosePipe}
+          >
             <TitledChoices<Picked>
               look="grid"
               label="Fitting"
@@ -120,16 +120,16 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
               value={picked}
               onChange={(next) => (next === 'mine' ? mine.open() : setPicked(next))}
             />
+            {sized && largeEnds.length > 0 && (
+              <SizeChoices
+                label="Reducer’s large end"
+                idPrefix="large-end"
+                sizes={largeEnds}
+                value={sized.size}
+                onChange={setLargeEnd}
+              />
+            )}
           </PipeChoices>
-          {sized && largeEnds.length > 0 && (
-            <SizeChoices
-              label="Reducer’s large end"
-              idPrefix="large-end"
-              sizes={largeEnds}
-              value={sized.size}
-              onChange={setLargeEnd}
-            />
-          )}
         </SheetPage>
       )}
     </Sheet>

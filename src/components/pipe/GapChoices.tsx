@@ -1,4 +1,3 @@
-import { gapChoices, gapPresets } from './choices';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { usePipeChoice } from '../../hooks/usePipe';
@@ -6,6 +5,7 @@ import { lengthScale } from '../../services/calc';
 import type { Joint } from '../../services/catalog';
 import { TitledChoices } from '../controls/Choices';
 import { PresetField } from '../fields/PresetField';
+import { gapChoices, gapPresets } from './choices';
 
 const SOCKET_GAPS = [1 / 16, 1 / 8];
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { fittingChoices } from './choices';
 import { useAppStore } from '../../contexts/StoreContext';
 import { ninetiesOf, ninetyOf, type PipeSetup } from '../../services/catalog';
 import { Choices } from '../controls/Choices';
+import { fittingChoices } from './choices';
 
 /** Long radius, short radius or long sweep, as far as the pipe has them. */
 export function NinetyChoices({ pipe }: { pipe: PipeSetup }) {

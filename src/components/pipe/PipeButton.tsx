@@ -1,9 +1,9 @@
-import { PipeSheet } from './PipeSheet';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe } from '../../hooks/usePipe';
 import { pipeName } from '../../services/catalog';
 import { RowButton } from '../controls/RowButton';
+import { PipeSheet } from './PipeSheet';
 
 interface Props {
   /** What this screen takes from the pipe, or before there is one, what choosing it gives. */

@@ -1,7 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
 
-import { familyChoices } from './choices';
-import { SizeChoices } from './SizeChoices';
 import {
   FAMILIES,
   LISTED_FAMILIES,
@@ -10,6 +8,8 @@ import {
   type PipePick,
 } from '../../services/catalog';
 import { TitledChoices, type Choice } from '../controls/Choices';
+import { familyChoices } from './choices';
+import { SizeChoices } from './SizeChoices';
 
 const MORE: Choice<'more'> = {
   value: 'more',
@@ -20,10 +20,11 @@ const MORE: Choice<'more'> = {
 
 /** A pipe's family and size, with any `children` between the two. */
 export function PipeChoices({
+  label = 'Kind of pipe',
   value: { family, size },
   onChange,
   children,
-}: PropsWithChildren<{ value: PipePick; onChange(pipe: PipePick): void }>) {
+}: PropsWithChildren<{ label?: string; value: PipePick; onChange(pipe: PipePick): void }>) {
   const [showAll, setShowAll] = useState(!LISTED_FAMILIES.includes(family));
   const families = showAll ? familyChoices(FAMILIES) : [...familyChoices(LISTED_FAMILIES), MORE];
 
@@ -36,14 +37,14 @@ export function PipeChoices({
     <>
       <TitledChoices<Family | 'more'>
         look="grid"
-        label="Kind of pipe"
+        label={label}
         choices={families}
         value={family}
         onChange={chooseFamily}
       />
       {children}
       <SizeChoices
-        label="Size"
+        label="Pipe size"
         idPrefix="size"
         sizes={sizesOf(family)}
         value={size}

@@ -1,8 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PADDING } from './fitCard';
-import { LengthCard } from './LengthCard';
-import { useCardStyles } from './ResultCard';
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
@@ -12,6 +9,9 @@ import { pieceFrom, type CutOrigin } from '../../services/jobs';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
 import { AddToListButton } from '../cutlist/AddToListButton';
+import { PADDING } from './fitCard';
+import { LengthCard } from './LengthCard';
+import { useCardStyles } from './ResultCard';
 
 /** The length to cut, with Add to list beside it: yellow, or red when the fittings leave no pipe. */
 export function CutCard({ result, origin }: { result: Result<Cut>; origin: CutOrigin }) {

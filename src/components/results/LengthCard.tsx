@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
-import { ResultCard } from './ResultCard';
 import { useDisplay } from '../../hooks/useDisplay';
 import { showLength } from '../../services/calc';
+import { ResultCard } from './ResultCard';
 
 export type LengthCardProps = Omit<ComponentProps<typeof ResultCard>, 'shown'> & {
   inches: number | undefined;

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from './Badge';
-import { fitCard, GAP, PADDING } from './fitCard';
 import { useCardSize } from '../../contexts/CardSizeContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
@@ -10,6 +8,8 @@ import type { Shown } from '../../services/calc';
 import { RADIUS, SIZE, textWidth, type Tone } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { Badge } from './Badge';
+import { fitCard, GAP, PADDING } from './fitCard';
 
 interface Props {
   name: string;

@@ -1,8 +1,8 @@
 import type { Shown } from '../../services/calc';
 import { SIZE, textWidth } from '../../services/theme';
 
-export const PADDING = 9;
-export const GAP = 6;
+export const PADDING = 8;
+export const GAP = 5;
 
 interface CardContent {
   label: string;

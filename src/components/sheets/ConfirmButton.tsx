@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { ConfirmPage, type Confirmation } from './ConfirmPage';
-import { Sheet } from './Sheet';
 import { useOpen } from '../../hooks/useOpen';
 import { Button } from '../controls/Button';
+import { ConfirmPage, type Confirmation } from './ConfirmPage';
+import { Sheet } from './Sheet';
 
 type Props = Confirmation & Pick<ComponentProps<typeof Button>, 'label' | 'kind' | 'testID'>;
 

@@ -1,7 +1,7 @@
-import { SheetPage } from './SheetPage';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
+import { SheetPage } from './SheetPage';
 
 export interface Confirmation {
   question: string;

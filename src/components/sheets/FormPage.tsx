@@ -1,7 +1,5 @@
 import { use, useEffect, useState, type PropsWithChildren } from 'react';
 
-import { ConfirmPage } from './ConfirmPage';
-import { SheetPage } from './SheetPage';
 import { useTyping } from '../../contexts/KeypadContext';
 import { SheetGuardContext } from '../../contexts/SheetGuardContext';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -11,6 +9,8 @@ import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
 import { FieldRow } from '../fields/FieldRow';
+import { ConfirmPage } from './ConfirmPage';
+import { SheetPage } from './SheetPage';
 
 interface Props {
   title: string;

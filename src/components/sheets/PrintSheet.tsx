@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { Sheet } from './Sheet';
-import { SheetPage } from './SheetPage';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
 import type { PrintDocument } from '../../services/device/types';
@@ -10,6 +8,8 @@ import { Message } from '../content/Message';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { TitledChoices } from '../controls/Choices';
+import { Sheet } from './Sheet';
+import { SheetPage } from './SheetPage';
 
 const PAPER_CHOICES = (['letter', 'a4'] as const).map((value) => ({
   value,

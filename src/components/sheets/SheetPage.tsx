@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { themed } from '../../contexts/ThemeContext';
-import { SPACE } from '../../services/theme';
+import { SPACE, TYPE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Row } from '../controls/Row';
@@ -66,7 +66,11 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     divided: { borderBottomWidth: 1, borderColor: colors.outline },
     title: { paddingHorizontal: SPACE.xs },
-    summary: { marginTop: -SPACE.sm, paddingHorizontal: SPACE.xs },
+    summary: {
+      minHeight: 2 * TYPE.small.lineHeight,
+      marginTop: -SPACE.sm,
+      paddingHorizontal: SPACE.xs,
+    },
     body: { gap: SPACE.md, paddingBottom: SPACE.sm },
     hidden: { display: 'none' },
   }),

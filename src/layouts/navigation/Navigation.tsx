@@ -3,8 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Routes } from './routes';
-import { Tabs } from './Tabs';
 import { useColors, useScheme } from '../../contexts/ThemeContext';
 import { useSaveWarning } from '../../hooks/useSaveWarning';
 import { ARTICLES, type ArticleName } from '../../services/reference';
@@ -16,6 +14,8 @@ import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
 import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -2,8 +2,6 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ComponentType, type PropsWithChildren } from 'react';
 
-import type { TabRoutes } from './routes';
-import { TabBar } from './TabBar';
 import { useAppStore } from '../../contexts/StoreContext';
 import { TABS, type TabName } from '../../services/store';
 import { CutScreen } from '../screens/cut/CutScreen';
@@ -11,6 +9,8 @@ import { GradeScreen } from '../screens/GradeScreen';
 import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
 import { RollingScreen } from '../screens/RollingScreen';
 import { SimpleScreen } from '../screens/SimpleScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

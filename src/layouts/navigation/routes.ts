@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useAppStore } from '../../contexts/StoreContext';
+import { useShowToast } from '../../contexts/ToastContext';
 import { exactAngle } from '../../services/jobs';
 import type { ArticleName } from '../../services/reference';
 import type { TabName } from '../../services/store';
@@ -21,11 +22,13 @@ export type Routes = Record<'tabs' | PageName, undefined>;
 
 export type TabRoutes = Record<TabName, undefined>;
 
-/** Opens a page over the tabs, putting the keypad away first. */
+/** Opens a page over the tabs, putting the keypad and any toast away first. */
 export function useOpenPage() {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const keypad = useKeypad();
+  const showToast = useShowToast();
   return (page: PageName) => {
+    showToast(null);
     keypad.close();
     navigation.navigate(page);
   };

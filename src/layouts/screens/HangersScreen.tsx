@@ -61,10 +61,12 @@ export function HangersScreen() {
       }
     >
       {diagram}
-      <Text>
-        Enter the hanger spacing to read the drop at each hanger. Add the height at the high end to
-        read heights instead.
-      </Text>
+      {!fields.some(({ error }) => error) && (
+        <Text>
+          Enter the hanger spacing to read the drop at each hanger. Add the height at the high end
+          to read heights instead.
+        </Text>
+      )}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { formatAngle, formatFine, type Allowance, type Display } from '../calc';
+import { formatAngle, formatFine, formatLength, type Allowance, type Display } from '../calc';
 import { FAMILY, type Joint, type Pipe } from './families';
 import { describeTakeout, fittingName, tableTakeout, type FittingCode } from './fittings';
 import type { MyFitting } from './myFittings';
@@ -80,8 +80,7 @@ export const endName = ({ fitting, gap }: Omit<End, 'takeout'>, display: Display
     .filter(Boolean)
     .join(' · ');
 
-/** What an end's takeout measures and where it comes from. */
-export function endSource(fitting: EndFitting, display: Display): string {
+function endSource(fitting: EndFitting, display: Display): string {
   switch (fitting.kind) {
     case 'table':
       return describeTakeout(fitting, fitting.code, display);
@@ -92,4 +91,19 @@ export function endSource(fitting: EndFitting, display: Display): string {
     case 'open':
       return 'Measured to the end of the pipe, so nothing comes off.';
   }
+}
+
+/** An end's takeout, what that measures, and where the figure comes from. */
+export const describeEnd = ({ fitting, takeout }: End, display: Display) =>
+  `${sizedName(fitting, display)}: takeout ${formatLength(takeout, display)}. ${endSource(fitting, display)}`;
+
+/** The point on an end that travel is measured to. */
+export function measuredTo(fitting: EndFitting | null): string {
+  if (fitting?.kind === 'open') return 'end';
+  if (fitting?.kind !== 'table') return 'center';
+  return fitting.code === 'REDUCER'
+    ? 'reducer’s far end'
+    : fitting.code.startsWith('WN')
+      ? 'face'
+      : 'center';
 }

@@ -54,7 +54,7 @@ export function offsetEnd(pipe: PipeSetup, angleDeg: number, saved: MyFitting[])
 }
 
 export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
-  `No ${formatAngle(angleDeg)} fitting is listed for ${pipeName(pipe, display)}. Measure yours.`;
+  `No ${formatAngle(angleDeg)} fitting is listed for ${pipeName(pipe, display)}.`;
 
 /** An offset's fitting and gap, as they read beside the pipe: `LR 45 · 1/8″ gap`. */
 export function fitUpName(pipe: PipeSetup, end: End | null, display: Display): string {

@@ -40,9 +40,9 @@ export const stickName = (stick: number, display: Display) =>
 export const stockName = ({ stick, kerf }: Stock, display: Display) =>
   `${stickName(stick, display)} sticks · ${formatFine(kerf, display)} kerf`;
 
-export function planHeadline({ sticks, lowerBound }: GroupPlan): string {
+export function planHeadline({ sticks, lowerBound, tooLong }: GroupPlan): string {
   if (sticks.length === 0) return 'No sticks to pull';
-  return `Pull ${countOf(sticks.length, 'stick')}${sticks.length === lowerBound ? ', fewest possible' : ''}`;
+  return `Pull ${countOf(sticks.length, 'stick')}${tooLong.length > 0 ? ' for the pieces that fit' : ''}${sticks.length === lowerBound ? ', fewest possible' : ''}`;
 }
 
 export const leftoverName = ({ left }: PlannedStick, display: Display) =>

@@ -42,7 +42,7 @@ export const drawRolling =
       line([start, foot], 'run'),
       line([foot, end], 'offset'),
       pipeRun([move(start, ALONG, -STUB), start]),
-      pipeRun([end, move(end, ALONG, STUB)]),
+      pipeRun([end, move(end, ALONG, Math.min(STUB, frame.height / 7))]),
       pipeRun([start, end], 'travel'),
     ];
 
@@ -62,7 +62,7 @@ export const drawRolling =
       letter('T', travelAt, 'travel'),
       letter('O', offsetAt, 'offset'),
       letter('R', runAt, 'run'),
-      label(job ? `Set ${length(set)}` : 'Set', between(side, end, 0.35), RIGHT),
+      label(job ? `Set ${length(set)}` : 'Set', between(side, end, 0.25), RIGHT),
       label(job ? `Roll ${length(roll)}` : 'Roll', between(foot, side, 0.7), [1, 0.5]),
       job && label(formatAngle(job.angleDeg), start, [-0.4, 1]),
 

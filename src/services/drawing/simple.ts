@@ -60,14 +60,14 @@ export const drawRack =
     const rise: Point = [job.run, -job.offset];
     const { place, scale } = fit(
       [bend(0), bend(2), move(bend(0), rise), move(bend(2), rise)],
-      inset(frame, [14, STUB, 42, STUB + 76]),
+      inset(frame, [10, STUB, 38, STUB + 76]),
     );
     const start = (n: number) => place(bend(n));
     const end = (n: number) => place(move(bend(n), rise));
     const [left, right, below] = [
       start(0)[0] - STUB * 0.7,
       end(2)[0] + STUB * 0.7,
-      start(2)[1] + 18,
+      start(2)[1] + 14,
     ];
     const width = Math.max(3, Math.min(9, spread * scale * 0.5));
     const under = (n: number): Point => [start(n)[0], below];
@@ -91,13 +91,12 @@ export const drawRack =
 
     return compose(frame, description, strokes, [
       letter('T', travelAt, 'travel'),
-      letter('N', move(under(0), LEFT, 18), 'offset'),
-      label(
-        `2nd ${length(advance)} · 3rd ${length(2 * advance)}`,
-        move(under(0), DOWN, 3),
-        [1, 1],
-        'offset',
-      ),
+      letter('N', move(under(0), [-18, 5]), 'offset'),
+      {
+        text: `2nd ${length(advance)} · 3rd ${length(2 * advance)}`,
+        tone: 'offset',
+        at: move(under(0), [84, 14]),
+      },
       label(`Spread ${length(spread)}`, between(...spreadLine), LEFT),
       ifRoom(
         label(

@@ -19,7 +19,7 @@ export function pieceFrom(cut: Cut, { pipe, fittings }: CutOrigin, display: Disp
   return {
     length: roundAsShown(cut.length, display),
     pipe: barePipe(pipe),
-    ends: a === b ? `${a}, both ends` : `${a} to ${b}`,
+    ends: a === b ? `${a}, both ends` : `A: ${a}; B: ${b}`,
     equation: writeEquation(cut, display),
   };
 }

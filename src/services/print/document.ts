@@ -1,6 +1,6 @@
 import { MM_PER_INCH } from '../calc';
-import { markup, type Markup } from './markup';
 import type { PrintDocument } from '../device/types';
+import { markup, type Markup } from './markup';
 
 /** Upright, in inches. */
 export const PAPERS = {

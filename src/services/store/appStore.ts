@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { invalid, type Result } from '../calc';
+import type { KeyValueStorage } from '../device/types';
 import { freshCalculator, type CalculatorName, type CalculatorPatch } from './calculators';
 import {
   FRESH_RECORDS,
@@ -14,7 +15,6 @@ import {
   type Settings,
 } from './records';
 import { createSaving, locks, type AppState } from './saving';
-import type { KeyValueStorage } from '../device/types';
 
 export const KEPT_TITLE: Record<KeptName, string> = {
   fittings: 'My fittings',

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { KeyValueStorage } from '../device/types';
 import {
   decode,
   encode,
@@ -12,7 +13,6 @@ import {
   type Records,
 } from './records';
 import { createWriter, STALL_MS } from './writer';
-import type { KeyValueStorage } from '../device/types';
 
 const QUIET_MS = 300;
 

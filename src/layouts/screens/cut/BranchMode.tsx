@@ -1,5 +1,3 @@
-import { CutModes } from './CutModes';
-import { MarksRow } from './MarksRow';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { BranchRow } from '../../../components/wraps/BranchRow';
@@ -9,6 +7,8 @@ import { drawBranch } from '../../../services/drawing';
 import { branchFaults, depthOf } from '../../../services/jobs';
 import { angleRow } from '../../angleRow';
 import { CalculatorLayout } from '../../CalculatorLayout';
+import { CutModes } from './CutModes';
+import { MarksRow } from './MarksRow';
 
 const ANGLES = [30, 45, 60, 90];
 
@@ -22,10 +22,12 @@ export function BranchMode() {
       tab="branch"
       title="Branch"
       cardCount={1}
-      cards={<LengthCard name="cutback" label="Depth of Cut" tone="travel" inches={depth} />}
+      cards={<LengthCard name="cutback" label="Longest Ordinate" tone="travel" inches={depth} />}
       noteLines={0.6}
       notes={wrap && <Note testID="note" text={wrap.detail} />}
-      announcement={depth === undefined ? null : `Depth of cut, ${formatLength(depth, display)}`}
+      announcement={
+        depth === undefined ? null : `Longest ordinate, ${formatLength(depth, display)}`
+      }
       draw={drawBranch(job, display)}
       rows={[
         { key: 'pipe', node: <MarksRow part="Header" ready={job !== null} /> },

@@ -1,8 +1,8 @@
+import { useCutMode } from '../../../hooks/useCutMode';
 import { BranchMode } from './BranchMode';
 import { ElbowMode } from './ElbowMode';
 import { LengthMode } from './LengthMode';
 import { MiterMode } from './MiterMode';
-import { useCutMode } from '../../../hooks/useCutMode';
 
 const MODES = { length: LengthMode, elbow: ElbowMode, miter: MiterMode, branch: BranchMode };
 

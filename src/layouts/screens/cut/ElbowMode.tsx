@@ -1,4 +1,3 @@
-import { CutModes } from './CutModes';
 import { Message } from '../../../components/content/Message';
 import { Row } from '../../../components/controls/Row';
 import { NinetyChoices } from '../../../components/pipe/NinetyChoices';
@@ -11,6 +10,7 @@ import { describeElbow, drawElbow, ELBOW_MARKS } from '../../../services/drawing
 import { solveElbow } from '../../../services/jobs';
 import { angleRow } from '../../angleRow';
 import { CalculatorLayout } from '../../CalculatorLayout';
+import { CutModes } from './CutModes';
 
 export function ElbowMode() {
   const { state, edit, display } = useCalculator('elbow');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { CutModes } from './CutModes';
 import { Message } from '../../../components/content/Message';
 import { Button } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
@@ -12,10 +11,11 @@ import { Equation } from '../../../components/results/Equation';
 import { useCalculator, useLive } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { answerOf, formatLength, writeEquation } from '../../../services/calc';
-import { endName, pipeKey, pipeName } from '../../../services/catalog';
+import { endName, measuredTo, pipeKey, pipeName } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
 import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
 import { CalculatorLayout, type ControlRow } from '../../CalculatorLayout';
+import { CutModes } from './CutModes';
 
 export function LengthMode() {
   const { state, edit, field, display } = useCalculator('cut');
@@ -32,14 +32,19 @@ export function LengthMode() {
 
   const travel = {
     ...field('travel', 'Travel', 'travelFrom'),
-    source: state.travelFrom ? `from ${OFFSET_TITLE[state.travelFrom]}` : 'center to center',
+    source: state.travelFrom
+      ? `from ${OFFSET_TITLE[state.travelFrom]}`
+      : SIDES.map(fittingAt).map(measuredTo).join(' to '),
   };
   const takeoutRow = (side: Side): ControlRow => {
     const filled = state[`end${side}`];
+    const takeout = field(`takeout${side}`, `Takeout ${side}`, `end${side}`);
+    const typed = takeout.measure ? 'as typed, no gap' : undefined;
     const fields = [
       {
-        ...field(`takeout${side}`, `Takeout ${side}`, `end${side}`),
-        source: filled ? endName(filled, display) : undefined,
+        ...takeout,
+        placeholder: '0 for an open end',
+        source: filled ? endName(filled, display) : typed,
       },
     ];
     return {

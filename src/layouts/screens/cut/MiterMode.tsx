@@ -1,5 +1,3 @@
-import { CutModes } from './CutModes';
-import { MarksRow } from './MarksRow';
 import { Table } from '../../../components/content/Table';
 import { Choices } from '../../../components/controls/Choices';
 import { LengthCard } from '../../../components/results/LengthCard';
@@ -17,6 +15,8 @@ import { drawMiter } from '../../../services/drawing';
 import { chosenAngle, formatCutAngle, outsideDiameter, usualRadius } from '../../../services/jobs';
 import { angleRow } from '../../angleRow';
 import { CalculatorLayout } from '../../CalculatorLayout';
+import { CutModes } from './CutModes';
+import { MarksRow } from './MarksRow';
 
 const WELDS = WELD_COUNTS.map((value) => ({
   value,
