@@ -58,7 +58,7 @@ export function CalculatorLayout({
   const activeId = useKeypadState((state) => (state.host === 'screen' ? state.activeId : null));
   const typing = activeId !== null;
   const { rowsShown, header, scrolls, cardWidth, cardHeight } = budget(
-    { cards: cardCount, noteLines, rows: needs, activeId },
+    { cards: cardCount, noteLines, rows: needs, hasModes: Boolean(modes), activeId },
     metrics,
   );
   useAnnounce(announcement);

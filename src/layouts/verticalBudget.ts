@@ -2,6 +2,9 @@ import { SIZE, type Metrics } from '../services/theme';
 
 export const CARD_GAP = 4;
 
+/** Spare height at which two rows of cards can be large and still leave a generous diagram. */
+const AMPLE = 320;
+
 /** A row of controls: the fields that it holds, and how many lines high it is. */
 export interface RowNeed {
   fieldIds: string[];
@@ -13,6 +16,7 @@ interface Needs {
   /** Lines of text under the cards, each as high as a button. */
   noteLines: number;
   rows: RowNeed[];
+  hasModes: boolean;
   /** The field being typed into, when the keypad is up. */
   activeId: string | null;
 }
@@ -21,14 +25,16 @@ interface Needs {
  * Divides a calculator's height. The results and the field being edited always show. To make room
  * for the keypad, the diagram goes first, then the header, then chips, then the other fields.
  */
-export function budget({ cards, noteLines, rows, activeId }: Needs, metrics: Metrics) {
+export function budget({ cards, noteLines, rows, hasModes, activeId }: Needs, metrics: Metrics) {
   const { safeHeight, keypadHeight, insets, textScale, gap, twoPanes, resultsWidth } = metrics;
   const columns = cards > 1 && resultsWidth >= 700 * textScale ? 2 : 1;
   const cardRows = Math.ceil(cards / columns);
   const heightOf = ({ fieldIds, lines }: RowNeed) =>
     lines * (gap + (fieldIds.length ? SIZE.field * Math.min(textScale, 1.35) : SIZE.target));
 
-  const bottom = activeId ? keypadHeight - insets.bottom : SIZE.tabBar + gap;
+  const bars = SIZE.tabBar + gap + (hasModes ? SIZE.target + gap : 0);
+  const bottom = activeId ? keypadHeight - insets.bottom : bars;
+  // Larger text also wraps, so the results grow faster than it does.
   const results =
     (cardRows * (SIZE.compactCard + CARD_GAP) + noteLines * SIZE.target) * textScale ** 1.5;
   let spare = safeHeight - bottom - (twoPanes ? 0 : results);
@@ -47,17 +53,13 @@ export function budget({ cards, noteLines, rows, activeId }: Needs, metrics: Met
 
   const roomFor = (height: number) =>
     spare - cardRows * (height - SIZE.compactCard) >= SIZE.diagram + 24;
+  const hero = cardRows === 1 ? roomFor(SIZE.heroCard) : cardRows === 2 && spare >= AMPLE;
   return {
     rowsShown: rows.map((row) => shown.has(row)),
     header,
     /** The diagram will not fit under the cards, so the results will scroll to it. */
     scrolls: !activeId && spare < SIZE.diagram - 8,
     cardWidth: Math.floor((resultsWidth - CARD_GAP * (columns - 1)) / columns),
-    cardHeight:
-      cardRows <= 2 && spare >= (cardRows - 1) * 320 && roomFor(SIZE.heroCard)
-        ? ('hero' as const)
-        : roomFor(SIZE.card)
-          ? ('regular' as const)
-          : ('compact' as const),
-  };
+    cardHeight: hero ? 'hero' : roomFor(SIZE.card) ? 'regular' : 'compact',
+  } as const;
 }

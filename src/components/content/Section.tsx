@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '../../services/theme';
 import { Text } from './Text';
 
 /** A titled group. A `minor` one labels controls; the other kind heads something to read. */
@@ -12,6 +13,7 @@ export function Section({
   return (
     <View style={styles.section}>
       <Text
+        style={styles.title}
         role="heading"
         aria-level={2}
         variant={minor ? 'tag' : 'heading'}
@@ -24,4 +26,4 @@ export function Section({
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: 6 } });
+const styles = StyleSheet.create({ section: { gap: 6 }, title: { paddingHorizontal: SPACE.xs } });

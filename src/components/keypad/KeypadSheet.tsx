@@ -8,6 +8,7 @@ import { Keys } from './Keys';
 
 /** Over before a thumb can get from the field to a key. Reanimated skips it under reduced motion. */
 const SLIDE = { duration: 90 };
+const RETRY_MS = 150;
 
 /**
  * The keypad over a screen, which leaves room for it. It has no backdrop, so nothing is dimmed,
@@ -42,12 +43,20 @@ export function KeypadSheet() {
 
 /** Opens and closes the sheet from inside it, because the sheet itself is slow to re-render. */
 function WhileTyping() {
-  const { expand, close } = useBottomSheet();
+  const { expand, close, animatedIndex } = useBottomSheet();
   const typing = useTyping();
   useEffect(() => {
     if (!typing) return;
+    // The sheet ignores a request made before it has measured itself, as just after launch.
+    const retry = setInterval(
+      () => (animatedIndex.get() > -1 ? clearInterval(retry) : expand()),
+      RETRY_MS,
+    );
     expand();
-    return () => close();
-  }, [typing, expand, close]);
+    return () => {
+      clearInterval(retry);
+      close();
+    };
+  }, [typing, expand, close, animatedIndex]);
   return typing && <Keys />;
 }

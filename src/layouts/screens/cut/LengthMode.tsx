@@ -43,7 +43,7 @@ export function LengthMode() {
     const fields = [
       {
         ...takeout,
-        placeholder: '0 for an open end',
+        placeholder: 'Tap to enter. An open end is zero',
         source: filled ? endName(filled, display) : typed,
       },
     ];

@@ -1,3 +1,4 @@
+import { Passages } from '../../../components/content/Passages';
 import { Section } from '../../../components/content/Section';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
@@ -13,6 +14,7 @@ import { countOf, STATION_COUNTS } from '../../../services/calc';
 import { drawWrapGuide } from '../../../services/drawing';
 import { markInWords, marksOf, wrapSteps, wrapSummary } from '../../../services/jobs';
 import { templateDocument, tilesOf } from '../../../services/print';
+import { SPACE } from '../../../services/theme';
 import { Page } from '../../Page';
 
 const STATIONS = STATION_COUNTS.map((value, i) => ({
@@ -70,19 +72,20 @@ export function MarksScreen() {
       }
     >
       <Section title={wrap.title}>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" style={{ paddingHorizontal: SPACE.xs }}>
           {wrapSummary(wrap, display)}
         </Text>
         <Diagram height={156} draw={drawWrapGuide(wrap, stations)} />
         <MarksTable wrap={wrap} stations={stations} />
       </Section>
-      <Section title="How to lay it out">
-        {wrapSteps(wrap).map((step, i) => (
-          <Text key={step}>
-            {i + 1}. {step}
-          </Text>
-        ))}
-      </Section>
+      <Passages
+        passages={[
+          {
+            heading: 'How to lay it out',
+            paragraphs: wrapSteps(wrap).map((step, i) => `${i + 1}. ${step}`),
+          },
+        ]}
+      />
       {printing.isOpen && (
         <PrintSheet
           title="Print a wrap template"
