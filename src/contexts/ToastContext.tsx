@@ -2,7 +2,7 @@ import { createContext, use, useState, type PropsWithChildren } from 'react';
 
 import { requiredContext } from './requiredContext';
 
-export interface ToastMessage {
+interface ToastMessage {
   text: string;
   undo?: () => void;
 }

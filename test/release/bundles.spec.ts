@@ -18,9 +18,17 @@ test('all three bundles export, and hold only the app and its libraries', () => 
       .flatMap((file) => sourcesOf(JSON.parse(readFileSync(`${folder}/${file}`, 'utf8'))))
       .filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
     expect(ownFiles, platform).toContain('/src/services/device/expo/haptics.ts');
-    expect(ownFiles.filter((source) => !source.startsWith('/src/')).sort(), platform).toEqual([
-      '/index.ts',
-      '/package.json',
-    ]);
+    expect(
+      ownFiles.filter((source) => !source.startsWith('/src/')),
+      platform,
+    ).toEqual(['/index.ts']);
+
+    // JSON has no source map, so look for words that only the samples and fixtures have.
+    const bundle = readdirSync(folder).find((file) => !file.endsWith('.map'));
+    const bytes = readFileSync(`${folder}/${bundle}`);
+    expect(
+      ['Takeouts exceed travel', 'Pump suction', 'Ball valve'].map((text) => bytes.includes(text)),
+      platform,
+    ).toEqual([true, false, false]);
   }
 });

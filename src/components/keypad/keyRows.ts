@@ -16,7 +16,7 @@ const EIGHTHS: KeySpec[][] = [
   ],
 ];
 
-export type Pad = 'eighths' | 'sixteenths' | 'decimal';
+type Pad = 'eighths' | 'sixteenths' | 'decimal';
 
 /** The keypad's five rows, with the digits on the side of the thumb. */
 export function keyRows(pad: Pad, hand: Settings['hand']): KeySpec[][] {

@@ -14,7 +14,7 @@ import {
 } from '../../services/calc';
 import { drawGrade } from '../../services/drawing';
 import { gradeUnitOf, solveGrade, type GradeMode } from '../../services/jobs';
-import { CalculatorLayout, type ControlRow } from '../CalculatorLayout';
+import { CalculatorLayout, type ControlRow } from '../calculator/CalculatorLayout';
 import { useOpenPage } from '../navigation/routes';
 
 const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((value) => ({

@@ -1,7 +1,7 @@
 import { useCalculator } from '../../hooks/useCalculator';
 import { useOffset } from '../../hooks/useOffset';
 import { drawRolling } from '../../services/drawing';
-import { OffsetLayout } from '../OffsetLayout';
+import { OffsetLayout } from '../calculator/OffsetLayout';
 
 export function RollingScreen() {
   const { state, field, display } = useCalculator('rolling');

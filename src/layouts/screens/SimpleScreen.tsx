@@ -2,7 +2,7 @@ import { useCalculator } from '../../hooks/useCalculator';
 import { useOffset } from '../../hooks/useOffset';
 import { formatLength, rackAdvance, type Display } from '../../services/calc';
 import { drawRack, drawSimple } from '../../services/drawing';
-import { OffsetLayout } from '../OffsetLayout';
+import { OffsetLayout } from '../calculator/OffsetLayout';
 
 function describeRack(advance: number, display: Display) {
   const [second, third, fourth] = [1, 2, 3].map((steps) => formatLength(advance * steps, display));

@@ -69,7 +69,7 @@ export function shortName(fitting: EndFitting): string {
 }
 
 /** `2″ LR 90`, leaving out a size that is already `known`. */
-export const sizedName = (fitting: EndFitting, display: Display, known?: string) =>
+const sizedName = (fitting: EndFitting, display: Display, known?: string) =>
   'size' in fitting && fitting.size !== known
     ? `${sizeName(fitting.size, display)} ${shortName(fitting)}`
     : shortName(fitting);

@@ -6,7 +6,7 @@ import { slotOf, standInFor, type MyFitting } from './myFittings';
 
 /** The patterns that a 90 comes in, each family's usual one first. */
 export const NINETIES = ['LR90', 'SR90', 'LR90-older', '90', '90-long-sweep'] as const;
-export type Ninety = (typeof NINETIES)[number];
+type Ninety = (typeof NINETIES)[number];
 
 /** The pipe in the user's hand, and how they fit it up. */
 export interface PipeSetup extends Pipe, Gaps {

@@ -32,7 +32,7 @@ export function pieceProgress({ copies }: Piece): string {
 export const listSummary = (pieces: Piece[]) =>
   `${countOf(countCopies(pieces), 'piece')}, ${withCommas(countUncut(pieces))} to cut`;
 
-export const stickName = (stick: number, display: Display) =>
+const stickName = (stick: number, display: Display) =>
   display.lengths === 'mm'
     ? `${trimmed((stick * MM_PER_INCH) / 1000, 3)} m`
     : formatRun(stick, display).replace("'-0″", "'");

@@ -22,11 +22,12 @@ export const drawRolling =
   (job: RollingOffset | null, display: Display): Draw =>
   (frame) => {
     const { run, roll, set } = job ?? OUTLINE;
+    const stub = Math.min(STUB, frame.height / 7);
     const corner = (along: number, across: number, up: number): Point =>
       move(move(move([0, 0], ALONG, along * run), ACROSS, across * roll), UP, up * set);
     const { place, scale } = fit(
       [corner(0, 0, 0), corner(1, 0, 0), corner(1, 1, 0), corner(0, 1, 1)],
-      inset(frame, [8, 74, 24, STUB + 8]),
+      inset(frame, [stub / 3 + 5, 74, 24, STUB + 8]),
     );
     const at = (along: number, across: number, up: number) => place(corner(along, across, up));
     const [start, foot, side, end] = [at(0, 0, 0), at(1, 0, 0), at(1, 1, 0), at(1, 1, 1)];
@@ -41,8 +42,8 @@ export const drawRolling =
       angleMark(foot, -Math.PI / 2, end, markRadius * 0.8),
       line([start, foot], 'run'),
       line([foot, end], 'offset'),
-      pipeRun([move(start, ALONG, -STUB), start]),
-      pipeRun([end, move(end, ALONG, Math.min(STUB, frame.height / 7))]),
+      pipeRun([move(start, ALONG, -stub), start]),
+      pipeRun([end, move(end, ALONG, stub)]),
       pipeRun([start, end], 'travel'),
     ];
 

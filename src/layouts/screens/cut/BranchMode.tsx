@@ -5,8 +5,8 @@ import { useBranch } from '../../../hooks/useShapedCuts';
 import { formatLength, lengthScale } from '../../../services/calc';
 import { drawBranch } from '../../../services/drawing';
 import { branchFaults, depthOf } from '../../../services/jobs';
-import { angleRow } from '../../angleRow';
-import { CalculatorLayout } from '../../CalculatorLayout';
+import { angleRow } from '../../calculator/angleRow';
+import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 import { MarksRow } from './MarksRow';
 

@@ -8,8 +8,8 @@ import { usePipe } from '../../../hooks/usePipe';
 import { answerOf, reasonOf } from '../../../services/calc';
 import { describeElbow, drawElbow, ELBOW_MARKS } from '../../../services/drawing';
 import { solveElbow } from '../../../services/jobs';
-import { angleRow } from '../../angleRow';
-import { CalculatorLayout } from '../../CalculatorLayout';
+import { angleRow } from '../../calculator/angleRow';
+import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 
 export function ElbowMode() {

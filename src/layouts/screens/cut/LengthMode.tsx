@@ -14,7 +14,7 @@ import { answerOf, formatLength, writeEquation } from '../../../services/calc';
 import { endName, measuredTo, pipeKey, pipeName } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
 import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
-import { CalculatorLayout, type ControlRow } from '../../CalculatorLayout';
+import { CalculatorLayout, type ControlRow } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 
 export function LengthMode() {

@@ -13,8 +13,8 @@ import {
 } from '../../../services/calc';
 import { drawMiter } from '../../../services/drawing';
 import { chosenAngle, formatCutAngle, outsideDiameter, usualRadius } from '../../../services/jobs';
-import { angleRow } from '../../angleRow';
-import { CalculatorLayout } from '../../CalculatorLayout';
+import { angleRow } from '../../calculator/angleRow';
+import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 import { MarksRow } from './MarksRow';
 

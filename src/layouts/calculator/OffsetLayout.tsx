@@ -1,20 +1,20 @@
-import { TroubleNotice } from '../components/content/TroubleNotice';
-import { MeasureNote } from '../components/offsets/MeasureNote';
-import { PipeRow } from '../components/offsets/PipeRow';
-import { StockAngleNote } from '../components/offsets/StockAngleNote';
-import { CutCard } from '../components/results/CutCard';
-import { LengthCard, type LengthCardProps } from '../components/results/LengthCard';
-import { Note } from '../components/results/Note';
-import { ResultCard } from '../components/results/ResultCard';
-import { useCalculator } from '../hooks/useCalculator';
-import type { useOffset } from '../hooks/useOffset';
-import { answerOf, formatLength, showAngle } from '../services/calc';
-import type { Draw } from '../services/drawing';
-import { exactAngle, OFFSET_TITLE, type OffsetTab } from '../services/jobs';
-import type { Field } from '../services/store';
+import { TroubleNotice } from '../../components/content/TroubleNotice';
+import { MeasureNote } from '../../components/offsets/MeasureNote';
+import { PipeRow } from '../../components/offsets/PipeRow';
+import { StockAngleNote } from '../../components/offsets/StockAngleNote';
+import { CutCard } from '../../components/results/CutCard';
+import { LengthCard, type LengthCardProps } from '../../components/results/LengthCard';
+import { Note } from '../../components/results/Note';
+import { ResultCard } from '../../components/results/ResultCard';
+import { useCalculator } from '../../hooks/useCalculator';
+import type { useOffset } from '../../hooks/useOffset';
+import { answerOf, formatLength, showAngle } from '../../services/calc';
+import type { Draw } from '../../services/drawing';
+import { exactAngle, OFFSET_TITLE, type OffsetTab } from '../../services/jobs';
+import type { Field } from '../../services/store';
+import { useOpenElbow } from '../navigation/routes';
 import { angleRow } from './angleRow';
 import { CalculatorLayout } from './CalculatorLayout';
-import { useOpenElbow } from './navigation/routes';
 
 interface Props {
   tab: OffsetTab;

@@ -1,30 +1,26 @@
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { Diagram } from '../components/diagrams/Diagram';
-import { useTyping } from '../contexts/KeypadContext';
-import { useMetrics } from '../contexts/MetricsContext';
-import { themed } from '../contexts/ThemeContext';
-import type { Draw } from '../services/drawing';
-import { SIZE } from '../services/theme';
+import { Diagram } from '../../components/diagrams/Diagram';
+import { useTyping } from '../../contexts/KeypadContext';
+import { useMetrics } from '../../contexts/MetricsContext';
+import { themed } from '../../contexts/ThemeContext';
+import { SIZE } from '../../services/theme';
+import { useParts } from './parts';
 import { CARD_GAP } from './verticalBudget';
 
-export interface Results {
-  cards: ReactNode;
-  /** The last card is the one that matters most, and stays in view when not all of them can. */
-  favorLastCard?: boolean;
-  notes?: ReactNode;
-  draw: Draw;
-}
+const Cards = () => useParts().cards;
+const Notes = () => useParts().notes;
+const Drawing = () => <Diagram draw={useParts().draw} />;
 
 /** Cards, notes and the diagram. Where they do not fit, they scroll. */
 export function ResultsPane({
-  cards,
   favorLastCard,
-  notes,
-  draw,
   scrolls,
-}: Results & { scrolls: boolean }) {
+}: {
+  favorLastCard?: boolean;
+  scrolls: boolean;
+}) {
   const styles = useStyles();
   const typing = useTyping();
   const { twoPanes, insets, keypadHeight } = useMetrics();
@@ -54,11 +50,11 @@ export function ResultsPane({
       contentContainerStyle={styles.content}
     >
       <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
-        {cards}
+        <Cards />
       </View>
-      {notes}
+      <Notes />
       <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
-        <Diagram draw={draw} />
+        <Drawing />
       </View>
     </ScrollView>
   );

@@ -1,4 +1,4 @@
-import { SIZE, type Metrics } from '../services/theme';
+import { SIZE, type Metrics } from '../../services/theme';
 
 export const CARD_GAP = 4;
 
@@ -6,7 +6,7 @@ export const CARD_GAP = 4;
 const AMPLE = 320;
 
 /** A row of controls: the fields that it holds, and how many lines high it is. */
-export interface RowNeed {
+interface RowNeed {
   fieldIds: string[];
   lines: number;
 }

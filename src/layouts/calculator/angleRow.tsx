@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
-import { AngleChips } from '../components/controls/AngleChips';
-import { isCustom } from '../services/jobs';
-import type { ControlRow } from './CalculatorLayout';
+import { AngleChips } from '../../components/controls/AngleChips';
+import { isCustom } from '../../services/jobs';
+import type { ControlRow } from './parts';
 
 /** The angle chips as a calculator's row, which Custom makes a line taller. */
 export function angleRow(props: ComponentProps<typeof AngleChips>): ControlRow {
