@@ -87,6 +87,8 @@ describe('a length', () => {
     ['806,2mm', 806.2 / 25.4],
     ['20 m', 20000 / 25.4],
     ['30 centimetres', 300 / 25.4],
+    ['2 540,0 mm', 100],
+    ['2 540', 'invalid'],
     ['12 · 16', 'invalid'],
     ['3" 2\'', 'invalid'],
     ['12 x 16', 'invalid'],
@@ -109,6 +111,8 @@ describe('a length', () => {
 
   test('in millimeters a bare number is millimeters, and inches are still inches', () => {
     expect(parseLength('254', 'mm').value.value).toBe(10);
+    expect(parseLength('254-', 'mm').value.value).toBe(10);
+    expect(parseLength('2 540', 'mm').value.value).toBe(100);
     expect(parseLength('254"', 'mm').value.value).toBe(254);
     expect(parseLength('2-1/2', 'mm').value.value).toBe(2.5);
     expect(parseLength('304801', 'mm').reason).toBe('Length must be at most 304,800 mm');

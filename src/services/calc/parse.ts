@@ -10,7 +10,7 @@ const notALength = (hint?: string) => invalid('Not a valid length', hint);
 
 const DECIMAL = /^(?:\d+\.?\d*|\.\d+)$/;
 const MIXED = /^(?:(\d+)(?: ?- ?| ))?(\d+)\/(\d+)$/;
-const METRIC = /^([\d.]+) ?(mm|cm|m)\.?$/;
+const METRIC = /^(\d{1,3}(?: \d{3})+(?:\.\d*)?|[\d.]+) ?(?:(mm|cm|m)\.?|-)?$/;
 const MM_PER = { mm: 1, cm: 10, m: 1000 };
 
 /** Brings the many ways of writing feet, inches, dashes and fractions down to one each. */
@@ -70,10 +70,11 @@ function readFeetAndInches(text: string): Result<Measure> {
 }
 
 function readForm(text: string, bareUnit: BareUnit): Result<Measure> {
-  const metric = METRIC.exec(bareUnit === 'mm' && DECIMAL.test(text) ? `${text}mm` : text);
-  if (!metric) return readFeetAndInches(text);
-  const mmPerUnit = MM_PER[metric[2] as keyof typeof MM_PER];
-  return andThen(readNumber(metric[1] ?? ''), (count) =>
+  const metric = METRIC.exec(text);
+  const unit = metric?.[2] ?? bareUnit;
+  if (!metric?.[1] || unit === 'inches') return readFeetAndInches(text);
+  const mmPerUnit = MM_PER[unit as keyof typeof MM_PER];
+  return andThen(readNumber(metric[1].replace(/ /g, '')), (count) =>
     ok({ value: (count * mmPerUnit) / MM_PER_INCH, feet: false }),
   );
 }
