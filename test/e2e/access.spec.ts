@@ -32,9 +32,10 @@ test('a result is announced in words, and its diagram is described', async ({ ap
   await expect(app.get('diagram')).toHaveAccessibleName(/rolled 53.1 degrees from plumb/);
 });
 
-test('with reduced motion the keypad appears without sliding', async ({ app, page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await app.open();
+test('the keypad appears without sliding, so no key moves under a finger', async ({
+  app,
+  page,
+}) => {
   await page.evaluate(() => {
     window.keypadTops = new Set();
     requestAnimationFrame(function watch() {

@@ -1,13 +1,12 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
+import { ReduceMotion } from 'react-native-reanimated';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState } from '../../contexts/StoreContext';
 import { Keys } from './Keys';
 
-/** Over before a thumb can get from the field to a key. Reanimated skips it under reduced motion. */
-const SLIDE = { duration: 90 };
 const RETRY_MS = 150;
 
 /**
@@ -27,7 +26,8 @@ export function KeypadSheet() {
       detached
       style={{ width: controlsWidth, marginLeft }}
       snapPoints={[keypadHeight]}
-      animationConfigs={SLIDE}
+      // It never slides: a quick tap on a moving keypad lands on the wrong key.
+      overrideReduceMotion={ReduceMotion.Always}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       handleComponent={null}
