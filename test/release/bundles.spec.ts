@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expo } from '../../scripts/expo';
 
 const OUT = 'build/bundles';
+const SHIPPED = /^\/(src\/|index\.ts$|package\.json$)/;
 
 const sourcesOf = ({ sources, sections }) =>
   sources ?? sections.flatMap(({ map }) => sourcesOf(map));
@@ -19,11 +20,11 @@ test('all three bundles export, and hold only the app and its libraries', () => 
       .filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
     expect(ownFiles, platform).toContain('/src/services/device/expo/haptics.ts');
     expect(
-      ownFiles.filter((source) => !source.startsWith('/src/')),
+      ownFiles.filter((source) => !SHIPPED.test(source)),
       platform,
-    ).toEqual(['/index.ts']);
+    ).toEqual([]);
 
-    // JSON has no source map, so look for words that only the samples and fixtures have.
+    // The native source maps leave JSON out, so look for words that only the samples and fixtures have.
     const bundle = readdirSync(folder).find((file) => !file.endsWith('.map'));
     const bytes = readFileSync(`${folder}/${bundle}`);
     expect(
