@@ -13,7 +13,7 @@ import {
   type StickPlan,
 } from '../services/cutlist';
 
-/** Half a frame: the longest that planning holds the screen at a stretch. */
+/** Planning gives way after half a frame. Its greedy start is one step, and can run longer. */
 const SLICE_MS = 8;
 
 function* planAll(requests: PlanRequest[]) {

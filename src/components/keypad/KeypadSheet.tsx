@@ -26,7 +26,7 @@ export function KeypadSheet() {
       detached
       style={{ width: controlsWidth, marginLeft }}
       snapPoints={[keypadHeight]}
-      // It never slides: a quick tap on a moving keypad lands on the wrong key.
+      // It never slides: a quick tap on a moving keypad could land on the wrong key.
       overrideReduceMotion={ReduceMotion.Always}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
