@@ -7,7 +7,7 @@ import {
   hangerRows,
   reasonOf,
 } from '../services/calc';
-import { gradeUnitOf, solveGrade } from '../services/jobs';
+import { gradeUnitOf, solveGrade } from '../services/solvers';
 import { useAnnounce } from './useAnnounce';
 import { useCalculator, useLive } from './useCalculator';
 

@@ -1,7 +1,7 @@
 import { useAppState } from '../contexts/StoreContext';
 import { answerOf, cutLength, reasonOf } from '../services/calc';
 import { offsetEnd } from '../services/catalog';
-import { chosenAngle, solveOffset, type OffsetTab } from '../services/jobs';
+import { chosenAngle, solveOffset, type OffsetTab } from '../services/solvers';
 import type { CalculatorStates } from '../services/store';
 import { useLive } from './useCalculator';
 import { usePipe } from './usePipe';

@@ -1,5 +1,5 @@
 import { answerOf, incomplete } from '../services/calc';
-import { branchWrap, miterWrap, solveBranch, solveMiter } from '../services/jobs';
+import { branchWrap, miterWrap, solveBranch, solveMiter } from '../services/solvers';
 import { useCalculator, useLive } from './useCalculator';
 import { usePipe } from './usePipe';
 

@@ -1,6 +1,6 @@
 import { useKeypad } from '../contexts/KeypadContext';
 import { answerOf, MAX_INCHES } from '../services/calc';
-import { solveOffset, type OffsetTab } from '../services/jobs';
+import { solveOffset, type OffsetTab } from '../services/solvers';
 import { useCalculator, useCalculatorState } from './useCalculator';
 
 /** Carries an offset's unrounded travel to the Cut tab, and notices when its source moves on. */

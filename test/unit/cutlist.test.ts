@@ -13,7 +13,7 @@ import {
   savePiece,
   tickPiece,
 } from '../../src/services/cutlist';
-import { pieceFrom } from '../../src/services/jobs';
+import { pieceFrom } from '../../src/services/solvers';
 import { INCHES, MM } from '../support/arbitraries';
 
 const draft = (more) => ({

@@ -11,7 +11,7 @@ import {
 } from '../../src/services/calc';
 import { FITTING_CODES, STEEL_PIPES } from '../../src/services/catalog';
 import * as drawing from '../../src/services/drawing';
-import { branchWrap } from '../../src/services/jobs';
+import { branchWrap } from '../../src/services/solvers';
 import { SIZE } from '../../src/services/theme';
 import { angle, between, display, tapeLength } from '../support/arbitraries';
 import { NONSENSE } from '../support/nonsense';

@@ -1,5 +1,5 @@
 import { findDrop, hangerRows } from '../../src/services/calc';
-import { hangersAsText } from '../../src/services/jobs';
+import { hangersAsText } from '../../src/services/solvers';
 import { INCHES } from '../support/arbitraries';
 
 const rowsOf = (run, spacing) => hangerRows(findDrop(run, 0.25).value, spacing);

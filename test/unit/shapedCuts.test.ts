@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { branchOrdinates, miter, miterOrdinates } from '../../src/services/calc';
-import { solveBranch, solveElbow } from '../../src/services/jobs';
+import { solveBranch, solveElbow } from '../../src/services/solvers';
 import { freshCalculator } from '../../src/services/store';
 import { angle, between } from '../support/arbitraries';
 

@@ -8,7 +8,7 @@ import {
   isCustom,
   typedAngle,
   type AngleChoice,
-} from '../../services/jobs';
+} from '../../services/solvers';
 import type { Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { FieldRow } from '../fields/FieldRow';

@@ -1,5 +1,5 @@
 import { fixed, formatGrade, toPercent, type Slope } from '../../services/calc';
-import type { GradeMode } from '../../services/jobs';
+import type { GradeMode } from '../../services/solvers';
 import { LengthCard } from '../results/LengthCard';
 import { ResultCard } from '../results/ResultCard';
 

@@ -4,7 +4,7 @@ import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { spoken } from '../../services/calc';
-import { hangerLine, hangerMeasure, type HangerTableData } from '../../services/jobs';
+import { hangerLine, hangerMeasure, type HangerTableData } from '../../services/solvers';
 import { RADIUS, SIZE, SPACE } from '../../services/theme';
 import { LongList } from '../content/LongList';
 import { Text } from '../content/Text';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useTravelLink } from '../../hooks/useTravelLink';
 import { formatLength } from '../../services/calc';
-import { OFFSET_TITLE, type OffsetTab } from '../../services/jobs';
+import { OFFSET_TITLE, type OffsetTab } from '../../services/solvers';
 import { SPACE } from '../../services/theme';
 import { Button } from '../controls/Button';
 

@@ -20,7 +20,7 @@ import {
   type EndFitting,
   type FittingCode,
 } from '../../services/catalog';
-import { SIDES, type Side } from '../../services/jobs';
+import { SIDES, type Side } from '../../services/solvers';
 import { Button } from '../controls/Button';
 import { TitledChoices } from '../controls/Choices';
 import { MyFittingsPages } from '../fittings/MyFittingsPages';

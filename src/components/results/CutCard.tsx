@@ -5,7 +5,7 @@ import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import { answerOf, formatLength, type Cut, type Result } from '../../services/calc';
-import { pieceFrom, type CutOrigin } from '../../services/jobs';
+import { pieceFrom, type CutOrigin } from '../../services/solvers';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
 import { AddToListButton } from '../cutlist/AddToListButton';

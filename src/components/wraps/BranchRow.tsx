@@ -1,7 +1,7 @@
 import { useCalculator } from '../../hooks/useCalculator';
 import { useOpen } from '../../hooks/useOpen';
 import { scheduleName, SCHEDULES, sizeName, SIZES } from '../../services/catalog';
-import { wallName } from '../../services/jobs';
+import { wallName } from '../../services/solvers';
 import { Message } from '../content/Message';
 import { TitledChoices } from '../controls/Choices';
 import { RowButton } from '../controls/RowButton';

@@ -5,7 +5,7 @@ import { themed } from '../../contexts/ThemeContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { formatShort, spoken } from '../../services/calc';
 import { drawUnwrapped } from '../../services/drawing';
-import { markInWords, marksOf, type Wrap } from '../../services/jobs';
+import { markInWords, marksOf, type Wrap } from '../../services/solvers';
 import { Text } from '../content/Text';
 import { Picture } from '../diagrams/Picture';
 

@@ -10,7 +10,7 @@ import { useCalculator } from '../../hooks/useCalculator';
 import type { useOffset } from '../../hooks/useOffset';
 import { answerOf, formatLength, showAngle } from '../../services/calc';
 import type { Draw } from '../../services/drawing';
-import { exactAngle, OFFSET_TITLE, type OffsetTab } from '../../services/jobs';
+import { exactAngle, OFFSET_TITLE, type OffsetTab } from '../../services/solvers';
 import type { Field } from '../../services/store';
 import { useOpenElbow } from '../navigation/routes';
 import { angleRow } from './angleRow';

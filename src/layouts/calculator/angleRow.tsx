@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { AngleChips } from '../../components/controls/AngleChips';
-import { isCustom } from '../../services/jobs';
+import { isCustom } from '../../services/solvers';
 import type { ControlRow } from './parts';
 
 /** The angle chips as a calculator's row, which Custom makes a line taller. */

@@ -4,8 +4,8 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { exactAngle } from '../../services/jobs';
 import type { ArticleName } from '../../services/reference';
+import { exactAngle } from '../../services/solvers';
 import type { TabName } from '../../services/store';
 
 type PageName =

@@ -13,7 +13,7 @@ import {
   type GradeUnit,
 } from '../../services/calc';
 import { drawGrade } from '../../services/drawing';
-import { gradeUnitOf, solveGrade, type GradeMode } from '../../services/jobs';
+import { gradeUnitOf, solveGrade, type GradeMode } from '../../services/solvers';
 import { CalculatorLayout, type ControlRow } from '../calculator/CalculatorLayout';
 import { useOpenPage } from '../navigation/routes';
 

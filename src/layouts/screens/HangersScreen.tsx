@@ -10,7 +10,7 @@ import { FieldOrderContext, useTyping } from '../../contexts/KeypadContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useHangers } from '../../hooks/useHangers';
 import { drawGrade } from '../../services/drawing';
-import { hangersAsText } from '../../services/jobs';
+import { hangersAsText } from '../../services/solvers';
 import { SIZE } from '../../services/theme';
 import { Page } from '../Page';
 

@@ -1,6 +1,6 @@
 import { branchOrdinates, formatAngle, radians, stationAngles, type Display } from '../calc';
 import { sizeName } from '../catalog';
-import type { Branch } from '../jobs';
+import type { Branch } from '../solvers';
 import { between, fit, inset, LEFT, move, polar, rectangle, RIGHT, type Point } from './geometry';
 import { compose, label, letter } from './labels';
 import { line, shape } from './strokes';

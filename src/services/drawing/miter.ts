@@ -1,5 +1,5 @@
 import { countOf, formatAngle, formatLength, radians, type Display, type Miter } from '../calc';
-import { formatCutAngle } from '../jobs';
+import { formatCutAngle } from '../solvers';
 import { DOWN, fit, inset, LEFT, move, polar, RIGHT, UP, type Point } from './geometry';
 import { compose, ifRoom, label, letter } from './labels';
 import { guide, line, shape } from './strokes';

@@ -1,4 +1,4 @@
-import { curveOf, girthOf, marksOf, type Wrap } from '../jobs';
+import { curveOf, girthOf, marksOf, type Wrap } from '../solvers';
 import { DOWN, LEFT, move, UP, type Point } from './geometry';
 import { compose, label, letter } from './labels';
 import { hairline, line, shape } from './strokes';

@@ -1,6 +1,6 @@
 import { MM_PER_INCH, type Display } from '../calc';
 import type { Point } from '../drawing';
-import { curveOf, girthOf, marksOf, wrapSummary, type Wrap } from '../jobs';
+import { curveOf, girthOf, marksOf, wrapSummary, type Wrap } from '../solvers';
 import { PAPERS, printDocument, type Paper } from './document';
 import { markup } from './markup';
 import { path, pt, text } from './svg';

@@ -1,4 +1,4 @@
-import { depthOf, girthOf, type Wrap } from '../jobs';
+import { depthOf, girthOf, type Wrap } from '../solvers';
 import { PAPERS, type Paper } from './document';
 
 /** Paper kept on the good side of the wrap line, and hatched beyond the deepest cut, in inches. */

@@ -4,7 +4,7 @@ import { BranchRow } from '../../../components/wraps/BranchRow';
 import { useBranch } from '../../../hooks/useShapedCuts';
 import { formatLength, lengthScale } from '../../../services/calc';
 import { drawBranch } from '../../../services/drawing';
-import { branchFaults, depthOf } from '../../../services/jobs';
+import { branchFaults, depthOf } from '../../../services/solvers';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';

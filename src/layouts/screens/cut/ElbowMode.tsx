@@ -7,7 +7,7 @@ import { useCalculator } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { answerOf, reasonOf } from '../../../services/calc';
 import { describeElbow, drawElbow, ELBOW_MARKS } from '../../../services/drawing';
-import { solveElbow } from '../../../services/jobs';
+import { solveElbow } from '../../../services/solvers';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';

@@ -13,7 +13,7 @@ import { usePipe } from '../../../hooks/usePipe';
 import { answerOf, formatLength, writeEquation } from '../../../services/calc';
 import { endName, measuredTo, pipeKey, pipeName } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
-import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/jobs';
+import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/solvers';
 import { CalculatorLayout, type ControlRow } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 

@@ -5,7 +5,7 @@ import { PipeButton } from '../../../components/pipe/PipeButton';
 import { useDisplay } from '../../../hooks/useDisplay';
 import { usePipe } from '../../../hooks/usePipe';
 import { formatFine } from '../../../services/calc';
-import { outsideDiameter } from '../../../services/jobs';
+import { outsideDiameter } from '../../../services/solvers';
 import { useOpenPage } from '../../navigation/routes';
 
 /** The pipe of a miter or a branch, and the way to its marks once they are `ready`. */

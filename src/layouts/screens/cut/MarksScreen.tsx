@@ -12,8 +12,8 @@ import { useOpen } from '../../../hooks/useOpen';
 import { useBranch, useMiter } from '../../../hooks/useShapedCuts';
 import { countOf, STATION_COUNTS } from '../../../services/calc';
 import { drawWrapGuide } from '../../../services/drawing';
-import { markInWords, marksOf, wrapSteps, wrapSummary } from '../../../services/jobs';
 import { templateDocument, tilesOf } from '../../../services/print';
+import { markInWords, marksOf, wrapSteps, wrapSummary } from '../../../services/solvers';
 import { SPACE } from '../../../services/theme';
 import { Page } from '../../Page';
 

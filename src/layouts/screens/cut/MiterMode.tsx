@@ -12,7 +12,12 @@ import {
   type MiterPiece,
 } from '../../../services/calc';
 import { drawMiter } from '../../../services/drawing';
-import { chosenAngle, formatCutAngle, outsideDiameter, usualRadius } from '../../../services/jobs';
+import {
+  chosenAngle,
+  formatCutAngle,
+  outsideDiameter,
+  usualRadius,
+} from '../../../services/solvers';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
