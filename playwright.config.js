@@ -18,6 +18,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/e2e' },
+    { name: 'sweeps', testDir: 'test/sweeps' },
     { name: 'release', testDir: 'test/release', timeout: 1_200_000 },
   ],
 });

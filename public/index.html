@@ -38,7 +38,7 @@
         contain: size layout;
       }
       /* A thumb that slides on a key is tapping, not panning. */
-      #keypad {
+      [data-testid='keypad'] {
         touch-action: none;
       }
       #announcer {

@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { Toast } from './components/content/Toast';
 import { KeypadSheet } from './components/keypad/KeypadSheet';
+import { BounceProvider } from './contexts/BounceContext';
 import { DeviceContext } from './contexts/DeviceContext';
 import { KeypadProvider } from './contexts/KeypadContext';
 import { MetricsProvider } from './contexts/MetricsContext';
@@ -37,11 +38,13 @@ function Shell() {
       <MetricsProvider>
         <ToastProvider>
           <KeypadProvider>
-            <ErrorBoundary>
-              <Navigation />
-              <KeypadSheet />
-            </ErrorBoundary>
-            <Toast />
+            <BounceProvider>
+              <ErrorBoundary>
+                <Navigation />
+                <KeypadSheet />
+              </ErrorBoundary>
+              <Toast />
+            </BounceProvider>
           </KeypadProvider>
         </ToastProvider>
       </MetricsProvider>

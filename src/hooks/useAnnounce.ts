@@ -4,11 +4,8 @@ import { Platform } from 'react-native';
 import { useDevice } from '../contexts/DeviceContext';
 import { spoken } from '../services/calc';
 
-/** Long enough that a screen reader says the answer to a number, and not to each of its digits. */
-const TYPING_PAUSE_MS = 700;
-
-/** Has a screen reader say `text` whenever it changes and then holds still. */
-export function useAnnounce(text: string | null, delayMs = TYPING_PAUSE_MS) {
+/** Has a screen reader say `text` whenever it changes. */
+export function useAnnounce(text: string | null, delayMs = 0) {
   const { screen } = useDevice();
   useEffect(() => {
     if (!text) return;
@@ -19,5 +16,5 @@ export function useAnnounce(text: string | null, delayMs = TYPING_PAUSE_MS) {
 
 /** For a view with `role="alert"`, which a browser says by itself and a phone does not. */
 export function useAlert(text: string | null) {
-  useAnnounce(Platform.OS === 'web' ? null : text, 0);
+  useAnnounce(Platform.OS === 'web' ? null : text);
 }

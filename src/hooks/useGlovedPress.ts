@@ -1,56 +1,76 @@
 import { useRef } from 'react';
 import { Platform, type GestureResponderEvent } from 'react-native';
 
+import { fingersOf, suppressClick, useBounceGuard } from '../contexts/BounceContext';
+import { apart, type Finger } from '../services/touch/bounce';
+
 /** How far a gloved thumb may slide and still be tapping, in points. */
 const SLIDE = 36;
 
 interface Handlers {
   onPress(): void;
   onLongPress?(): void;
-  /** Counts a tap even while another finger is still down. Not for use inside a scroll view. */
-  rollover?: boolean;
+  /** A stepper: it counts every tap, however quick. */
+  repeats?: boolean;
 }
 
-const pointOf = ({ nativeEvent }: GestureResponderEvent) =>
-  nativeEvent.changedTouches[0] ?? nativeEvent;
+const isStepper = (control: string) => control === 'stepper';
 
-/**
- * Pressable's handlers for a tap that counts exactly once. A browser drops a tap that slides, and
- * every platform drops one that overlaps another, so those are taken from the touch itself.
- * `onPress` remains for the mouse, the keyboard and screen readers.
- */
-export function useGlovedPress({ onPress, onLongPress, rollover }: Handlers) {
-  const touch = useRef<{ pageX: number; pageY: number } | null>(null);
-  if (Platform.OS !== 'web' && !rollover) return { onPress, onLongPress };
+/** Whether a press came from a finger, and not from a mouse, a keyboard or a screen reader. */
+export const isByTouch = ({ nativeEvent }: GestureResponderEvent) =>
+  nativeEvent.changedTouches?.length > 0;
 
+/** Which click of a double-click a press is. Anything but a mouse gives 0. */
+export const clickCount = ({ nativeEvent }: GestureResponderEvent) =>
+  'detail' in nativeEvent ? Number(nativeEvent.detail) : 0;
+
+/** Pressable's handlers for a tap that counts exactly once, though it slides or bounces. */
+export function useGlovedPress({ onPress, onLongPress, repeats }: Handlers) {
+  const guard = useBounceGuard();
+  /** The finger on the control, unless it bounced there or has been used up. */
+  const finger = useRef<Finger | null>(null);
+  const control = repeats ? 'stepper' : 'control';
+  const mayFollow = repeats ? isStepper : undefined;
   const abandon = () => {
-    touch.current = null;
+    finger.current = null;
   };
-  return {
-    delayPressIn: 0,
+
+  const shared = {
     onTouchStart(event: GestureResponderEvent) {
-      touch.current = pointOf(event);
+      const meant = fingersOf(event).find((landed) => guard.admits(landed, control, mayFollow));
+      const first = event.nativeEvent.touches.length > 1 ? finger.current : null;
+      finger.current = first ?? meant ?? null;
     },
+    onPress(event: GestureResponderEvent) {
+      if (
+        isByTouch(event) ? finger.current : guard.admitsClick(clickCount(event), control, mayFollow)
+      )
+        onPress();
+      abandon();
+    },
+    onLongPress:
+      onLongPress &&
+      ((event: GestureResponderEvent) => {
+        if (finger.current || !isByTouch(event)) onLongPress();
+        abandon();
+      }),
+  };
+  if (Platform.OS !== 'web') return shared;
+
+  // A browser drops a tap that slides, so there the tap is taken from the touch itself.
+  return {
+    ...shared,
     onTouchCancel: abandon,
     onPressOut({ nativeEvent }: GestureResponderEvent) {
       if ('type' in nativeEvent && nativeEvent.type === 'scroll') abandon();
     },
     onTouchEnd(event: GestureResponderEvent) {
-      const from = touch.current;
-      const to = pointOf(event);
+      const from = finger.current;
+      const to = fingersOf(event).find(({ id }) => id === from?.id);
+      suppressClick(event);
+      if (!from || !to) return;
       abandon();
-      // Or the browser would follow with a click, on whatever the tap has moved under the finger.
-      if (event.cancelable) event.preventDefault();
-      if (from && Math.hypot(to.pageX - from.pageX, to.pageY - from.pageY) <= SLIDE) onPress();
+      if (apart(from, to) <= SLIDE) onPress();
     },
-    onPress() {
-      if (!touch.current) onPress();
-    },
-    onLongPress:
-      onLongPress &&
-      (() => {
-        abandon();
-        onLongPress();
-      }),
   };
 }

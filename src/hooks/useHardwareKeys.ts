@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { useKeypad } from '../contexts/KeypadContext';
+import { useAppState } from '../contexts/StoreContext';
 import type { Keypad } from '../services/store';
 
 const KEY_OF: Record<string, string> = {
@@ -11,7 +12,16 @@ const KEY_OF: Record<string, string> = {
   Tab: 'next',
   ArrowUp: 'plus',
   ArrowDown: 'minus',
+  '+': 'add',
+  '−': 'subtract',
+  '*': 'multiply',
+  '×': 'multiply',
+  '÷': 'divide',
 };
+
+/** The main row's dash is a length's hyphen, so only the number pad's subtracts. */
+const keyOf = ({ key, code }: KeyboardEvent) =>
+  code === 'NumpadSubtract' ? 'subtract' : (KEY_OF[key] ?? (key.length === 1 ? key : undefined));
 
 function listenToKeyboard(keypad: Keypad) {
   const listening = new AbortController();
@@ -25,7 +35,7 @@ function listenToKeyboard(keypad: Keypad) {
   window.addEventListener(
     'keydown',
     (event) => {
-      const key = event.key.length === 1 ? event.key : KEY_OF[event.key];
+      const key = keyOf(event);
       if (key && !event.ctrlKey && !event.metaKey) take(event, () => keypad.press(key));
     },
     options,
@@ -58,8 +68,9 @@ function listenToBackButton(keypad: Keypad) {
 /** While the keypad is up, a browser's keyboard types into it and Android's back button closes it. */
 export function useHardwareKeys() {
   const keypad = useKeypad();
-  useEffect(
-    () => (Platform.OS === 'web' ? listenToKeyboard(keypad) : listenToBackButton(keypad)),
-    [keypad],
-  );
+  const typing = useAppState(({ entry }) => entry !== null);
+  useEffect(() => {
+    if (!typing) return;
+    return Platform.OS === 'web' ? listenToKeyboard(keypad) : listenToBackButton(keypad);
+  }, [keypad, typing]);
 }

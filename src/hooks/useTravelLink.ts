@@ -1,23 +1,29 @@
 import { useKeypad } from '../contexts/KeypadContext';
+import { useAppStates, useAppStore } from '../contexts/StoreContext';
 import { answerOf, MAX_INCHES } from '../services/calc';
+import { CUT } from '../services/calculators';
 import { solveOffset, type OffsetTab } from '../services/solvers';
-import { useCalculator, useCalculatorState } from './useCalculator';
+import { calculatorOf } from '../services/store';
 
 /** Carries an offset's unrounded travel to the Cut tab, and notices when its source moves on. */
 export function useTravelLink(source: OffsetTab) {
   const keypad = useKeypad();
-  const { state, edit } = useCalculator('cut');
-  const job = answerOf(solveOffset(useCalculatorState(source)));
-  const travel = job && job.travel <= MAX_INCHES ? job.travel : null;
+  const store = useAppStore();
+  const { travel, stale } = useAppStates((state) => {
+    const job = answerOf(solveOffset(calculatorOf(state, source)));
+    const offered = job && job.travel <= MAX_INCHES ? job.travel : null;
+    const { travelFrom, inputs } = calculatorOf(state, 'cut');
+    return { travel: offered, stale: travelFrom === source && offered !== inputs.travel };
+  });
   return {
     travel,
-    stale: state.travelFrom === source && travel !== state.inputs.travel,
+    stale,
     carry() {
-      keypad.settle('travel');
-      edit({
+      keypad.dropDraft(CUT.travel.id);
+      store.edit('cut', {
         inputs: { travel },
         travelFrom: source,
-        feet: state.feet.filter((id) => id !== 'travel'),
+        feet: calculatorOf(store.state.getState(), 'cut').feet.filter((id) => id !== 'travel'),
       });
     },
   };

@@ -39,8 +39,8 @@ test('the keypad appears without sliding, so no key moves under a finger', async
   await page.evaluate(() => {
     window.keypadTops = new Set();
     requestAnimationFrame(function watch() {
-      const top = document.getElementById('keypad')?.getBoundingClientRect().top;
-      if (top < innerHeight) window.keypadTops.add(top);
+      const keypad = document.querySelector('[data-testid=keypad]');
+      if (keypad?.checkVisibility()) window.keypadTops.add(keypad.getBoundingClientRect().top);
       requestAnimationFrame(watch);
     });
   });

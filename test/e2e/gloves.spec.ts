@@ -1,26 +1,6 @@
 import { clipboardOf, expect, test } from '../support/e2e';
+import { fingers } from '../support/fingers';
 import { cutList } from '../support/records';
-
-/** Raw touches, for what a clean tap cannot show. */
-async function fingers({ page, get }) {
-  const cdp = await page.context().newCDPSession(page);
-  const send = (type, ...touchPoints) =>
-    cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const centerOf = async (id) => {
-    await get(id).tap({ trial: true });
-    const { x, y, width, height } = await get(id).boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
-  };
-  async function slide(id, dx, dy, holdMs = 0) {
-    const { x, y } = await centerOf(id);
-    await send('touchStart', { x, y });
-    for (const share of [0.25, 0.5, 0.75, 1])
-      await send('touchMove', { x: x + dx * share, y: y + dy * share });
-    await page.waitForTimeout(holdMs);
-    await send('touchEnd');
-  }
-  return { send, centerOf, slide };
-}
 
 test('a tap that slides 20 px counts once, on keys, fields, chips and tabs', async ({ app }) => {
   const { slide } = await fingers(app);
@@ -39,7 +19,8 @@ test('a tap that slides 20 px counts once, on keys, fields, chips and tabs', asy
 });
 
 test('quick and overlapping taps all count', async ({ app }) => {
-  const { send, centerOf } = await fingers(app);
+  const { send } = await fingers(app);
+  const { centerOf } = app;
   await app.tap('field-set');
   await app.settle();
   const [one, two, plus] = [
@@ -68,7 +49,7 @@ test('a short scroll of the list ticks nothing', async ({ app }) => {
   await expect(app.get('piece-3')).not.toBeChecked();
 });
 
-test('a long press copies the decimal from a card, and pastes it into a field', async ({
+test('a long press copies the decimal from a card, and offers to paste it into a field', async ({
   app,
   page,
 }) => {
@@ -77,6 +58,8 @@ test('a long press copies the decimal from a card, and pastes it into a field', 
   await slide('result-travel', 0, 0, 900);
   expect(await clipboardOf(page)).toBe('28.28″');
   await slide('field-set', 0, 0, 900);
+  await expect(app.get('field-set')).toContainText('12″');
+  await app.tap('key-paste');
   await expect(app.get('field-set')).toContainText('28.28″');
 });
 
@@ -100,4 +83,25 @@ test('a physical keyboard types into the open field', async ({ app, page }) => {
   await page.keyboard.type('37-6');
   await page.keyboard.press('Escape');
   await expect(app.get('field-roll')).toContainText('16″');
+});
+
+test('a keyboard’s +, * and number-pad minus are operators, and its dash is not', async ({
+  app,
+  page,
+}) => {
+  await app.get('field-set').click();
+  await page.keyboard.type('30-1/4+2');
+  await page.keyboard.press('NumpadSubtract');
+  await page.keyboard.type('1/4*2');
+  await expect(app.get('field-set')).toContainText('= 64″');
+});
+
+test('a mouse works the keys, and its double-click on a field types nothing', async ({ app }) => {
+  await app.enter({ set: 12, roll: 16 });
+  await app.get('field-roll').dblclick({ delay: 60 });
+  await expect(app.result('trueOffset')).toHaveText('20″');
+  await app.get('key-1').dblclick();
+  await app.get('key-2').click();
+  await app.get('key-3').evaluate((key) => key.click());
+  await expect(app.get('field-roll')).toContainText('1123″');
 });

@@ -1,10 +1,11 @@
 import { expect, test } from '../support/e2e';
 import { JOBS } from '../support/jobs';
 
-for (const { name, records, taps, shows } of JOBS) {
+for (const { name, records, taps, most = Infinity, shows } of JOBS) {
   test(name, async ({ app }) => {
     if (records) await app.openWith(records);
     await app.tap(...taps);
+    expect(taps.length).toBeLessThanOrEqual(most);
     for (const [id, text] of Object.entries(shows)) {
       if (id.endsWith('-main')) await expect(app.get(id)).toHaveText(text);
       else await expect(app.get(id)).toContainText(text);

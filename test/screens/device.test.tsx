@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { fakeDevice } from '../fakes/device';
 import { refuse } from '../fakes/storage';
-import { get, launch, result, tap } from '../support/launch';
+import { get, hold, launch, result, tap } from '../support/launch';
 import { tab } from '../support/records';
 
 const ROLLING = tab('rolling', { set: 12, roll: 16 });
@@ -24,7 +24,7 @@ test('a tap copies the fraction and a long press the decimal, each with a toast 
   const device = await launch(ROLLING);
   await tap('result-travel');
   expect(device.copied).toBe('28-5/16″');
-  await fireEvent(get('result-travel'), 'longPress');
+  await hold('result-travel');
   expect(device.copied).toBe('28.28″');
   expect(get('toast')).toHaveTextContent('Copied 28.28″');
   expect(device.taps).toEqual(['medium', 'medium']);

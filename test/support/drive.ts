@@ -1,11 +1,30 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { apart, BOUNCE } from '../../src/services/touch/bounce';
 import { tapsFor } from './keys';
 import { asStored } from './records';
 
 /** Works the web build by touch, through its test ids. */
 export function drive(page, url) {
   const get = (id) => page.getByTestId(id).filter({ visible: true }).last();
+  const centerOf = async (id) => {
+    const { x, y, width, height } = await get(id).evaluate((control) => {
+      control.scrollIntoViewIfNeeded();
+      return control.getBoundingClientRect().toJSON();
+    });
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  let last;
+  /** Taps as someone who means each tap does: never so soon in one place that it is a bounce. */
   const tap = async (...ids) => {
-    for (const id of ids) await get(id).tap();
+    for (const id of ids) {
+      const point = await centerOf(id);
+      const repeats = id === last?.id && /^key-(\d|back|plus|minus)$/.test(id);
+      if (last && !repeats && apart(last, point) <= 2 * BOUNCE.reach)
+        await sleep(Math.max(0, last.time + BOUNCE.ms - Date.now()));
+      await get(id).tap();
+      last = { ...point, id, time: Date.now() };
+    }
   };
   const open = async () => {
     await page.goto(url);
@@ -22,6 +41,7 @@ export function drive(page, url) {
   return {
     page,
     get,
+    centerOf,
     tap,
     open,
     enter: (values) => tap(...tapsFor(values)),

@@ -19,12 +19,25 @@ export const JOBS = [
     name: 'Rolling cut, pipe remembered',
     records: pipe('butt-weld', '2', { rootGap: 1 / 8 }),
     taps: taps(ROLL),
+    most: 6,
     shows: { 'result-cut-main': '25-5/16″' },
   },
   {
     name: 'Rolling cut, 2″ butt-weld',
     taps: taps(`pipe size-2 gap-1/8 sheet-done ${ROLL}`),
     shows: { 'result-cut-main': '25-5/16″' },
+  },
+  {
+    name: 'Rolling cut from four readings, pipe remembered',
+    records: pipe('butt-weld', '6', { rootGap: 1 / 8 }),
+    taps: taps("field-set [112' 4 1/2 − 109' 10 3/4] key-next [5' 7 − 3' 2 1/4]"),
+    most: 24,
+    shows: { 'result-cut-main': '50-3/4″', 'field-roll': "= 2'-4-3/4″" },
+  },
+  {
+    name: 'Tape math',
+    taps: taps('tab-reference reference-tape [48 − 6 1/4 ÷ 2]'),
+    shows: { 'result-total-main': '20-7/8″' },
   },
   {
     name: 'Simple cut, 4″ butt-weld',

@@ -1,9 +1,17 @@
-const NAMES = { "'": 'feet', '.': 'dot', '-': 'sep' };
+const NAMES = {
+  "'": 'feet',
+  '.': 'dot',
+  '-': 'sep',
+  '+': 'add',
+  '−': 'subtract',
+  '×': ['more', 'multiply'],
+  '÷': ['more', 'divide'],
+};
 
 /** The keypad keys that type a length: `2' 3 3/16` is 2, feet, 3, 16ths, 3/16. */
 export const keysFor = (text) =>
   String(text)
-    .match(/\d+\/\d+|[\d.'-]/g)
+    .match(/\d+\/\d+|[\d.'+−×÷-]/g)
     .flatMap((token) => (token.endsWith('/16') ? ['16ths', token] : (NAMES[token] ?? token)))
     .map((key) => `key-${key}`);
 

@@ -10,7 +10,7 @@ export async function launch(records = {}, device = fakeDevice(records)) {
   return device;
 }
 
-export const get = (id) => screen.getByTestId(id);
+export const get = (id, options) => screen.getByTestId(id, options);
 export const result = (name) => get(`result-${name}-main`);
 
 export async function tap(...ids) {
@@ -18,3 +18,5 @@ export async function tap(...ids) {
 }
 
 export const enter = (values) => tap(...tapsFor(values));
+
+export const hold = (id) => fireEvent(get(id), 'longPress', { nativeEvent: {} });

@@ -63,7 +63,8 @@ export const TOURS = {
     {
       rolling: '',
       sixteenths: 'field-roll key-16ths',
-      invalid: 'key-3 key-7 key-sep key-6',
+      sum: 'key-subtract key-1 key-0 key-9 key-feet key-1 key-0 key-15/16 key-add key-more',
+      invalid: 'key-clear key-3 key-7 key-sep key-6',
       reset: 'entry-cancel reset',
       math: 'cancel show-equation',
       pipe: 'sheet-done pipe',
@@ -110,6 +111,7 @@ export const TOURS = {
     crowded('rolling', 'mm'),
     {
       keypad: 'field-set',
+      more: 'key-add key-more',
       pipe: 'key-done pipe',
       grade: 'sheet-done tab-grade',
       marks: 'tab-cut mode-branch open-marks',
@@ -119,7 +121,8 @@ export const TOURS = {
     crowded('reference', 'inches'),
     {
       index: '',
-      takeout: 'reference-takeout',
+      'tape math': 'reference-tape key-9 key-9 key-feet key-add key-7/8',
+      takeout: 'back reference-takeout',
       rules: 'back reference-rules',
       tables: 'back reference-tables',
       pipe: 'back reference-pipe',

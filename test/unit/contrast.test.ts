@@ -13,7 +13,8 @@ const PAIRS = [
     [tone, 'surface'],
     [tone, 'background'],
   ]),
-  ...['key', 'digit', 'command'].map((ground) => ['ink', ground]),
+  ...['key', 'digit', 'fraction', 'command'].map((ground) => ['ink', ground]),
+  ['onOperator', 'operator'],
   ['onCut', 'cut'],
   ['onDanger', 'danger'],
 ];

@@ -33,7 +33,7 @@ describe('a length', () => {
     ["37'6", 450],
     ['9\'-10 13/16"', 118.8125],
     ["2' 1/2", 24.5],
-    ["2' 14", 38],
+    ["2' 14", 'invalid'],
     ['3/16', 0.1875],
     ['8/16', 0.5],
     ['.5', 0.5],
@@ -67,6 +67,21 @@ describe('a length', () => {
     ['1,200', 'invalid'],
     ['Infinity', 'invalid'],
     ['12000-1/16', 'too-long'],
+    ['5ft.10in.', 70],
+    ['2 ft.6 in.', 30],
+    ["1'200", 'invalid'],
+    ['EL 112\'-4 1/2"', 1348.5],
+    ['27 3/16".', 27.1875],
+    ['27",', 27],
+    ['0,375"', 0.375],
+    ['12 ins', 12],
+    ['4\'9.3/16"', 57.1875],
+    ['2\' - 3 1/2"', 27.5],
+    ['30 - 1/4', 'invalid'],
+    ['27\n3/16', 'invalid'],
+    ['27 3/16\r\n', 27.1875],
+    ['1,200.5 mm', 47.263779528],
+    ['1.200 mm', 'invalid'],
   ])('%j reads as %j', check);
 
   test.each([
@@ -78,7 +93,21 @@ describe('a length', () => {
     ['2’–3½”', 27.5],
     ['27\u00a03/16\n', 27.1875],
     ['\ufeff２７', 27],
-    ['27 - 3 / 16', 27.1875],
+    ['27-3 / 16', 27.1875],
+    ['30 – 1/4', 'invalid'],
+    ['30−1/4', 'invalid'],
+    ['30 -1/4', 'invalid'],
+    ['30" - 1/4"', 'invalid'],
+    ["5'-7 - 3'-2", 'invalid'],
+    ["5'.10", 'invalid'],
+    ['30-½', 30.5],
+    ['27 3/16.', 27.1875],
+    ['B.O.P. 4', 'invalid'],
+    ["BOP EL. +100'-6", 1206],
+    ['1.200,5 mm', 1200.5 / 25.4],
+    ['6.096 m', 240],
+    ['300 mm.', 300 / 25.4],
+    ['27,375"', 'invalid'],
     ['1¹⁄₁₆', 1.0625],
     ['27,5', 27.5],
     ["2-1/2'", 30],
@@ -104,6 +133,11 @@ describe('a length', () => {
     ['1/3', 'sixteenths'],
     ['273/16', 'space'],
     ['-3', 'negative'],
+    ['30 - 1/4', 'minus'],
+    ['30 + 2', 'not a sum'],
+    ['300\t300', 'several cells'],
+    ["2' 14", 'under 12'],
+    ['1.200 mm', 'thousands'],
     ['1'.repeat(1e6), 'over 64 characters'],
   ])('refusal %# names its cause', (text, cause) => {
     expect(parseLength(text).hint).toContain(cause);
@@ -117,6 +151,16 @@ describe('a length', () => {
     expect(parseLength('2-1/2', 'mm').value.value).toBe(2.5);
     expect(parseLength('304801', 'mm').reason).toBe('Length must be at most 304,800 mm');
   });
+
+  test.each([
+    ['1 200', 47.244094488],
+    ['300\n300', 'invalid'],
+    ['300\t300', 'invalid'],
+    ['2\t300', 'invalid'],
+    ['1.200', 'invalid'],
+  ])('in millimeters, %j reads as %j', (text, expected) =>
+    expectReading(parseLength(text, 'mm'), expected, reasons, (measure) => measure.value),
+  );
 
   test('every form that a card prints reads back', () => {
     fc.assert(

@@ -16,6 +16,7 @@ const PATHS = {
   forward: 'M9 6l6 6-6 6',
   expand: 'M6 9l6 6 6-6',
   backspace: 'M8.5 5H22v14H8.5L2 12zM12 9l6 6M18 9l-6 6',
+  undo: 'M9 4L4 9l5 5M4 9h10.5a5.5 5.5 0 010 11H11',
   plus: 'M12 5v14M5 12h14',
   minus: 'M5 12h14',
   check: 'M4.5 12.5l5 5 10-11',

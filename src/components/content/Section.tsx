@@ -4,23 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../services/theme';
 import { Text } from './Text';
 
-/** A titled group. A `minor` one labels controls; the other kind heads something to read. */
-export function Section({
-  title,
-  minor,
-  children,
-}: PropsWithChildren<{ title: string; minor?: boolean }>) {
+interface Props {
+  title: string;
+  /** It labels controls, where the other kind heads something to read. */
+  minor?: boolean;
+}
+
+export function SectionTitle({ title, minor }: Props) {
+  return (
+    <Text
+      style={styles.title}
+      role="heading"
+      aria-level={2}
+      variant={minor ? 'tag' : 'heading'}
+      tone={minor ? 'muted' : 'ink'}
+    >
+      {title}
+    </Text>
+  );
+}
+
+export function Section({ title, minor, children }: PropsWithChildren<Props>) {
   return (
     <View style={styles.section}>
-      <Text
-        style={styles.title}
-        role="heading"
-        aria-level={2}
-        variant={minor ? 'tag' : 'heading'}
-        tone={minor ? 'muted' : 'ink'}
-      >
-        {title}
-      </Text>
+      <SectionTitle title={title} minor={minor} />
       {children}
     </View>
   );

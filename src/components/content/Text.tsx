@@ -14,20 +14,24 @@ interface Props extends TextProps {
   fit?: number;
 }
 
+/** How far the system's text size may enlarge some text. */
+export function scaleLimit(text: unknown, { variant = 'body', fit, maxScale = 3 }: Props) {
+  const fitScale = fit && typeof text === 'string' ? fit / textWidth(text, variant) : maxScale;
+  return Math.max(1, Math.min(maxScale, fitScale));
+}
+
 export function Text({
   variant = 'body',
   tone = 'ink',
   center,
-  maxScale = 3,
+  maxScale,
   fit,
   style,
   ...rest
 }: Props) {
   const tones = useTones();
   const { textScale } = useMetrics();
-  const fitScale =
-    fit && typeof rest.children === 'string' ? fit / textWidth(rest.children, variant) : maxScale;
-  const limit = Math.max(1, Math.min(maxScale, fitScale));
+  const limit = textScale > 1 ? scaleLimit(rest.children, { variant, fit, maxScale }) : 1;
   // A phone applies its text size by itself. A browser leaves sizes in px alone.
   const scale = Platform.OS === 'web' ? Math.min(textScale, limit) : 1;
   const { fontSize, lineHeight } = TYPE[variant];

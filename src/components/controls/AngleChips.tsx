@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { useKeypadState } from '../../contexts/KeypadContext';
-import { angleText, FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
+import { useAppState } from '../../contexts/StoreContext';
+import { FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
 import {
+  chipAngle,
   chosenAngle,
-  exactAngle,
+  customText,
   isCustom,
   typedAngle,
   type AngleChoice,
@@ -27,6 +28,8 @@ interface Props {
   runField?: Field;
   /** Why this angle, though it reads, will not do here. */
   error?: string;
+  /** For a page that grows downward: Custom's field goes under the chips, so that they stay put. */
+  chipsFirst?: boolean;
 }
 
 /** The stock angles, and under Custom a typed one. */
@@ -38,13 +41,14 @@ export function AngleChips({
   idPrefix = '',
   runField,
   error,
+  chipsFirst,
 }: Props) {
   const [justChosen, setJustChosen] = useState(false);
   const { angleDeg, angleMode, angleText: text } = choice;
   const custom = isCustom(choice, angles);
   const fromRun = angleMode === 'run' && runField;
   // The chips share the run's row, and would take height from the results.
-  const typingRun = useKeypadState(({ activeId }) => activeId === runField?.id);
+  const typingRun = useAppState(({ entry }) => entry !== null && entry.field.id === runField?.id);
   const problem = fromRun ? undefined : (reasonOf(chosenAngle(choice)) ?? error);
 
   const chips: Choice<number | 'custom'>[] = [
@@ -57,8 +61,7 @@ export function AngleChips({
   ];
   const choose = (chip: number | 'custom') => {
     setJustChosen(chip === 'custom');
-    if (chip !== 'custom') return onChange(exactAngle(chip));
-    onChange({ angleDeg, angleMode: 'custom', angleText: custom ? text : '' });
+    onChange(chipAngle(choice, chip, angles));
   };
   const runSwitch = runField && (
     <Button
@@ -72,8 +75,13 @@ export function AngleChips({
     />
   );
 
+  const chipRow = (
+    <Choices label={label} choices={chips} value={custom ? 'custom' : angleDeg} onChange={choose} />
+  );
+
   return (
     <>
+      {chipsFirst && chipRow}
       {problem ? <Message reason={problem} /> : null}
       {fromRun && <FieldRow fields={[fromRun]}>{runSwitch}</FieldRow>}
       {custom && !fromRun && (
@@ -82,7 +90,7 @@ export function AngleChips({
             testID={`${idPrefix}field-angle`}
             label={`${label} in degrees`}
             inputMode="decimal"
-            value={text ?? angleText(angleDeg)}
+            value={customText(choice)}
             onChangeText={(typed) => onChange(typedAngle(choice, typed))}
             invalid={problem !== undefined}
             autoFocus={justChosen && text === ''}
@@ -90,14 +98,7 @@ export function AngleChips({
           {runSwitch}
         </Row>
       )}
-      {!typingRun && (
-        <Choices
-          label={label}
-          choices={chips}
-          value={custom ? 'custom' : angleDeg}
-          onChange={choose}
-        />
-      )}
+      {!chipsFirst && !typingRun && chipRow}
     </>
   );
 }

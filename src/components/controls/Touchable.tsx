@@ -17,12 +17,19 @@ export interface TouchableProps extends Pick<ViewProps, 'style' | 'testID'> {
   disabled?: boolean;
   /** Leaves the haptic to the action itself. */
   silent?: boolean;
-  rollover?: boolean;
+  /** A stepper: it counts every tap, however quick. */
+  repeats?: boolean;
   onPress(): void;
   onLongPress?(): void;
 }
 
-function accessibleName(label: string, summary?: string) {
+/** A browser would wait before it shows a press. */
+export const PRESS_AT_ONCE = Platform.OS === 'web' ? { delayPressIn: 0 } : {};
+
+export const pressStyles = (pressed: boolean, disabled?: boolean) =>
+  disabled ? styles.disabled : pressed && styles.pressed;
+
+export function accessibleName(label: string, summary?: string) {
   if (Platform.OS !== 'web') return spoken(summary ?? label);
   // A browser's voice control finds a control by its text as written (WCAG 2.5.3).
   return summary ? `${spoken(summary)}. Shown as ${label}` : label;
@@ -37,7 +44,7 @@ export function Touchable({
   selected = false,
   disabled,
   silent,
-  rollover,
+  repeats,
   onPress,
   onLongPress,
   style,
@@ -46,7 +53,7 @@ export function Touchable({
 }: PropsWithChildren<TouchableProps>) {
   const tap = useHaptics();
   const handlers = useGlovedPress({
-    rollover,
+    repeats,
     onLongPress,
     onPress() {
       if (disabled) return;
@@ -56,6 +63,7 @@ export function Touchable({
   });
   return (
     <Pressable
+      {...PRESS_AT_ONCE}
       {...handlers}
       testID={testID}
       role={role}
@@ -64,12 +72,7 @@ export function Touchable({
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, style, pressStyles(pressed, disabled)]}
     >
       {children}
     </Pressable>

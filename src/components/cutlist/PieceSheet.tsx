@@ -55,7 +55,7 @@ export function PieceSheet({ piece, onClose }: { piece: Piece | null; onClose():
     change({ quantity: String(Math.max(1, Math.round(countIn(draft.quantity)) + by)) });
 
   return (
-    <Sheet label={title} onClose={picking.isOpen ? picking.close : onClose}>
+    <Sheet steady={picking.isOpen} label={title} onClose={picking.isOpen ? picking.close : onClose}>
       {picking.isOpen ? (
         <SheetPage title="Pipe for this piece" buttons={<DoneButton onPress={picking.close} />}>
           <PipeChoices value={draft.pipe} onChange={(next) => change({ pipe: next })} />
@@ -108,12 +108,19 @@ export function PieceSheet({ piece, onClose }: { piece: Piece | null; onClose():
               onChangeText={(quantity) => change({ quantity })}
             />
             <Button
+              repeats
               testID="quantity-minus"
               icon="minus"
               label="One fewer"
               onPress={() => step(-1)}
             />
-            <Button testID="quantity-plus" icon="plus" label="One more" onPress={() => step(1)} />
+            <Button
+              repeats
+              testID="quantity-plus"
+              icon="plus"
+              label="One more"
+              onPress={() => step(1)}
+            />
           </Row>
         </FormPage>
       )}

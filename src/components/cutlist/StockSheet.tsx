@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
-import { lengthScale, MM_PER_INCH } from '../../services/calc';
+import { MM_PER_INCH } from '../../services/calc';
 import { pipeTitle, setStock, type PipeGroup } from '../../services/cutlist';
 import { Message } from '../content/Message';
 import { Text } from '../content/Text';
@@ -38,7 +38,7 @@ export function StockSheet({ group, onClose }: { group: PipeGroup; onClose(): vo
             <PresetField
               id="stick"
               label="Stick length"
-              scale={lengthScale(display)}
+              kind="tape"
               presets={STICKS}
               value={stick}
               onChange={setStick}
@@ -46,7 +46,7 @@ export function StockSheet({ group, onClose }: { group: PipeGroup; onClose(): vo
             <PresetField
               id="kerf"
               label="Kerf"
-              scale={lengthScale(display, 'gap')}
+              kind="gap"
               presets={gapChoices('kerf', gapPresets(display), display)}
               value={kerf}
               onChange={setKerf}

@@ -14,15 +14,19 @@ const LEAST_WIDTH = 300;
 interface Props {
   draw: Draw;
   height?: number;
+  /** The numbers have moved on from what `draw` shows. */
+  outdated?: boolean;
 }
 
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
-export function Diagram({ draw, height }: Props) {
+export function Diagram({ draw, height, outdated }: Props) {
   // The cards paint first, and the drawing in the frame after.
-  return <FittedPicture draw={useAfterPaint(draw)} height={height} />;
+  const drawn = useAfterPaint(draw);
+  const wasOutdated = useAfterPaint(outdated);
+  return <FittedPicture draw={drawn} height={height} outdated={outdated || wasOutdated} />;
 }
 
-function FittedPicture({ draw, height }: Props) {
+function FittedPicture({ draw, height, outdated }: Props) {
   const { textScale } = useMetrics();
   const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
 
@@ -39,7 +43,7 @@ function FittedPicture({ draw, height }: Props) {
         setRoom({ width: layout.width, height: layout.height })
       }
     >
-      {drawing && <Picture testID="diagram" drawing={drawing} frame={frame} />}
+      {drawing && <Picture testID="diagram" drawing={drawing} frame={frame} unlabeled={outdated} />}
     </View>
   );
 }

@@ -15,10 +15,13 @@ export function Picture({
   testID,
   drawing,
   frame,
+  unlabeled,
 }: {
   testID: string;
   drawing: Drawing;
   frame: Frame;
+  /** Leaves out all but the letters. */
+  unlabeled?: boolean;
 }) {
   const colors = useColors();
   const { fontFamily, fontSize } = TYPE.tag;
@@ -27,7 +30,7 @@ export function Picture({
       accessible
       testID={testID}
       role="img"
-      aria-label={spoken(drawing.description)}
+      aria-label={unlabeled ? 'Diagram, to be redrawn' : spoken(drawing.description)}
       style={StyleSheet.absoluteFill}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} aria-hidden>
@@ -45,6 +48,7 @@ export function Picture({
           />
         ))}
         {drawing.labels.map(({ text, tone, badge, box }, i) => {
+          if (unlabeled && !badge) return null;
           const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
           return (
             <Fragment key={i}>

@@ -1,50 +1,68 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import type { Field } from '../../services/store';
+import { useAppStates } from '../../contexts/StoreContext';
+import { isSumming, problemOf, type AppState, type Field } from '../../services/store';
 import { Message } from '../content/Message';
-import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { KeypadField } from './KeypadField';
 
 const BUTTON_WIDTH = 110;
-const FIELD_PADDING = 26;
 
-/** Keypad fields side by side, any `children` after them, and above them what is wrong with one. */
-export function FieldRow({ fields, children }: PropsWithChildren<{ fields: Field[] }>) {
-  const keypad = useKeypad();
-  const problem = useKeypadState((state) =>
-    fields.some(({ id }) => id === state.activeId) ? state.problem : null,
-  );
-  const room =
-    (useMetrics().controlsWidth - (children ? BUTTON_WIDTH : 0)) / fields.length - FIELD_PADDING;
-  const error = fields.find((field) => field.error)?.error;
+/** The share of a row that an open field takes from the one beside it. */
+const OPEN_SHARE = 0.6;
+
+interface Props {
+  fields: Field[];
+  /** There is no height for a second line, so a sum hides the field beside it. */
+  oneLine?: boolean;
+  /** Shows every term of a sum, on as many lines as that takes. */
+  whole?: boolean;
+}
+
+const openAmong = (fields: Field[], { entry }: AppState) =>
+  fields.findIndex(({ id }) => id === entry?.field.id);
+
+/** One or two keypad fields, then any `children`. A sum takes the whole width. */
+export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren<Props>) {
+  const { controlsWidth, gap } = useMetrics();
+  const { open, sum } = useAppStates((state) => {
+    const index = openAmong(fields, state);
+    return { open: index, sum: index >= 0 && isSumming(state) };
+  });
+  const shared = controlsWidth - (children ? BUTTON_WIDTH : 0) - gap * (fields.length - 1);
+  const widthOf = (i: number) => {
+    if (sum) return controlsWidth;
+    if (open < 0 || fields.length === 1) return shared / fields.length;
+    return shared * (i === open ? OPEN_SHARE : 1 - OPEN_SHARE);
+  };
   return (
     <>
-      {problem && (
-        <Row style={styles.problem}>
-          <Message reason={problem.reason} hint={problem.hint} />
-          <Button
-            testID="entry-cancel"
-            text="Cancel"
-            label="Cancel this entry"
-            onPress={keypad.close}
+      <Fault fields={fields} />
+      <Row wrap={sum}>
+        {fields.map((field, i) => (
+          <KeypadField
+            key={field.id}
+            field={field}
+            width={widthOf(i)}
+            whole={whole}
+            squeezed={open >= 0 && open !== i}
+            hidden={sum && open !== i && Boolean(oneLine)}
           />
-        </Row>
-      )}
-      {!problem && error ? <Message reason={error} /> : null}
-      <Row>
-        {fields.map((field) => (
-          <KeypadField key={field.id} field={field} room={room} />
         ))}
-        {children}
+        {!sum && children}
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  problem: { alignItems: 'center', justifyContent: 'space-between' },
-});
+function Fault({ fields }: { fields: Field[] }) {
+  const { reason, hint } = useAppStates((state) => {
+    const problem = openAmong(fields, state) >= 0 ? problemOf(state) : null;
+    return {
+      reason: problem?.reason ?? fields.map(({ error }) => error?.(state)).find(Boolean),
+      hint: problem?.hint,
+    };
+  });
+  return reason ? <Message reason={reason} hint={hint} /> : null;
+}

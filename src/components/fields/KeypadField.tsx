@@ -1,87 +1,111 @@
-import { use, useLayoutEffect } from 'react';
+import { use, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import {
-  FieldOrderContext,
-  KeypadHostContext,
-  useKeypad,
-  useKeypadState,
-} from '../../contexts/KeypadContext';
-import { useDisplay } from '../../hooks/useDisplay';
-import { usePaste } from '../../hooks/usePaste';
-import { previewDraft, startDraft } from '../../services/calc';
-import type { Field } from '../../services/store';
-import { textWidth, TYPE } from '../../services/theme';
-import { Text } from '../content/Text';
-import { CONTROL_SCALE } from '../controls/Button';
-import { Touchable } from '../controls/Touchable';
+import { KeypadHostContext, useKeypad } from '../../contexts/KeypadContext';
+import { useMetrics } from '../../contexts/MetricsContext';
+import { useAppState, useAppStates } from '../../contexts/StoreContext';
+import type { AppState, Field, KeypadPage } from '../../services/store';
+import { SIZE } from '../../services/theme';
+import { LiveText } from '../content/LiveText';
+import { Button, CONTROL_SCALE } from '../controls/Button';
+import { LiveTouchable } from '../controls/LiveTouchable';
 import { useFieldStyles } from './fieldStyles';
+import { fieldView, type FieldView } from './fieldView';
+import { fitTerms } from './fitTerms';
+import { Terms } from './Terms';
 
-/** Of an entry longer than any real length, only the end shows, so that the field stays small. */
-const MAX_SHOWN = 15;
+const PADDING = 22;
+/** What Cancel takes from an open field's text. The rest of its width lies over the padding. */
+const CANCEL_WIDTH = 28;
 
-/** A tap opens the keypad, and a long press pastes. `room` is the width that its text has. */
-export function KeypadField({ field, room }: { field: Field; room: number }) {
-  const { id, label, source, scale, measure, placeholder } = field;
+interface Props {
+  field: Field;
+  /** Its width, and its share of a row that it is in. */
+  width: number;
+  whole?: boolean;
+  squeezed: boolean;
+  hidden: boolean;
+}
+
+/** A tap opens the keypad, and a long press opens it on Paste. */
+export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   const fieldStyles = useFieldStyles();
-  const display = useDisplay();
   const keypad = useKeypad();
-  const paste = usePaste();
   const host = use(KeypadHostContext);
-  const order = use(FieldOrderContext).split(' ');
-  const nextId = order.length > 1 ? order[(order.indexOf(id) + 1) % order.length] : undefined;
-  const entry = useKeypadState((state) => (state.activeId === id ? state : null));
+  const view = fieldView(field);
+  const [open, invalid] = useAppStates((state) => [view(state).open, view(state).invalid]);
+  const room = width - PADDING - (open ? CANCEL_WIDTH : 0);
+  const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
 
-  useLayoutEffect(() => keypad.register({ ...field, host, nextId }), [keypad, field, host, nextId]);
-  useLayoutEffect(() => () => keypad.unregister(id), [keypad, id]);
+  const { id } = field;
+  useEffect(() => () => keypad.closeIf((entry) => entry.field.id === id), [keypad, id]);
 
-  const [typed, small] = previewDraft(entry?.draft ?? startDraft(measure, scale), scale, display);
-  const large = typed.length > MAX_SHOWN ? `…${typed.slice(-MAX_SHOWN)}` : typed;
-  const rest = large ? small : (placeholder ?? (entry ? '' : 'Tap to enter'));
-  const title = source ? `${label} · ${source}` : label;
-  const invalid = Boolean(entry?.problem ?? field.error);
+  const begin = (page: KeypadPage) => {
+    Keyboard.dismiss();
+    keypad.open(field, host, page);
+  };
+  const name = (state: AppState) => {
+    const { title, earlier, last, echo } = view(state);
+    const terms = [...earlier.map(({ text, sign }) => `${text} ${sign}`), last];
+    const value = terms.join(' ');
+    const inView = terms.slice(whole ? 0 : fitTerms(view(state), room, scale).dropped);
+    return {
+      label: [title, ...inView, echo].join(' '),
+      summary: [title, value || 'empty', open && 'editing', invalid && 'invalid']
+        .filter(Boolean)
+        .join(', '),
+    };
+  };
 
   return (
-    <Touchable
-      testID={`field-${id}`}
-      label={`${title} ${large} ${rest}`}
-      summary={[title, large || 'empty', entry && 'editing', invalid && 'invalid']
-        .filter(Boolean)
-        .join(', ')}
-      hint="Opens the keypad. A long press pastes."
-      onPress={() => {
-        Keyboard.dismiss();
-        keypad.open(id);
-      }}
-      onLongPress={() => paste(id)}
-      style={[fieldStyles.box, entry && fieldStyles.active, invalid && fieldStyles.invalid]}
-    >
-      <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} fit={room}>
-        {title}
-      </Text>
-      <View style={styles.value}>
-        <Text
-          variant={textWidth(large, 'title') > room ? 'label' : 'title'}
+    <View style={hidden ? styles.hidden : [styles.frame, { flexBasis: width }]}>
+      <LiveTouchable
+        testID={`field-${id.replace(/^\w+\./, '')}`}
+        name={name}
+        hint="Opens the keypad. A long press offers Paste."
+        onPress={() => begin('main')}
+        onLongPress={() => begin('more')}
+        style={[
+          fieldStyles.box,
+          open && fieldStyles.active,
+          invalid && fieldStyles.invalid,
+          open && styles.besideCancel,
+        ]}
+      >
+        <LiveText
+          variant="small"
+          tone="muted"
           maxScale={CONTROL_SCALE}
           fit={room}
-        >
-          {large && `${large} `}
-        </Text>
-        <Text variant="small" tone="muted" maxScale={CONTROL_SCALE} fit={room} style={styles.rest}>
-          {rest}
-        </Text>
-      </View>
-    </Touchable>
+          text={(state) => view(state).title}
+        />
+        <Terms view={view} room={room} whole={whole} squeezed={squeezed} />
+      </LiveTouchable>
+      {open && <Cancel view={view} />}
+    </View>
+  );
+}
+
+function Cancel({ view }: { view: FieldView }) {
+  const keypad = useKeypad();
+  const edited = useAppState((state) => view(state).edited);
+  return (
+    edited && (
+      <Button
+        testID="entry-cancel"
+        kind="quiet"
+        icon="undo"
+        label="Cancel, back to the value before"
+        onPress={keypad.cancel}
+        style={styles.cancel}
+      />
+    )
   );
 }
 
 const styles = StyleSheet.create({
-  value: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    alignContent: 'center',
-    minHeight: TYPE.title.lineHeight,
-  },
-  rest: { flexShrink: 1 },
+  frame: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+  hidden: { display: 'none' },
+  besideCancel: { paddingRight: CANCEL_WIDTH + 8 },
+  cancel: { position: 'absolute', top: 0, right: 0, bottom: 0, width: SIZE.target },
 });

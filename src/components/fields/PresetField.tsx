@@ -1,51 +1,53 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useKeypad, useKeypadState } from '../../contexts/KeypadContext';
-import { HAIR, type Scale } from '../../services/calc';
-import { TitledChoices, type Choice } from '../controls/Choices';
+import { useKeypad } from '../../contexts/KeypadContext';
+import { useAppStates } from '../../contexts/StoreContext';
+import { HAIR, lengthScale, type LengthKind } from '../../services/calc';
+import type { Field } from '../../services/store';
+import { SectionTitle } from '../content/Section';
+import { Choices, type Choice } from '../controls/Choices';
 import { FieldRow } from './FieldRow';
 
 interface Props {
   id: string;
   label: string;
-  scale: Scale;
+  kind: LengthKind;
   presets: Choice<number>[];
   value: number;
   /** A cleared field gives 0. */
   onChange(value: number): void;
+  /** For a value that results depend on, so that they follow every key. */
+  write?: Field['write'];
 }
 
 /** For a sheet: a length that is usually one of a few, with "Other" to type any. */
-export function PresetField({ id, label, scale, presets, value, onChange }: Props) {
+export function PresetField({ id, label, kind, presets, value, onChange, write }: Props) {
   const keypad = useKeypad();
-  const activeId = useKeypadState((state) => state.activeId);
+  const [typing, open] = useAppStates(({ entry }) => [entry !== null, entry?.field.id === id]);
   const preset = presets.find((choice) => Math.abs(choice.value - value) < HAIR);
-  const showField = activeId ? activeId === id : !preset;
+  const field: Field = {
+    id,
+    label,
+    scale: ({ settings }) => lengthScale(settings, kind),
+    read: () => ({ value, feet: kind === 'tape' }),
+    ...(write ? { write } : { onEntered: (measure) => onChange(measure?.value ?? 0) }),
+  };
+  // The field comes and goes above the chips, so that they stay under the thumb.
   return (
-    <>
-      {!activeId && (
-        <TitledChoices<number | 'other'>
+    <View style={typing && !open ? styles.hidden : styles.stack}>
+      {open || !preset ? <FieldRow fields={[field]} /> : <SectionTitle minor title={label} />}
+      {!typing && (
+        <Choices<number | 'other'>
           label={label}
           choices={[...presets, { value: 'other', text: 'Other', testID: `${id}-other` }]}
           value={preset?.value ?? 'other'}
-          onChange={(choice) => (choice === 'other' ? keypad.open(id) : onChange(choice))}
+          onChange={(choice) =>
+            choice === 'other' ? keypad.open(field, 'sheet') : onChange(choice)
+          }
         />
       )}
-      <View style={showField ? styles.shown : styles.hidden}>
-        <FieldRow
-          fields={[
-            {
-              id,
-              label,
-              scale,
-              measure: { value, feet: true },
-              onChange: (measure) => onChange(measure?.value ?? 0),
-            },
-          ]}
-        />
-      </View>
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ shown: { gap: 6 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ stack: { gap: 6 }, hidden: { display: 'none' } });

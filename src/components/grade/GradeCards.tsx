@@ -1,48 +1,32 @@
-import { fixed, formatGrade, toPercent, type Slope } from '../../services/calc';
+import { fixed, formatGrade, toPercent, type GradeUnit } from '../../services/calc';
+import { GRADE } from '../../services/calculators';
 import type { GradeMode } from '../../services/solvers';
+import type { AppState } from '../../services/store';
 import { LengthCard } from '../results/LengthCard';
 import { ResultCard } from '../results/ResultCard';
 
-export function GradeCards({ mode, slope }: { mode: GradeMode; slope: Slope | null }) {
+const drop = (state: AppState) => GRADE.worked(state).slope?.drop;
+const run = (state: AppState) => GRADE.worked(state).slope?.run;
+
+const gradeIn = (unit: GradeUnit, decimal: (inPerFt: number) => string) => (state: AppState) => {
+  const { slope } = GRADE.worked(state);
+  return slope && { main: formatGrade(slope.inPerFt, unit), decimal: decimal(slope.inPerFt) };
+};
+
+const inPerFt = gradeIn('inPerFt', (grade) => `${fixed(grade, 3)} in/ft`);
+const percent = gradeIn('percent', (grade) => `${fixed(toPercent(grade), 3)}%`);
+const ratio = gradeIn('ratio', (grade) => `${fixed(toPercent(grade) * 10, 1)} mm/m`);
+
+export function GradeCards({ mode }: { mode: GradeMode }) {
   if (mode === 'drop')
-    return <LengthCard name="drop" label="Drop" letter="D" tone="offset" inches={slope?.drop} />;
+    return <LengthCard name="drop" label="Drop" letter="D" tone="offset" inches={drop} />;
   if (mode === 'run')
-    return <LengthCard name="run" label="Run" letter="R" tone="run" inches={slope?.run} />;
-  const ratio = slope && formatGrade(slope.inPerFt, 'ratio');
+    return <LengthCard name="run" label="Run" letter="R" tone="run" inches={run} />;
   return (
     <>
-      <ResultCard
-        name="gradeInPerFt"
-        label="Grade (in/ft)"
-        tone="ink"
-        shown={
-          slope && {
-            main: formatGrade(slope.inPerFt, 'inPerFt'),
-            decimal: `${fixed(slope.inPerFt, 3)} in/ft`,
-          }
-        }
-      />
-      <ResultCard
-        name="gradePercent"
-        label="Grade (%)"
-        tone="ink"
-        shown={
-          slope && {
-            main: formatGrade(slope.inPerFt, 'percent'),
-            decimal: `${fixed(toPercent(slope.inPerFt), 3)}%`,
-          }
-        }
-      />
-      <ResultCard
-        name="gradeRatio"
-        label="Grade (1:N)"
-        tone="ink"
-        shown={
-          slope && ratio
-            ? { main: ratio, decimal: `${fixed(toPercent(slope.inPerFt) * 10, 1)} mm/m` }
-            : null
-        }
-      />
+      <ResultCard name="gradeInPerFt" label="Grade (in/ft)" tone="ink" shown={inPerFt} />
+      <ResultCard name="gradePercent" label="Grade (%)" tone="ink" shown={percent} />
+      <ResultCard name="gradeRatio" label="Grade (1:N)" tone="ink" shown={ratio} />
     </>
   );
 }

@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import { useKeypad } from '../../contexts/KeypadContext';
+import { useAppState, useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { flipRatio, formatGrade, HAIR, mixedNumber, type GradeUnit } from '../../services/calc';
+import { GRADE } from '../../services/calculators';
 import { Choices, type Choice } from '../controls/Choices';
 import { Row } from '../controls/Row';
 
@@ -19,31 +22,32 @@ const UNITS: Choice<GradeUnit>[] = [
   { value: 'ratio', text: '1:N', testID: 'unit-ratio' },
 ];
 
-interface Props {
-  inPerFt: number | null;
-  unit: GradeUnit;
-  onPreset(inPerFt: number, unit: GradeUnit): void;
-  onUnit(unit: GradeUnit): void;
-}
-
 /** The usual drain grades, and the unit that a grade is typed in. */
-export function GradeChips({ inPerFt, unit, onPreset, onUnit }: Props) {
+export function GradeChips() {
+  const store = useAppStore();
+  const keypad = useKeypad();
+  const unit = useAppState((state) => GRADE.worked(state).unit);
   const presetUnit = useDisplay().lengths === 'mm' ? 'ratio' : 'inPerFt';
   const presets = PRESETS[presetUnit].map((preset) => ({
     ...preset,
     label: formatGrade(preset.value, presetUnit),
     testID: `preset-${preset.text}`,
   }));
-  const current = PRESETS[presetUnit].find(
-    ({ value }) => inPerFt !== null && Math.abs(value - inPerFt) < HAIR,
-  );
+  const current = useAppState((state) => {
+    const grade = GRADE.grade.read(state);
+    return PRESETS[presetUnit].find(({ value }) => grade && Math.abs(value - grade.value) < HAIR);
+  });
+  const applyPreset = (grade: number) => {
+    keypad.dropDraft(GRADE.grade.id);
+    store.edit('grade', { inputs: { grade }, gradeUnit: presetUnit });
+  };
   return (
     <Row wrap>
       <Choices
         label="Grade presets"
         choices={presets}
         value={unit === presetUnit ? current?.value : null}
-        onChange={(value) => onPreset(value, presetUnit)}
+        onChange={applyPreset}
         style={styles.share}
       />
       <Choices
@@ -51,7 +55,7 @@ export function GradeChips({ inPerFt, unit, onPreset, onUnit }: Props) {
         label="Grade unit"
         choices={UNITS}
         value={unit}
-        onChange={onUnit}
+        onChange={(gradeUnit) => store.edit('grade', { gradeUnit })}
         style={styles.share}
       />
     </Row>

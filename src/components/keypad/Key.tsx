@@ -1,71 +1,84 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 
-import { useKeypadState } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
-import { RADIUS, SIZE, type Variant } from '../../services/theme';
+import { RADIUS, SIZE, textWidth, type Tone, type Variant } from '../../services/theme';
+import type { KeyPlace } from '../../services/touch/keyLayout';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
+import { accessibleName, PRESS_AT_ONCE, pressStyles } from '../controls/Touchable';
 
 const NAMED: Record<string, [text: string, label?: string]> = {
   clear: ['Clear'],
   feet: ["ft '", 'Feet, ft'],
-  sep: ['–', 'Separator'],
+  sep: ['space', 'Space'],
   back: ['', 'Backspace'],
   dot: ['.', 'Decimal point'],
   next: ['Next'],
   done: ['Done'],
+  add: ['+', 'Plus'],
+  subtract: ['−', 'Minus'],
+  multiply: ['×', 'Times'],
+  divide: ['÷', 'Divided by'],
+  'half-od': ['½ OD'],
+  paste: ['Paste'],
 };
 
-interface Props {
+const LOOKS: [name: RegExp, look: keyof ReturnType<typeof useStyles>, Tone, Variant?][] = [
+  [/^done$/, 'done', 'background'],
+  [/^(?:add|subtract|multiply|divide)$/, 'operator', 'onOperator', 'figure'],
+  [/^(?:more|half-od|paste)$/, 'operator', 'onOperator'],
+  [/^(?:\d|dot)$/, 'digit', 'ink', 'title'],
+  [/^\d/, 'fraction', 'ink'],
+];
+
+interface Props extends Partial<KeyPlace> {
   name: string;
-  span: number;
   /** Its text, where that depends on the field or on the keypad's state. */
   caption?: string;
-  onPress(name: string): void;
+  disabled: boolean;
+  onPress(name: string, event: GestureResponderEvent): void;
 }
 
-export const Key = memo(function Key({ name, span, caption, onPress }: Props) {
+/** One key's face. Without a place it is hidden, and a finger that is still on it stays accounted for. */
+export const Key = memo(function Key({
+  name,
+  row,
+  left = 0,
+  width = 1,
+  caption,
+  disabled,
+  onPress,
+}: Props) {
   const styles = useStyles();
-  const { controlsWidth } = useMetrics();
-  const disabled = useKeypadState(
-    (state) => (name === 'done' || name === 'next') && state.problem !== null,
-  );
+  const room = useMetrics().controlsWidth * width - 8;
   const [text, label] = NAMED[name] ?? [caption ?? name];
-  const look =
-    name === 'done'
-      ? 'done'
-      : /^(\d|dot)$/.test(name)
-        ? 'digit'
-        : /^\d/.test(name)
-          ? 'fraction'
-          : 'command';
-  const variant: Variant =
-    look === 'digit' ? 'title' : text.length > 3 * span ? 'label' : 'heading';
+  const [, look = 'command', tone = 'ink', size] = LOOKS.find(([kind]) => kind.test(name)) ?? [];
+  const sizes: Variant[] = text.length > 3 && room < 80 ? ['label'] : ['heading', 'label'];
+  const variant = size ?? sizes.find((each) => textWidth(text, each) <= room + 3) ?? 'tag';
+  const place =
+    row === undefined
+      ? styles.hidden
+      : ({ top: row * SIZE.keyPitch, left: `${left * 100}%`, width: `${width * 100}%` } as const);
   return (
-    <Touchable
-      rollover
+    <Pressable
+      {...PRESS_AT_ONCE}
       testID={`key-${name}`}
-      label={label ?? text}
+      role="button"
+      aria-label={accessibleName(label ?? text)}
       disabled={disabled}
-      onPress={() => onPress(name)}
-      style={[styles.key, styles[look], { width: `${(span / 6) * 100}%` }]}
+      onPress={(event) => onPress(name, event)}
+      style={({ pressed }) => [styles.key, styles[look], place, pressStyles(pressed, disabled)]}
     >
       {name === 'back' ? (
         <Icon name="backspace" size={26} />
       ) : (
-        <Text
-          variant={variant}
-          tone={look === 'done' ? 'background' : 'ink'}
-          maxScale={1.7}
-          fit={(controlsWidth / 6) * span - 8}
-        >
+        <Text variant={variant} tone={tone} maxScale={1.45} fit={room}>
           {text}
         </Text>
       )}
-    </Touchable>
+    </Pressable>
   );
 });
 
@@ -73,16 +86,20 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     // The space between keys is their own border, so it takes taps too.
     key: {
+      position: 'absolute',
       height: SIZE.keyPitch,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.control,
       borderWidth: 2,
-      borderColor: colors.background,
+      borderColor: colors.tray,
+      userSelect: 'none',
     },
+    hidden: { display: 'none' },
     digit: { backgroundColor: colors.digit },
-    fraction: { backgroundColor: colors.key },
+    fraction: { backgroundColor: colors.fraction },
     command: { backgroundColor: colors.command },
+    operator: { backgroundColor: colors.operator },
     done: { backgroundColor: colors.ink },
   }),
 );

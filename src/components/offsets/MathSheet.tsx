@@ -1,6 +1,8 @@
+import { useAppState } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
-import { writeEquation, type Cut } from '../../services/calc';
-import { describeEnd, type End } from '../../services/catalog';
+import { writeEquation } from '../../services/calc';
+import type { OffsetCalculator } from '../../services/calculators';
+import { describeEnd } from '../../services/catalog';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
 import { Equation } from '../results/Equation';
@@ -10,8 +12,10 @@ import { SheetPage } from '../sheets/SheetPage';
 
 const TITLE = 'How the cut is figured';
 
-export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose(): void }) {
+export function MathSheet({ offset, onClose }: { offset: OffsetCalculator; onClose(): void }) {
   const display = useDisplay();
+  const { cut, end } = useAppState(offset.worked);
+  if (cut.status !== 'ok' || !end) return null;
   return (
     <Sheet label={TITLE} onClose={onClose}>
       <SheetPage title={TITLE} buttons={<DoneButton onPress={onClose} />}>
@@ -19,7 +23,7 @@ export function MathSheet({ cut, end, onClose }: { cut: Cut; end: End; onClose()
           <Text variant="small" tone="muted" center>
             Travel less two takeouts{end.gap > 0 ? ' and two gaps' : ''}
           </Text>
-          <Equation text={writeEquation(cut, display)} />
+          <Equation text={writeEquation(cut.value, display)} />
         </Panel>
         <Panel>
           <Text>{describeEnd(end, display)}</Text>

@@ -76,7 +76,7 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
       : `Pick ${pipe ? '' : 'a size and '}a fitting.`;
 
   return (
-    <Sheet label={`Takeout ${side}`} onClose={onClose}>
+    <Sheet steady label={`Takeout ${side}`} onClose={onClose}>
       {mine.isOpen ? (
         <MyFittingsPages
           onBack={mine.close}
@@ -108,28 +108,27 @@ export function EndSheet({ side, fitting, onFill, onClose }: Props) {
             label="Kind of pipe, for every calculator"
             value={choice}
             onChange={store.choosePipe}
-          >
-            <TitledChoices<Picked>
-              look="grid"
-              label="Fitting"
-              choices={[
-                ...fittingChoices(codes),
-                { value: 'open', text: 'Open end', testID: 'fitting-open' },
-                { value: 'mine', text: 'My fittings', testID: 'my-fittings' },
-              ]}
-              value={picked}
-              onChange={(next) => (next === 'mine' ? mine.open() : setPicked(next))}
+          />
+          <TitledChoices<Picked>
+            look="grid"
+            label="Fitting"
+            choices={[
+              ...fittingChoices(codes),
+              { value: 'open', text: 'Open end', testID: 'fitting-open' },
+              { value: 'mine', text: 'My fittings', testID: 'my-fittings' },
+            ]}
+            value={picked}
+            onChange={(next) => (next === 'mine' ? mine.open() : setPicked(next))}
+          />
+          {sized && largeEnds.length > 0 && (
+            <SizeChoices
+              label="Reducer’s large end"
+              idPrefix="large-end"
+              sizes={largeEnds}
+              value={sized.size}
+              onChange={setLargeEnd}
             />
-            {sized && largeEnds.length > 0 && (
-              <SizeChoices
-                label="Reducer’s large end"
-                idPrefix="large-end"
-                sizes={largeEnds}
-                value={sized.size}
-                onChange={setLargeEnd}
-              />
-            )}
-          </PipeChoices>
+          )}
         </SheetPage>
       )}
     </Sheet>

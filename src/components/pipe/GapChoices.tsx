@@ -1,7 +1,6 @@
 import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { usePipeChoice } from '../../hooks/usePipe';
-import { lengthScale } from '../../services/calc';
 import type { Joint } from '../../services/catalog';
 import { TitledChoices } from '../controls/Choices';
 import { PresetField } from '../fields/PresetField';
@@ -30,10 +29,11 @@ export function GapChoices({ joint }: { joint: Joint }) {
     <PresetField
       id="gap"
       label="Root gap"
-      scale={lengthScale(display, 'gap')}
+      kind="gap"
       presets={gapChoices('gap', gapPresets(display), display)}
       value={rootGap}
       onChange={(gap) => store.choosePipe({ rootGap: gap })}
+      write={({ pipe }, gap) => ({ pipe: { ...pipe, rootGap: gap?.value ?? 0 } })}
     />
   );
 }

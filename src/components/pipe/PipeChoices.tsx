@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState } from 'react';
 
 import {
   FAMILIES,
@@ -18,13 +18,16 @@ const MORE: Choice<'more'> = {
   testID: 'family-more',
 };
 
-/** A pipe's family and size, with any `children` between the two. */
+/** A pipe's family and size. */
 export function PipeChoices({
   label = 'Kind of pipe',
   value: { family, size },
   onChange,
-  children,
-}: PropsWithChildren<{ label?: string; value: PipePick; onChange(pipe: PipePick): void }>) {
+}: {
+  label?: string;
+  value: PipePick;
+  onChange(pipe: PipePick): void;
+}) {
   const [showAll, setShowAll] = useState(!LISTED_FAMILIES.includes(family));
   const families = showAll ? familyChoices(FAMILIES) : [...familyChoices(LISTED_FAMILIES), MORE];
 
@@ -42,7 +45,6 @@ export function PipeChoices({
         value={family}
         onChange={chooseFamily}
       />
-      {children}
       <SizeChoices
         label="Pipe size"
         idPrefix="size"

@@ -37,7 +37,7 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
     : 'Every calculator uses this pipe.';
 
   return (
-    <Sheet label="Pipe" onClose={onClose}>
+    <Sheet steady label="Pipe" onClose={onClose}>
       {mine.isOpen && slot ? (
         <StandInPages {...slot} onBack={mine.close} onChosen={onClose} />
       ) : (

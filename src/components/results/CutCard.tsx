@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
+import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
-import { useDisplay } from '../../hooks/useDisplay';
-import { answerOf, formatLength, type Cut, type Result } from '../../services/calc';
+import { answerOf, formatLength, reasonOf, type Cut, type Result } from '../../services/calc';
 import { pieceFrom, type CutOrigin } from '../../services/solvers';
+import type { AppState, Select } from '../../services/store';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
 import { AddToListButton } from '../cutlist/AddToListButton';
@@ -14,24 +15,33 @@ import { LengthCard } from './LengthCard';
 import { useCardStyles } from './ResultCard';
 
 /** The length to cut, with Add to list beside it: yellow, or red when the fittings leave no pipe. */
-export function CutCard({ result, origin }: { result: Result<Cut>; origin: CutOrigin }) {
+export function CutCard({ worked }: { worked: Select<CutOrigin & { cut: Result<Cut> }> }) {
   const size = useCardSize();
-  const display = useDisplay();
+  const store = useAppStore();
   const { add } = useCutList();
-  if (result.status === 'invalid') return <NoPipeLeft reason={result.reason} />;
-
-  const cut = answerOf(result);
   const beside = size.width - SIZE.target - SPACE.xs;
-  const tooLong =
-    cut && textWidth(formatLength(cut.length, display), 'result') > beside - 2 * PADDING;
+  const length = (state: AppState) => answerOf(worked(state).cut)?.length;
+  const { reason, hasCut, tooLong } = useAppStates((state) => {
+    const inches = length(state);
+    const main = inches === undefined ? '' : formatLength(inches, state.settings);
+    return {
+      reason: reasonOf(worked(state).cut),
+      hasCut: main !== '',
+      tooLong: textWidth(main, 'result') > beside - 2 * PADDING,
+    };
+  });
+  if (reason) return <NoPipeLeft reason={reason} />;
+
+  const addToList = () => {
+    const state = store.shown();
+    const cut = answerOf(worked(state).cut);
+    if (cut) add(pieceFrom(cut, worked(state), state.settings));
+  };
   return (
     <View style={[styles.row, { width: size.width }]}>
-      <AddToListButton
-        disabled={!cut}
-        onPress={() => cut && add(pieceFrom(cut, origin, display))}
-      />
+      <AddToListButton disabled={!hasCut} onPress={addToList} />
       <CardSizeContext value={{ ...size, width: tooLong ? size.width : beside }}>
-        <LengthCard name="cut" label="Cut Length" tone="onCut" inches={cut?.length} />
+        <LengthCard name="cut" label="Cut Length" tone="onCut" inches={length} />
       </CardSizeContext>
     </View>
   );

@@ -1,14 +1,17 @@
 import type { ComponentProps } from 'react';
 
-import { useDisplay } from '../../hooks/useDisplay';
 import { showLength } from '../../services/calc';
+import type { AppState, Select } from '../../services/store';
 import { ResultCard } from './ResultCard';
 
 export type LengthCardProps = Omit<ComponentProps<typeof ResultCard>, 'shown'> & {
-  inches: number | undefined;
+  inches: Select<number | undefined>;
 };
 
 export function LengthCard({ inches, ...card }: LengthCardProps) {
-  const display = useDisplay();
-  return <ResultCard {...card} shown={inches === undefined ? null : showLength(inches, display)} />;
+  const shown = (state: AppState) => {
+    const length = inches(state);
+    return length === undefined ? null : showLength(length, state.settings);
+  };
+  return <ResultCard {...card} shown={shown} />;
 }

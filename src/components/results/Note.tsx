@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../services/theme';
@@ -10,7 +10,7 @@ export function Note({
   text,
   testID,
   children,
-}: PropsWithChildren<{ text: string; testID: string }>) {
+}: PropsWithChildren<{ text: ReactNode; testID: string }>) {
   return (
     <Row wrap style={styles.note}>
       <Text testID={testID} variant="tag" center={!children} style={styles.text}>

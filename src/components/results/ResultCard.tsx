@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCardSize } from '../../contexts/CardSizeContext';
 import { useMetrics } from '../../contexts/MetricsContext';
+import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
-import { RADIUS, SIZE, textWidth, type Tone } from '../../services/theme';
+import type { Select } from '../../services/store';
+import { RADIUS, SIZE, type Tone } from '../../services/theme';
+import { LiveText, LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
+import { LiveTouchable } from '../controls/LiveTouchable';
 import { Badge } from './Badge';
-import { fitCard, GAP, PADDING } from './fitCard';
+import { cardView } from './cardView';
+import { GAP, PADDING } from './fitCard';
 
 interface Props {
   name: string;
@@ -17,7 +21,7 @@ interface Props {
   letter?: string;
   /** The quantity's color. `onCut` makes it the yellow card of a length to cut. */
   tone: Tone;
-  shown: Shown | null;
+  shown: Select<Shown | null>;
 }
 
 /** One answer. A tap copies its large form and a long press its decimal. */
@@ -25,44 +29,34 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const styles = useCardStyles();
   const { width, height } = useCardSize();
   const { textScale } = useMetrics();
+  const store = useAppStore();
   const copy = useCopy();
 
+  const view = cardView({ label, letter, shown, width, hero: height === 'hero', textScale });
+  const { variant, long, smallScale, empty } = useAppStates((state) => view(state).form);
   const yellow = tone === 'onCut';
-  const smallTone = yellow ? tone : 'muted';
-  const main = shown?.main ?? '—';
-  const { variant, smallLine: arrangement } = fitCard(
-    { label, badge: Boolean(letter), main, shown, hero: height === 'hero' },
-    width,
-    textScale,
-  );
-  const long = arrangement === 'below';
-  const other = shown?.other ? `${arrangement === 'stacked' ? '\n' : ' · '}${shown.other}` : '';
-  const small = shown && shown.decimal + other;
-
-  const smallScale = long && small ? (width - 2 * PADDING) / textWidth(small, 'small') : undefined;
-  const smallLine = shown && (
-    <Text variant="small" tone={smallTone} maxScale={smallScale} style={long && styles.below}>
-      <Text
-        testID={`result-${name}-decimal`}
-        variant="small"
-        tone={smallTone}
-        maxScale={smallScale}
-      >
-        {shown.decimal}
+  const small = { variant: 'small', tone: yellow ? tone : 'muted', maxScale: smallScale } as const;
+  const smallLine = !empty && (
+    <Text {...small} style={long && styles.below}>
+      <Text {...small} testID={`result-${name}-decimal`}>
+        <LiveWords text={(state) => view(state).decimal} />
       </Text>
-      {other}
+      <LiveWords text={(state) => view(state).other} />
     </Text>
   );
+  const copyForm = (form: 'main' | 'decimal') => {
+    const answer = shown(store.shown());
+    if (answer) void copy(answer[form]);
+  };
 
   return (
-    <Touchable
+    <LiveTouchable
       silent
       testID={`result-${name}`}
-      summary={`${label}, ${shown ? main : 'no result yet'}`}
-      label={[letter, label, ...(long ? [main, small] : [small, main])].filter(Boolean).join(' ')}
+      name={(state) => view(state).name}
       hint="Copies it. A long press copies the decimal."
-      onPress={() => shown && copy(shown.main)}
-      onLongPress={() => shown && copy(shown.decimal)}
+      onPress={() => copyForm('main')}
+      onLongPress={() => copyForm('decimal')}
       style={[
         styles.card,
         styles[height],
@@ -80,17 +74,16 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
           {!long && smallLine}
         </View>
       </View>
-      <Text
+      <LiveText
         testID={`result-${name}-main`}
         variant={variant}
         tone={tone}
         fit={width - 2 * PADDING}
         style={styles.main}
-      >
-        {main}
-      </Text>
+        text={(state) => view(state).main}
+      />
       {long && smallLine}
-    </Touchable>
+    </LiveTouchable>
   );
 }
 

@@ -2,7 +2,6 @@ import { use, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { SheetGuardContext } from '../../contexts/SheetGuardContext';
-import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { lengthScale } from '../../services/calc';
 import type { Field } from '../../services/store';
@@ -46,14 +45,13 @@ export function FormPage({
   const { isOpen: asking, open: ask, close: keepEditing } = useOpen();
   useEffect(() => (changed ? guard(ask) : undefined), [guard, changed, ask]);
 
-  const display = useDisplay();
   const [feet, setFeet] = useState(false);
   const field: Field = {
     id: length.id,
     label: length.label,
-    scale: lengthScale(display),
-    measure: length.inches === null ? null : { value: length.inches, feet },
-    onChange(measure) {
+    scale: ({ settings }) => lengthScale(settings),
+    read: () => (length.inches === null ? null : { value: length.inches, feet }),
+    onEntered(measure) {
       setFeet(measure?.feet ?? false);
       length.onChange(measure?.value ?? null);
     },
@@ -79,15 +77,13 @@ export function FormPage({
           {refusal && !typing ? <Message reason={refusal} /> : null}
         </>
       }
-      buttons={
+      actions={
         <>
-          {onDelete && (
-            <Button grow testID="delete" kind="danger" label="Delete" onPress={onDelete} />
-          )}
-          <Button grow testID="cancel" label="Cancel" onPress={onCancel} />
-          <Button grow testID="save" kind="primary" label="Save" onPress={onSave} />
+          {onDelete && <Button testID="delete" kind="danger" label="Delete" onPress={onDelete} />}
+          <Button testID="cancel" label="Cancel" onPress={onCancel} />
         </>
       }
+      buttons={<Button grow testID="save" kind="primary" label="Save" onPress={onSave} />}
     >
       {children}
     </SheetPage>

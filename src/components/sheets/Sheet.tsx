@@ -1,37 +1,39 @@
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
-import {
-  FieldOrderContext,
-  KeypadHostContext,
-  useKeypad,
-  useTyping,
-} from '../../contexts/KeypadContext';
+import { KeypadHostContext, useKeypad, useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { SheetGuardContext } from '../../contexts/SheetGuardContext';
 import { themed } from '../../contexts/ThemeContext';
 import { RADIUS, SIZE, SPACE } from '../../services/theme';
 import { Touchable } from '../controls/Touchable';
+import { Tray } from '../keypad/Tray';
+
+/** Enough for the pipe's choices, and still within a thumb's reach. */
+const STEADY_HEIGHT = 640;
+
+interface Props {
+  label: string;
+  /** Keeps one height whatever it holds, so that a pick which adds choices moves none. */
+  steady?: boolean;
+  onClose(): void;
+}
 
 /**
  * A modal panel at the bottom of the screen, open for as long as it is mounted. It holds one
  * SheetPage at a time, and a flow of several steps swaps pages inside one Sheet.
  */
-export function Sheet({
-  label,
-  onClose,
-  children,
-}: PropsWithChildren<{ label: string; onClose(): void }>) {
+export function Sheet({ label, steady, onClose, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const keypad = useKeypad();
   const typing = useTyping('sheet');
-  const { insets, gutter, columnWidth } = useMetrics();
+  const { insets, gutter, columnWidth, textScale } = useMetrics();
   useEffect(() => {
-    if (keypad.state.getState().host === 'screen') keypad.close();
+    keypad.closeIf(({ host }) => host === 'screen');
   }, [keypad]);
 
   const intercept = useRef<(() => void) | null>(null);
-  const dismiss = () => (intercept.current ?? onClose)();
+  const dismiss = () => (typing ? keypad.close : (intercept.current ?? onClose))();
   const guard = (instead: () => void) => {
     intercept.current = instead;
     return () => {
@@ -45,7 +47,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={typing ? keypad.close : dismiss}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Touchable
@@ -61,15 +63,15 @@ export function Sheet({
             {
               width: columnWidth + 2 * gutter,
               paddingHorizontal: gutter,
-              paddingBottom: insets.bottom + SPACE.sm,
+              paddingBottom: typing ? 0 : insets.bottom + SPACE.sm,
             },
+            steady && !typing && { height: STEADY_HEIGHT * textScale },
           ]}
         >
           <KeypadHostContext value="sheet">
-            <FieldOrderContext value="">
-              <SheetGuardContext value={guard}>{children}</SheetGuardContext>
-            </FieldOrderContext>
+            <SheetGuardContext value={guard}>{children}</SheetGuardContext>
           </KeypadHostContext>
+          <Tray host="sheet" style={{ marginHorizontal: -gutter }} />
         </View>
       </KeyboardAvoidingView>
     </Modal>

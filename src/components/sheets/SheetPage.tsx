@@ -1,17 +1,18 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { themed } from '../../contexts/ThemeContext';
-import { SPACE, TYPE } from '../../services/theme';
+import { SPACE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Row } from '../controls/Row';
-import { Keys } from '../keypad/Keys';
 
 interface Props {
   title: string;
-  /** What the choices so far come to. It stays in view above them. */
+  /** Buttons beside the title, well away from where Done was. */
+  actions?: ReactNode;
+  /** What the choices so far come to. It stays in view, under them so that its length moves none. */
   summary?: string;
   /** A list that does its own scrolling, in place of `children`. */
   list?: ReactNode;
@@ -22,6 +23,7 @@ interface Props {
 
 export function SheetPage({
   title,
+  actions,
   summary,
   list,
   fields,
@@ -30,34 +32,35 @@ export function SheetPage({
 }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const typing = useTyping('sheet');
+  // Once scrolled, the body does not shrink, or a pick that removes choices would move the rest.
+  const [minHeight, setMinHeight] = useState(0);
   return (
     <>
-      <Text
-        role="heading"
-        variant="title"
-        maxScale={CONTROL_SCALE}
-        style={[styles.title, typing && styles.hidden]}
-      >
-        {title}
-      </Text>
-      {summary && !typing ? (
-        <Text testID="sheet-summary" variant="small" maxScale={1.2} style={styles.summary}>
-          {summary}
+      <Row style={typing ? styles.hidden : styles.head}>
+        <Text role="heading" variant="title" maxScale={CONTROL_SCALE} style={styles.title}>
+          {title}
         </Text>
-      ) : null}
+        {actions}
+      </Row>
       {list ?? (
         <ScrollView
           tabIndex={0}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={[fields ? styles.divided : null, typing && styles.hidden]}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={[styles.body, { minHeight }]}
+          onScroll={({ nativeEvent }) => setMinHeight(nativeEvent.contentSize.height)}
         >
           {children}
         </ScrollView>
       )}
+      {summary && !typing ? (
+        <Text testID="sheet-summary" variant="small" maxScale={1.2} style={styles.summary}>
+          {summary}
+        </Text>
+      ) : null}
       {fields}
-      {typing ? <Keys /> : <Row>{buttons}</Row>}
+      {!typing && <Row>{buttons}</Row>}
     </>
   );
 }
@@ -65,12 +68,9 @@ export function SheetPage({
 const useStyles = themed((colors) =>
   StyleSheet.create({
     divided: { borderBottomWidth: 1, borderColor: colors.outline },
-    title: { paddingHorizontal: SPACE.xs },
-    summary: {
-      minHeight: 2 * TYPE.small.lineHeight,
-      marginTop: -SPACE.sm,
-      paddingHorizontal: SPACE.xs,
-    },
+    head: { alignItems: 'center' },
+    title: { flex: 1, paddingHorizontal: SPACE.xs },
+    summary: { paddingHorizontal: SPACE.xs },
     body: { gap: SPACE.md, paddingBottom: SPACE.sm },
     hidden: { display: 'none' },
   }),

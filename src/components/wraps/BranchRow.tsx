@@ -1,4 +1,5 @@
 import { useCalculator } from '../../hooks/useCalculator';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { scheduleName, SCHEDULES, sizeName, SIZES } from '../../services/catalog';
 import { wallName } from '../../services/solvers';
@@ -22,9 +23,10 @@ const DIAMETERS = [
 
 /** Names the branch pipe, and opens the sheet that picks its size, wall and layout diameter. */
 export function BranchRow({ fault }: { fault?: string }) {
-  const { state, edit, display } = useCalculator('branch');
+  const { choices, edit } = useCalculator('branch');
+  const display = useDisplay();
   const sheet = useOpen();
-  const { branchSize, laidOutOn } = state;
+  const { branchSize, laidOutOn } = choices;
   const message = fault ? <Message reason={fault} /> : null;
   return (
     <>
@@ -34,12 +36,12 @@ export function BranchRow({ fault }: { fault?: string }) {
         icon="expand"
         title={branchSize ? `${sizeName(branchSize, display)} branch` : 'Choose the branch'}
         detail={
-          laidOutOn === 'inside' ? `Inside diameter · ${wallName(state)}` : 'Outside diameter'
+          laidOutOn === 'inside' ? `Inside diameter · ${wallName(choices)}` : 'Outside diameter'
         }
         onPress={sheet.open}
       />
       {sheet.isOpen && (
-        <Sheet label="Branch" onClose={sheet.close}>
+        <Sheet steady label="Branch" onClose={sheet.close}>
           <SheetPage title="Branch" fields={message} buttons={<DoneButton onPress={sheet.close} />}>
             <SizeChoices
               label="Size"
@@ -59,7 +61,7 @@ export function BranchRow({ fault }: { fault?: string }) {
                 look="grid"
                 label="Wall"
                 choices={WALLS}
-                value={state.schedule}
+                value={choices.schedule}
                 onChange={(schedule) => edit({ schedule })}
               />
             )}

@@ -1,49 +1,29 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmButton } from '../../components/sheets/ConfirmButton';
+import { ResetButton } from '../../components/sheets/ResetButton';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useAppState, useAppStore } from '../../contexts/StoreContext';
+import { useAppState } from '../../contexts/StoreContext';
 import type { CalculatorName } from '../../services/store';
 import { SPACE } from '../../services/theme';
 import { TabHeader } from '../Header';
 import { Screen } from '../Screen';
-import { ControlsPane } from './ControlsPane';
-import { ResultsPane } from './ResultsPane';
 import { CARD_GAP } from './verticalBudget';
 
-export interface FrameProps {
+interface Props {
   tab: CalculatorName;
   title: string;
-  /** The last card is the one that matters most, and stays in view when not all of them can. */
-  favorLastCard?: boolean;
-  /** The switch between a tab's modes. It keeps its place above the tab bar, and hides with it. */
-  modes?: ReactNode;
+  header: boolean;
 }
 
-export function CalculatorFrame({
-  tab,
-  title,
-  favorLastCard,
-  modes,
-  header,
-  scrolls,
-}: FrameProps & { header: boolean; scrolls: boolean }) {
-  const store = useAppStore();
+/** A calculator's header, over its results and controls, which stack or stand side by side. */
+export function CalculatorFrame({ tab, title, header, children }: PropsWithChildren<Props>) {
   const { twoPanes, insets } = useMetrics();
   const hand = useAppState((state) => state.settings.hand);
   return (
     <Screen inTabs>
       <TabHeader title={title} hidden={!header}>
-        <ConfirmButton
-          testID="reset"
-          kind="quiet"
-          label="Reset"
-          question={`Reset ${title}?`}
-          consequence="This clears the numbers on this screen. Your pipe and the other calculators stay as they are."
-          action="Reset"
-          onConfirm={() => store.reset(tab)}
-        />
+        <ResetButton tab={tab} title={title} />
       </TabHeader>
       <View
         style={
@@ -52,8 +32,7 @@ export function CalculatorFrame({
             : [styles.stack, !header && insets.top === 0 && styles.offTheEdge]
         }
       >
-        <ResultsPane favorLastCard={favorLastCard} scrolls={scrolls} />
-        <ControlsPane modes={modes} />
+        {children}
       </View>
     </Screen>
   );

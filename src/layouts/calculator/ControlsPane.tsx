@@ -2,12 +2,27 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '../../components/fields/FieldRow';
-import { FieldOrderContext, useTyping } from '../../contexts/KeypadContext';
+import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useParts } from './parts';
+import type { Field } from '../../services/store';
+
+/** A row of controls. Given only `fields`, it is those fields side by side. */
+export interface ControlRow {
+  key: string;
+  fields?: Field[];
+  node?: ReactNode;
+  lines?: number;
+}
+
+interface Props {
+  rows: ControlRow[];
+  rowsShown: boolean[];
+  oneLine: boolean;
+  modes?: ReactNode;
+}
 
 /** The controls, which stay put. Only at the largest text on the smallest phones do they scroll. */
-export function ControlsPane({ modes }: { modes?: ReactNode }) {
+export function ControlsPane({ rows, rowsShown, oneLine, modes }: Props) {
   const typing = useTyping();
   const { twoPanes, controlsWidth, gap } = useMetrics();
   return (
@@ -17,25 +32,13 @@ export function ControlsPane({ modes }: { modes?: ReactNode }) {
       style={[styles.below, twoPanes && styles.beside, { width: controlsWidth }]}
       contentContainerStyle={{ gap }}
     >
-      <Rows />
-      {modes ? <View style={typing && styles.hidden}>{modes}</View> : null}
-    </ScrollView>
-  );
-}
-
-function Rows() {
-  const { gap } = useMetrics();
-  const { rows, rowsShown } = useParts();
-  return (
-    <FieldOrderContext
-      value={rows.flatMap(({ fields = [] }) => fields.map(({ id }) => id)).join(' ')}
-    >
       {rows.map(({ key, fields = [], node }, i) => (
         <View key={key} style={rowsShown[i] ? { gap } : styles.hidden}>
-          {node ?? <FieldRow fields={fields} />}
+          {node ?? <FieldRow fields={fields} oneLine={oneLine} />}
         </View>
       ))}
-    </FieldOrderContext>
+      {modes ? <View style={typing && styles.hidden}>{modes}</View> : null}
+    </ScrollView>
   );
 }
 

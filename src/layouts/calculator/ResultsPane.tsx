@@ -1,26 +1,25 @@
-import { useRef, type ComponentRef } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { Diagram } from '../../components/diagrams/Diagram';
+import { LiveDiagram } from '../../components/diagrams/LiveDiagram';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
+import type { Draw } from '../../services/drawing';
+import type { Select } from '../../services/store';
 import { SIZE } from '../../services/theme';
-import { useParts } from './parts';
 import { CARD_GAP } from './verticalBudget';
 
-const Cards = () => useParts().cards;
-const Notes = () => useParts().notes;
-const Drawing = () => <Diagram draw={useParts().draw} />;
-
-/** Cards, notes and the diagram. Where they do not fit, they scroll. */
-export function ResultsPane({
-  favorLastCard,
-  scrolls,
-}: {
+interface Props {
+  cards: ReactNode;
+  notes?: ReactNode;
+  draw: Select<Draw>;
   favorLastCard?: boolean;
   scrolls: boolean;
-}) {
+}
+
+/** Cards, notes and the diagram. Where they do not fit, they scroll. */
+export function ResultsPane({ cards, notes, draw, favorLastCard, scrolls }: Props) {
   const styles = useStyles();
   const typing = useTyping();
   const { twoPanes, insets, keypadHeight } = useMetrics();
@@ -50,11 +49,11 @@ export function ResultsPane({
       contentContainerStyle={styles.content}
     >
       <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
-        <Cards />
+        {cards}
       </View>
-      <Notes />
+      {notes}
       <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
-        <Drawing />
+        <LiveDiagram draw={draw} />
       </View>
     </ScrollView>
   );

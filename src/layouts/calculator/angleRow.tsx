@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { AngleChips } from '../../components/controls/AngleChips';
 import { isCustom } from '../../services/solvers';
-import type { ControlRow } from './parts';
+import type { ControlRow } from './ControlsPane';
 
 /** The angle chips as a calculator's row, which Custom makes a line taller. */
 export function angleRow(props: ComponentProps<typeof AngleChips>): ControlRow {

@@ -13,6 +13,7 @@ import { HangersScreen } from '../screens/HangersScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
 import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
+import { TapeMathScreen } from '../screens/reference/TapeMathScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -42,6 +43,7 @@ export function Navigation() {
         <Stack.Screen name="marks" component={MarksScreen} />
         <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
+        <Stack.Screen name="tapeMath" component={TapeMathScreen} />
         <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />
         {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (
           <Stack.Screen key={name} name={name}>

@@ -15,6 +15,7 @@ type PageName =
   | 'marks'
   | 'cutList'
   | 'sixteenths'
+  | 'tapeMath'
   | 'takeoutTables'
   | ArticleName;
 

@@ -2,19 +2,14 @@ import { Choices, type Choice } from '../../components/controls/Choices';
 import { RowButton } from '../../components/controls/RowButton';
 import { GradeCards } from '../../components/grade/GradeCards';
 import { GradeChips } from '../../components/grade/GradeChips';
-import { useKeypad } from '../../contexts/KeypadContext';
-import { useCalculator, useLive } from '../../hooks/useCalculator';
-import {
-  answerOf,
-  describeGrade,
-  formatLength,
-  GRADE_SCALES,
-  reasonOf,
-  type GradeUnit,
-} from '../../services/calc';
+import { useAppState } from '../../contexts/StoreContext';
+import { useCalculator } from '../../hooks/useCalculator';
+import { useDisplay } from '../../hooks/useDisplay';
+import { GRADE } from '../../services/calculators';
 import { drawGrade } from '../../services/drawing';
-import { gradeUnitOf, solveGrade, type GradeMode } from '../../services/solvers';
-import { CalculatorLayout, type ControlRow } from '../calculator/CalculatorLayout';
+import type { GradeMode } from '../../services/solvers';
+import type { AppState } from '../../services/store';
+import { CalculatorLayout } from '../calculator/CalculatorLayout';
 import { useOpenPage } from '../navigation/routes';
 
 const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((value) => ({
@@ -23,51 +18,33 @@ const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((valu
   testID: `mode-${value}`,
 }));
 
-export function GradeScreen() {
+function draw(state: AppState) {
+  const { slope, unit } = GRADE.worked(state);
+  return drawGrade(slope, unit, state.settings);
+}
+
+function HangersButton() {
   const openPage = useOpenPage();
-  const keypad = useKeypad();
-  const { state, edit, field, display } = useCalculator('grade');
-  const mode = state.gradeMode ?? 'drop';
-  const unit = gradeUnitOf(state, display);
-  const result = useLive(solveGrade(state));
-  const slope = answerOf(result);
-
-  const culprit = mode === 'run' ? 'grade' : state.inputs.run === 0 ? 'run' : 'drop';
-  const run = field('run', 'Run');
-  const drop = field('drop', 'Drop');
-  const grade = { ...field('grade', 'Grade'), scale: GRADE_SCALES[unit] };
-  const fields = { drop: [run, grade], grade: [run, drop], run: [drop, grade] }[mode].map(
-    (input) => (input.id === culprit ? { ...input, error: reasonOf(result) } : input),
+  const ready = useAppState((state) => GRADE.worked(state).slope !== null);
+  return (
+    <RowButton
+      testID="open-hangers"
+      icon="forward"
+      title="Hangers"
+      detail={ready ? 'Drop or height at each one' : 'Fill in both fields first'}
+      disabled={!ready}
+      onPress={() => openPage('hangers')}
+    />
   );
+}
 
-  const applyPreset = (inPerFt: number, gradeUnit: GradeUnit) => {
-    keypad.settle('grade');
-    edit({ inputs: { grade: inPerFt }, gradeUnit });
-  };
-  const hangers: ControlRow = {
-    key: 'hangers',
-    node: (
-      <RowButton
-        testID="open-hangers"
-        icon="forward"
-        title="Hangers"
-        detail={slope ? 'Drop or height at each one' : 'Fill in both fields first'}
-        disabled={!slope}
-        onPress={() => openPage('hangers')}
-      />
-    ),
-  };
-  const chips: ControlRow = {
+export function GradeScreen() {
+  const { choices, edit } = useCalculator('grade');
+  const mode = choices.gradeMode ?? 'drop';
+  const chips = {
     key: 'chips',
-    lines: display.lengths === 'mm' ? 2 : 1,
-    node: (
-      <GradeChips
-        inPerFt={state.inputs.grade}
-        unit={unit}
-        onPreset={applyPreset}
-        onUnit={(gradeUnit) => edit({ gradeUnit })}
-      />
-    ),
+    lines: useDisplay().lengths === 'mm' ? 2 : 1,
+    node: <GradeChips />,
   };
 
   return (
@@ -75,13 +52,14 @@ export function GradeScreen() {
       tab="grade"
       title="Grade"
       cardCount={mode === 'grade' ? 3 : 1}
-      cards={<GradeCards mode={mode} slope={slope} />}
-      announcement={
-        slope &&
-        `The ${mode} is ${mode === 'grade' ? describeGrade(slope.inPerFt, unit) : formatLength(slope[mode], display)}`
-      }
-      draw={drawGrade(slope, unit, display)}
-      rows={[hangers, { key: 'fields', fields }, ...(mode === 'grade' ? [] : [chips])]}
+      cards={<GradeCards mode={mode} />}
+      announcement={GRADE.announcement}
+      draw={draw}
+      rows={[
+        { key: 'hangers', node: <HangersButton /> },
+        { key: 'fields', fields: GRADE.fields[mode] },
+        ...(mode === 'grade' ? [] : [chips]),
+      ]}
       modes={
         <Choices
           look="segments"

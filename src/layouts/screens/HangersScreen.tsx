@@ -1,26 +1,52 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Announcer } from '../../components/content/Announcer';
 import { Text } from '../../components/content/Text';
 import { Button } from '../../components/controls/Button';
-import { Diagram } from '../../components/diagrams/Diagram';
+import { LiveDiagram } from '../../components/diagrams/LiveDiagram';
 import { FieldRow } from '../../components/fields/FieldRow';
 import { HangerTable } from '../../components/grade/HangerTable';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
-import { FieldOrderContext, useTyping } from '../../contexts/KeypadContext';
+import { useTyping } from '../../contexts/KeypadContext';
+import { useAppState, useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useCopy } from '../../hooks/useCopy';
-import { useHangers } from '../../hooks/useHangers';
+import { countOf } from '../../services/calc';
+import { GRADE, HANGERS } from '../../services/calculators';
 import { drawGrade } from '../../services/drawing';
 import { hangersAsText } from '../../services/solvers';
+import type { AppState } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { Page } from '../Page';
 
+function draw(state: AppState) {
+  const { slope, table } = HANGERS.worked(state);
+  return drawGrade(slope, GRADE.worked(state).unit, state.settings, table?.rows);
+}
+
+function announcement(state: AppState) {
+  const { table } = HANGERS.worked(state);
+  return table && countOf(table.rows.length - 1, 'hanger');
+}
+
+function Table() {
+  const { table } = useAppState(HANGERS.worked);
+  return table && <HangerTable table={table} />;
+}
+
 export function HangersScreen() {
+  const store = useAppStore();
   const copy = useCopy();
   const typing = useTyping();
-  const { slope, unit, table, fields, reset, display } = useHangers();
-  const diagram = !typing && (
-    <Diagram height={SIZE.diagram + 16} draw={drawGrade(slope, unit, display, table?.rows)} />
-  );
+  const [hasTable, hasFault] = useAppStates((state) => [
+    HANGERS.worked(state).table !== null,
+    HANGERS.fields.some(({ error }) => error?.(state)),
+  ]);
+  const diagram = !typing && <LiveDiagram height={SIZE.diagram + 16} draw={draw} />;
+  const copyTable = () => {
+    const state = store.shown();
+    const { table } = HANGERS.worked(state);
+    if (table) void copy(hangersAsText(table, state.settings), 'the hanger table');
+  };
 
   return (
     <Page
@@ -32,8 +58,8 @@ export function HangersScreen() {
             kind="quiet"
             label="Copy"
             silent
-            disabled={!table}
-            onPress={() => table && copy(hangersAsText(table, display), 'the hanger table')}
+            disabled={!hasTable}
+            onPress={copyTable}
           />
           <ConfirmButton
             testID="reset-hangers"
@@ -42,26 +68,23 @@ export function HangersScreen() {
             question="Reset Hangers?"
             consequence="This clears the spacing and the start height. The run and the grade stay."
             action="Reset"
-            onConfirm={reset}
+            onConfirm={() => store.edit('grade', { inputs: { spacing: null, startHeight: null } })}
           />
         </>
       }
       list={
-        table && (
+        hasTable ? (
           <View style={styles.table}>
             {diagram}
-            <HangerTable table={table} />
+            <Table />
+            <Announcer text={announcement} />
           </View>
-        )
+        ) : null
       }
-      controls={
-        <FieldOrderContext value={fields.map(({ id }) => id).join(' ')}>
-          <FieldRow fields={fields} />
-        </FieldOrderContext>
-      }
+      controls={<FieldRow fields={HANGERS.fields} />}
     >
       {diagram}
-      {!fields.some(({ error }) => error) && (
+      {!hasFault && (
         <Text>
           Enter the hanger spacing to read the drop at each hanger. Add the height at the high end
           to read heights instead.

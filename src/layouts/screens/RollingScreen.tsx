@@ -1,29 +1,29 @@
-import { useCalculator } from '../../hooks/useCalculator';
-import { useOffset } from '../../hooks/useOffset';
+import { ROLLING } from '../../services/calculators';
 import { drawRolling } from '../../services/drawing';
+import { calculatorOf, type AppState } from '../../services/store';
 import { OffsetLayout } from '../calculator/OffsetLayout';
 
+function draw(state: AppState) {
+  const { job } = ROLLING.worked(state);
+  const { set, roll } = calculatorOf(state, 'rolling').inputs;
+  return drawRolling(
+    job && set !== null && roll !== null ? { ...job, set, roll } : null,
+    state.settings,
+  );
+}
+
 export function RollingScreen() {
-  const { state, field, display } = useCalculator('rolling');
-  const offset = useOffset(state);
-  const { job } = offset;
-  const { set, roll } = state.inputs;
   return (
     <OffsetLayout
-      tab="rolling"
-      offset={offset}
-      fields={[field('set', 'Set / Rise'), field('roll', 'Roll')]}
+      offset={ROLLING}
       firstCard={{
         name: 'trueOffset',
         label: 'True Offset',
         letter: 'O',
         tone: 'offset',
-        inches: job?.offset,
+        inches: (state) => ROLLING.worked(state).job?.offset,
       }}
-      draw={drawRolling(
-        job && set !== null && roll !== null ? { ...job, set, roll } : null,
-        display,
-      )}
+      draw={draw}
     />
   );
 }

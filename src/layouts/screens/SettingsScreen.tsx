@@ -58,7 +58,13 @@ function DefaultAngle() {
   };
   return (
     <Section minor title="Default angle, for fresh and reset tabs">
-      <AngleChips label="Default angle" idPrefix="setting-" choice={choice} onChange={change} />
+      <AngleChips
+        chipsFirst
+        label="Default angle"
+        idPrefix="setting-"
+        choice={choice}
+        onChange={change}
+      />
     </Section>
   );
 }

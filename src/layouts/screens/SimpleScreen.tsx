@@ -1,35 +1,39 @@
-import { useCalculator } from '../../hooks/useCalculator';
-import { useOffset } from '../../hooks/useOffset';
-import { formatLength, rackAdvance, type Display } from '../../services/calc';
+import { useAppState } from '../../contexts/StoreContext';
+import { formatLength } from '../../services/calc';
+import { advanceOf, SIMPLE } from '../../services/calculators';
 import { drawRack, drawSimple } from '../../services/drawing';
+import { calculatorOf, type AppState } from '../../services/store';
 import { OffsetLayout } from '../calculator/OffsetLayout';
 
-function describeRack(advance: number, display: Display) {
-  const [second, third, fourth] = [1, 2, 3].map((steps) => formatLength(advance * steps, display));
+const spreadOf = (state: AppState) => calculatorOf(state, 'simple').inputs.spread;
+
+function describeRack(state: AppState) {
+  const advance = advanceOf(state);
+  if (advance === undefined) return '';
+  const [second, third, fourth] = [1, 2, 3].map((steps) =>
+    formatLength(advance * steps, state.settings),
+  );
   return `The second line starts ${second} further along, the third ${third}, the fourth ${fourth}`;
 }
 
+function draw(state: AppState) {
+  const { job } = SIMPLE.worked(state);
+  const spread = spreadOf(state);
+  return job && spread ? drawRack(job, spread, state.settings) : drawSimple(job, state.settings);
+}
+
 export function SimpleScreen() {
-  const { state, field, display } = useCalculator('simple');
-  const offset = useOffset(state);
-  const { job } = offset;
-  const { spread } = state.inputs;
-  const advance = job && spread ? rackAdvance(spread, job.angleDeg) : undefined;
+  const isRack = useAppState((state) => Boolean(spreadOf(state)));
   return (
     <OffsetLayout
-      tab="simple"
-      offset={offset}
-      fields={[
-        field('offset', 'Offset'),
-        { ...field('spread', 'Spread (optional)'), placeholder: 'Center to center' },
-      ]}
+      offset={SIMPLE}
       lastCard={
-        spread
-          ? { name: 'advance', label: 'Next Line', letter: 'N', tone: 'offset', inches: advance }
+        isRack
+          ? { name: 'advance', label: 'Next Line', letter: 'N', tone: 'offset', inches: advanceOf }
           : undefined
       }
-      note={advance === undefined ? undefined : describeRack(advance, display)}
-      draw={job && spread ? drawRack(job, spread, display) : drawSimple(job, display)}
+      note={describeRack}
+      draw={draw}
     />
   );
 }

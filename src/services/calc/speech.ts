@@ -20,6 +20,7 @@ export function spoken(text: string): string {
     .replace(/in\/ft/g, 'inches per foot')
     .replace(/\bmm\b/g, 'millimeters')
     .replace(/\b1:(?=[\dN])(?!1\b)/g, '1 in ')
+    .replace(/½ OD/g, 'half the outside diameter')
     .replace(/½/g, ' and a half')
     .replace(/°/g, ' degrees')
     .replace(/−/g, 'minus ')

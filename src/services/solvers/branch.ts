@@ -80,7 +80,7 @@ export function solveBranch(state: BranchState, header: Pipe | null): Result<Bra
 const layoutBasis = ({ laidOutOn, branchDiameter }: Branch, display: Display) =>
   `Laid out on the branch’s ${laidOutOn} diameter, ${formatFine(branchDiameter, display)}`;
 
-export const wallName = ({ schedule }: BranchState) =>
+export const wallName = ({ schedule }: Pick<BranchState, 'schedule'>) =>
   `${schedule === 'measured' ? 'measured' : scheduleName(schedule)} wall`;
 
 export const branchWrap = (job: Branch, display: Display): Wrap => ({

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { invalid, type Result } from '../calc';
 import type { KeyValueStorage } from '../device/types';
-import { freshCalculator, type CalculatorName, type CalculatorPatch } from './calculators';
+import type { CalculatorName, CalculatorPatch } from './calculators';
 import {
   FRESH_RECORDS,
   isKept,
@@ -14,7 +14,9 @@ import {
   type Records,
   type Settings,
 } from './records';
-import { createSaving, locks, type AppState } from './saving';
+import { createSaving, locks } from './saving';
+import { patched, withDraft } from './select';
+import type { AppState } from './state';
 
 export const KEPT_TITLE: Record<KeptName, string> = {
   fittings: 'My fittings',
@@ -22,20 +24,26 @@ export const KEPT_TITLE: Record<KeptName, string> = {
 };
 
 export function createAppStore(storage: KeyValueStorage) {
-  const state = createStore<AppState>(() => ({ ...FRESH_RECORDS, loaded: false, trouble: {} }));
+  const state = createStore<AppState>(() => ({
+    ...FRESH_RECORDS,
+    loaded: false,
+    trouble: {},
+    entry: null,
+  }));
   const { load, read, put, flush, setAside } = createSaving(state, storage);
 
   return {
     state,
     load,
+    put,
     flush,
     setAside,
 
+    /** The state as the screen shows it at this moment. */
+    shown: () => withDraft(state.getState()),
+
     edit<Name extends CalculatorName>(tab: Name, patch: CalculatorPatch<Name>) {
-      const now = state.getState();
-      const current = now[tab] ?? freshCalculator(tab, now.settings.defaultAngleDeg);
-      const inputs = { ...current.inputs, ...patch.inputs };
-      put({ [tab]: { ...current, ...patch, inputs, updatedAt: new Date().toISOString() } });
+      put(patched(state.getState(), tab, patch));
     },
 
     reset(tab: CalculatorName) {

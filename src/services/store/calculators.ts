@@ -28,7 +28,7 @@ const calculator = <
     feet: v.optional(v.array(v.string()), []),
     angleDeg: angle,
     angleMode: v.optional(v.picklist(['stock', 'custom', 'run']), 'stock'),
-    /** The Custom field as typed. While it is null, the field stands for `angleDeg`, unrounded. */
+    /** The Custom field as last typed. It is kept while a chip is picked. */
     angleText: blank(v.string()),
     gradeMode: blank(v.picklist(['drop', 'grade', 'run'])),
     gradeUnit: blank(v.picklist(GRADE_UNITS)),
@@ -77,6 +77,7 @@ export const CALCULATORS = {
       stations,
     },
   ),
+  tape: calculator('tape', { tape: length }, {}),
 };
 
 export type CalculatorName = keyof typeof CALCULATORS;

@@ -2,4 +2,6 @@ export * from './appStore';
 export * from './calculators';
 export * from './keypad';
 export * from './records';
-export { locks, type AppState, type Trouble } from './saving';
+export { locks } from './saving';
+export * from './select';
+export * from './state';

@@ -1,133 +1,116 @@
-import { createStore } from 'zustand/vanilla';
-
 import {
-  answerOf,
-  pasteDraft,
+  enterDimension,
+  pasteInto,
   pressKey,
-  readDraft,
   startDraft,
   type Draft,
-  type Invalid,
   type Measure,
   type Scale,
 } from '../calc';
+import { enteredRecords, enteredValue, problemOf, withDraft } from './select';
+import type { AppState, Entry, Field, KeypadHost, KeypadPage } from './state';
 
-/** A number that the keypad can edit. */
-export interface Field {
-  id: string;
-  label: string;
-  scale: Scale;
-  measure: Measure | null;
-  onChange(measure: Measure | null): void;
-  /** Puts back the present value with whatever goes with it. Without it, `onChange` is used. */
-  restore?(): void;
-  /** Where the value came from, written after the label. */
-  source?: string;
-  placeholder?: string;
-  /** Why this value, though it reads, gives no answer. */
-  error?: string;
+interface KeypadStore {
+  state: { getState(): AppState };
+  put(changes: Partial<AppState>): void;
+  flush(): void;
 }
 
-/** The keypad rises over the screen, or sits inside the sheet that holds the field. */
-export type KeypadHost = 'screen' | 'sheet';
+const PAGE_OF_KEY = new Map<string, KeypadPage>([
+  ['16ths', 'sixteenths'],
+  ['more', 'more'],
+]);
 
-interface MountedField extends Field {
-  host: KeypadHost;
-  nextId?: string;
-}
+/** Whether a key is one that a page was turned for, and so turns it back. */
+const turnsBack = (key: string) => /^\d+\/|^(?:divide|multiply)$/.test(key);
 
-export interface KeypadState {
-  activeId: string | null;
-  host: KeypadHost | null;
-  scale: Scale | null;
-  /** Null until the first key: the field still shows its stored value. */
-  draft: Draft | null;
-  problem: Invalid | null;
-}
+/** `onDiscard` hears of an invalid entry that was given up, leaving its field as it was. */
+export function createKeypad(
+  { state, put, flush }: KeypadStore,
+  onDiscard: (field: Field) => void,
+) {
+  const entryNow = () => state.getState().entry;
 
-const CLOSED: KeypadState = { activeId: null, host: null, scale: null, draft: null, problem: null };
-
-interface KeypadEvents {
-  onClose(): void;
-  /** An invalid entry was given up, and its field went back to the value before it. */
-  onDiscard(field: Field): void;
-}
-
-export function createKeypad({ onClose, onDiscard }: KeypadEvents) {
-  const state = createStore<KeypadState>(() => CLOSED);
-  const fields = new Map<string, MountedField>();
-  const active = () => fields.get(state.getState().activeId ?? '');
-  let restore = () => {};
-
-  /** Each readable draft goes straight to its field, so that results follow every key. */
-  function edit(change: (draft: Draft, scale: Scale) => Draft) {
-    const field = active();
-    if (!field) return;
-    const before = state.getState().draft;
-    if (!before) restore = field.restore ?? (() => field.onChange(field.measure));
-
-    const draft = change(before ?? startDraft(field.measure, field.scale), field.scale);
-    const reading = readDraft(draft, field.scale);
-    state.setState({ draft, problem: reading.status === 'invalid' ? reading : null });
-    if (reading.status === 'invalid') restore();
-    else field.onChange(answerOf(reading));
+  function edit(change: (draft: Draft, scale: Scale) => Draft, page?: KeypadPage) {
+    const now = state.getState();
+    if (!now.entry) return;
+    const { field, draft } = now.entry;
+    const next = change(draft ?? startDraft(field.read(now)), field.scale(now));
+    put({ entry: { ...now.entry, draft: next, page: page ?? now.entry.page } });
   }
 
-  function leave(next: KeypadState) {
-    const field = active();
-    if (field && state.getState().problem) onDiscard(field);
-    state.setState(next);
+  /** Stores the open field's draft, and moves on. */
+  function leave(entry: Entry | null) {
+    const now = state.getState();
+    const value = enteredValue(now);
+    put({ ...enteredRecords(now), entry });
+    if (value !== undefined) now.entry?.field.onEntered?.(value);
+    if (now.entry && problemOf(now)) onDiscard(now.entry.field);
   }
 
-  function open(id: string) {
-    const field = fields.get(id);
-    if (field && field !== active())
-      leave({ ...CLOSED, activeId: id, host: field.host, scale: field.scale });
+  function open(field: Field, host: KeypadHost, page: KeypadPage = 'main') {
+    const entry = entryNow();
+    if (entry?.field.id !== field.id) leave({ field, host, page, draft: null });
+    else if (page !== 'main') put({ entry: { ...entry, page } });
   }
 
   function close() {
-    if (!active()) return;
-    leave(CLOSED);
-    onClose();
+    if (!entryNow()) return;
+    leave(null);
+    flush();
   }
 
-  /** Done and Next wait for an invalid entry to be mended. */
-  function finish(nextId?: string) {
-    if (state.getState().problem) return;
-    if (nextId) open(nextId);
+  function next({ field, host }: Entry) {
+    const round = field.round?.(withDraft(state.getState())) ?? [];
+    const following = round[(round.findIndex(({ id }) => id === field.id) + 1) % round.length];
+    if (following && following.id !== field.id) open(following, host);
     else close();
   }
 
+  function dropDraft(id: string) {
+    const entry = entryNow();
+    if (entry?.field.id === id) put({ entry: { ...entry, draft: null } });
+  }
+
   return {
-    state,
     open,
     close,
 
-    /** `done`, `next`, or any key that `pressKey` takes. */
+    /** For a control that sets a field's value itself: forgets what was being typed there. */
+    dropDraft,
+
+    /** Closes the keypad, leaving the field as it was. */
+    cancel() {
+      put({ entry: null });
+      flush();
+    },
+
+    closeIf(test: (entry: Entry) => boolean) {
+      const entry = entryNow();
+      if (entry && test(entry)) close();
+    },
+
+    /** `done`, `next`, `16ths`, `more`, or any key that `pressKey` takes. */
     press(key: string) {
-      if (key === 'done') finish();
-      else if (key === 'next') finish(active()?.nextId);
-      else edit((draft, scale) => pressKey(draft, key, scale));
+      const entry = entryNow();
+      const page = PAGE_OF_KEY.get(key);
+      if (!entry) return;
+      if (page) return put({ entry: { ...entry, page: entry.page === page ? 'main' : page } });
+      if (key !== 'done' && key !== 'next')
+        return edit(
+          (draft, scale) => pressKey(draft, key, scale),
+          turnsBack(key) ? 'main' : undefined,
+        );
+      // Done and Next wait for an invalid entry to be mended.
+      if (problemOf(state.getState())) return;
+      if (key === 'next') next(entry);
+      else close();
     },
 
-    paste: (text: string) => edit((_, scale) => pasteDraft(text, scale)),
+    paste: (text: string) => edit((draft, scale) => pasteInto(draft, text, scale), 'main'),
 
-    /** For a control that sets a field's value itself: drops what was being typed there. */
-    settle(id: string) {
-      if (active()?.id === id) state.setState({ draft: null, problem: null });
-    },
-
-    register(field: MountedField) {
-      fields.set(field.id, field);
-      if (field === active() && field.scale !== state.getState().scale) {
-        state.setState({ scale: field.scale, draft: null, problem: null });
-      }
-    },
-
-    unregister(id: string) {
-      if (active()?.id === id) close();
-      fields.delete(id);
-    },
+    enter: (name: string, dimension: Measure) =>
+      edit((draft) => enterDimension(draft, name, dimension), 'main'),
   };
 }
 

@@ -10,22 +10,15 @@ import {
   storageKey,
   type KeptName,
   type RecordName,
-  type Records,
 } from './records';
+import { withDraft } from './select';
+import type { AppState, Trouble } from './state';
 import { createWriter, STALL_MS } from './writer';
 
 const QUIET_MS = 300;
 
-/** What is wrong with a kept record. All but `unsaved` lock it against changes. */
-export type Trouble = 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
-
 export const locks = (trouble: Trouble | undefined) =>
   trouble !== undefined && trouble !== 'unsaved';
-
-export interface AppState extends Records {
-  loaded: boolean;
-  trouble: Partial<Record<KeptName, Trouble>>;
-}
 
 /** Moves records between the store and storage. */
 export function createSaving({ getState, setState }: StoreApi<AppState>, storage: KeyValueStorage) {
@@ -38,7 +31,8 @@ export function createSaving({ getState, setState }: StoreApi<AppState>, storage
   }
 
   async function write(record: RecordName) {
-    const value = getState()[record];
+    // What is saved is what the screen shows, so that quitting mid-entry loses no key.
+    const value = withDraft(getState())[record];
     await (value
       ? storage.setItem(storageKey(record), encode(value))
       : storage.removeItem(storageKey(record)));
@@ -93,9 +87,13 @@ export function createSaving({ getState, setState }: StoreApi<AppState>, storage
     },
 
     /** Changes records now, and writes them once input has been quiet for a moment. */
-    put(records: Partial<Records>) {
-      setState(records);
-      writers.forEach((writer, record) => record in records && writer.markChanged());
+    put(changes: Partial<AppState>) {
+      const before = withDraft(getState());
+      setState(changes);
+      const after = withDraft(getState());
+      writers.forEach((writer, record) => {
+        if (record in changes || after[record] !== before[record]) writer.markChanged();
+      });
       clearTimeout(quiet);
       quiet = setTimeout(flush, QUIET_MS);
     },

@@ -1,10 +1,13 @@
+import { LiveWords } from '../../../components/content/LiveText';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { BranchRow } from '../../../components/wraps/BranchRow';
-import { useBranch } from '../../../hooks/useShapedCuts';
-import { formatLength, lengthScale } from '../../../services/calc';
+import { useAppStates } from '../../../contexts/StoreContext';
+import { useCalculator } from '../../../hooks/useCalculator';
+import { formatLength } from '../../../services/calc';
+import { BRANCH } from '../../../services/calculators';
 import { drawBranch } from '../../../services/drawing';
-import { branchFaults, depthOf } from '../../../services/solvers';
+import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
@@ -12,11 +15,24 @@ import { MarksRow } from './MarksRow';
 
 const ANGLES = [30, 45, 60, 90];
 
+const depth = (state: AppState) => BRANCH.worked(state).depth;
+const basis = (state: AppState) => BRANCH.worked(state).wrap?.detail ?? '';
+const draw = (state: AppState) => drawBranch(BRANCH.worked(state).job, state.settings);
+
+function announcement(state: AppState) {
+  const longest = depth(state);
+  return longest === undefined
+    ? null
+    : `Longest ordinate, ${formatLength(longest, state.settings)}`;
+}
+
 export function BranchMode() {
-  const { state, edit, field, display, pipe, job, wrap } = useBranch();
-  const faults = branchFaults(state, pipe);
-  const depth = wrap ? depthOf(wrap, state.stations) : undefined;
-  const measured = state.schedule === 'measured' && state.laidOutOn === 'inside';
+  const { choices, edit } = useCalculator('branch');
+  const [branchFault, angleFault] = useAppStates((state) => {
+    const { faults } = BRANCH.worked(state);
+    return [faults.branch, faults.angle];
+  });
+  const measured = choices.schedule === 'measured' && choices.laidOutOn === 'inside';
   return (
     <CalculatorLayout
       tab="branch"
@@ -24,34 +40,19 @@ export function BranchMode() {
       cardCount={1}
       cards={<LengthCard name="cutback" label="Longest Ordinate" tone="travel" inches={depth} />}
       noteLines={0.6}
-      notes={wrap && <Note testID="note" text={wrap.detail} />}
-      announcement={
-        depth === undefined ? null : `Longest ordinate, ${formatLength(depth, display)}`
-      }
-      draw={drawBranch(job, display)}
+      notes={<Note testID="note" text={<LiveWords text={basis} />} />}
+      announcement={announcement}
+      draw={draw}
       rows={[
-        { key: 'pipe', node: <MarksRow part="Header" ready={job !== null} /> },
-        { key: 'branch', node: <BranchRow fault={faults.branch} /> },
-        ...(measured
-          ? [
-              {
-                key: 'wall',
-                fields: [
-                  {
-                    ...field('wall', 'Branch wall'),
-                    scale: lengthScale(display, 'wall'),
-                    error: faults.wall,
-                  },
-                ],
-              },
-            ]
-          : []),
+        { key: 'pipe', node: <MarksRow part="Header" worked={BRANCH.worked} /> },
+        { key: 'branch', node: <BranchRow fault={branchFault} /> },
+        ...(measured ? [{ key: 'wall', fields: [BRANCH.wall] }] : []),
         angleRow({
           label: 'Branch angle',
-          choice: state,
+          choice: choices,
           onChange: edit,
           angles: ANGLES,
-          error: faults.angle,
+          error: angleFault,
         }),
       ]}
       modes={<CutModes />}

@@ -3,21 +3,27 @@ import { Row } from '../../../components/controls/Row';
 import { NinetyChoices } from '../../../components/pipe/NinetyChoices';
 import { PipeButton } from '../../../components/pipe/PipeButton';
 import { LengthCard } from '../../../components/results/LengthCard';
+import { useAppState } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
-import { answerOf, reasonOf } from '../../../services/calc';
+import { ELBOW } from '../../../services/calculators';
 import { describeElbow, drawElbow, ELBOW_MARKS } from '../../../services/drawing';
-import { solveElbow } from '../../../services/solvers';
+import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
 
+const elbowOf = (state: AppState) => ELBOW.worked(state).job;
+
+function announcement(state: AppState) {
+  const elbow = elbowOf(state);
+  return elbow && describeElbow(elbow, state.settings);
+}
+
 export function ElbowMode() {
-  const { state, edit, display } = useCalculator('elbow');
+  const { choices, edit } = useCalculator('elbow');
   const pipe = usePipe();
-  const result = solveElbow(state, pipe);
-  const elbow = answerOf(result);
-  const wrongPipe = pipe?.family === 'butt-weld' ? undefined : reasonOf(result);
+  const wrongPipe = useAppState((state) => ELBOW.worked(state).wrongPipe);
 
   const pipeRow = (
     <>
@@ -41,7 +47,7 @@ export function ElbowMode() {
             label="Takeout"
             letter="K"
             tone="ink"
-            inches={elbow?.takeout}
+            inches={(state) => elbowOf(state)?.takeout}
           />
           {ELBOW_MARKS.map(({ name, label, letter, tone }) => (
             <LengthCard
@@ -50,16 +56,16 @@ export function ElbowMode() {
               label={label}
               letter={letter}
               tone={tone}
-              inches={elbow?.[name]}
+              inches={(state) => elbowOf(state)?.[name]}
             />
           ))}
         </>
       }
-      announcement={elbow && describeElbow(elbow, display)}
-      draw={drawElbow(elbow, display)}
+      announcement={announcement}
+      draw={(state) => drawElbow(elbowOf(state), state.settings)}
       rows={[
         { key: 'pipe', node: pipeRow },
-        angleRow({ label: 'Angle', choice: state, onChange: edit }),
+        angleRow({ label: 'Angle', choice: choices, onChange: edit }),
       ]}
       modes={<CutModes />}
     />

@@ -8,60 +8,56 @@ import { TravelLink } from '../../../components/offsets/TravelLink';
 import { EndSheet } from '../../../components/pipe/EndSheet';
 import { CutCard } from '../../../components/results/CutCard';
 import { Equation } from '../../../components/results/Equation';
-import { useCalculator, useLive } from '../../../hooks/useCalculator';
+import { useAppState, useAppStore } from '../../../contexts/StoreContext';
 import { usePipe } from '../../../hooks/usePipe';
-import { answerOf, formatLength, writeEquation } from '../../../services/calc';
-import { endName, measuredTo, pipeKey, pipeName } from '../../../services/catalog';
+import { answerOf, writeEquation } from '../../../services/calc';
+import { CUT } from '../../../services/calculators';
 import { drawCut } from '../../../services/drawing';
-import { fillEnd, OFFSET_TITLE, SIDES, solveCut, type Side } from '../../../services/solvers';
-import { CalculatorLayout, type ControlRow } from '../../calculator/CalculatorLayout';
+import { fillEnd, SIDES, type Side } from '../../../services/solvers';
+import type { AppState } from '../../../services/store';
+import { CalculatorLayout } from '../../calculator/CalculatorLayout';
+import type { ControlRow } from '../../calculator/ControlsPane';
 import { CutModes } from './CutModes';
 
+function draw(state: AppState) {
+  const { cut, fittings } = CUT.worked(state);
+  return drawCut(answerOf(cut), fittings, state.settings);
+}
+
+function Notes() {
+  const mismatch = useAppState((state) => CUT.worked(state).mismatch);
+  const equation = useAppState((state) => {
+    const cut = answerOf(CUT.worked(state).cut);
+    return cut && writeEquation(cut, state.settings);
+  });
+  return (
+    <>
+      {equation && <Equation text={equation} />}
+      {mismatch && <Message reason={mismatch} />}
+    </>
+  );
+}
+
 export function LengthMode() {
-  const { state, edit, field, display } = useCalculator('cut');
+  const store = useAppStore();
   const pipe = usePipe();
   const [calcSide, setCalcSide] = useState<Side | null>(null);
-  const result = useLive(solveCut(state));
-  const cut = answerOf(result);
-  const fittingAt = (side: Side) => state[`end${side}`]?.fitting ?? null;
-  const [pipeA, pipeB] = SIDES.map((side) => state[`end${side}`]?.pipe);
-  const mismatch =
-    pipeA && pipeB && pipeKey(pipeA) !== pipeKey(pipeB)
-      ? `Check the ends: A is for ${pipeName(pipeA, display)} and B for ${pipeName(pipeB, display)}`
-      : null;
+  const fitting = useAppState(({ cut }) => (calcSide && cut?.[`end${calcSide}`]?.fitting) ?? null);
 
-  const travel = {
-    ...field('travel', 'Travel', 'travelFrom'),
-    source: state.travelFrom
-      ? `from ${OFFSET_TITLE[state.travelFrom]}`
-      : SIDES.map(fittingAt).map(measuredTo).join(' to '),
-  };
-  const takeoutRow = (side: Side): ControlRow => {
-    const filled = state[`end${side}`];
-    const takeout = field(`takeout${side}`, `Takeout ${side}`, `end${side}`);
-    const typed = takeout.measure ? 'as typed, no gap' : undefined;
-    const fields = [
-      {
-        ...takeout,
-        placeholder: 'Tap to enter. An open end is zero',
-        source: filled ? endName(filled, display) : typed,
-      },
-    ];
-    return {
-      key: side,
-      fields,
-      node: (
-        <FieldRow fields={fields}>
-          <Button
-            testID={`calc-${side}`}
-            text="Calc"
-            label={`Calc takeout ${side}`}
-            onPress={() => setCalcSide(side)}
-          />
-        </FieldRow>
-      ),
-    };
-  };
+  const takeoutRow = (side: Side): ControlRow => ({
+    key: side,
+    fields: [CUT.takeouts[side]],
+    node: (
+      <FieldRow fields={[CUT.takeouts[side]]}>
+        <Button
+          testID={`calc-${side}`}
+          text="Calc"
+          label={`Calc takeout ${side}`}
+          onPress={() => setCalcSide(side)}
+        />
+      </FieldRow>
+    ),
+  });
 
   return (
     <>
@@ -69,23 +65,13 @@ export function LengthMode() {
         tab="cut"
         title="Cut length"
         cardCount={1}
-        cards={
-          <CutCard
-            result={result}
-            origin={{ pipe: pipeA ?? pipeB ?? pipe, fittings: SIDES.map(fittingAt) }}
-          />
-        }
+        cards={<CutCard worked={CUT.worked} />}
         noteLines={0.6}
-        notes={
-          <>
-            {cut && <Equation text={writeEquation(cut, display)} />}
-            {mismatch && <Message reason={mismatch} />}
-          </>
-        }
-        announcement={cut && `Cut length, ${formatLength(cut.length, display)}`}
-        draw={drawCut(cut, SIDES.map(fittingAt), display)}
+        notes={<Notes />}
+        announcement={CUT.announcement}
+        draw={draw}
         rows={[
-          { key: 'travel', fields: [travel] },
+          { key: 'travel', fields: [CUT.travel] },
           {
             key: 'links',
             node: (
@@ -102,8 +88,10 @@ export function LengthMode() {
       {calcSide && (
         <EndSheet
           side={calcSide}
-          fitting={fittingAt(calcSide)}
-          onFill={(sides, end) => sides.forEach((side) => edit(fillEnd(side, end, pipe)))}
+          fitting={fitting}
+          onFill={(sides, end) =>
+            sides.forEach((side) => store.edit('cut', fillEnd(side, end, pipe)))
+          }
           onClose={() => setCalcSide(null)}
         />
       )}

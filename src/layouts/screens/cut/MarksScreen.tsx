@@ -6,11 +6,14 @@ import { Choices } from '../../../components/controls/Choices';
 import { Diagram } from '../../../components/diagrams/Diagram';
 import { PrintSheet } from '../../../components/sheets/PrintSheet';
 import { MarksTable } from '../../../components/wraps/MarksTable';
+import { useAppState } from '../../../contexts/StoreContext';
+import { useCalculator } from '../../../hooks/useCalculator';
 import { useCopy } from '../../../hooks/useCopy';
 import { useCutMode } from '../../../hooks/useCutMode';
+import { useDisplay } from '../../../hooks/useDisplay';
 import { useOpen } from '../../../hooks/useOpen';
-import { useBranch, useMiter } from '../../../hooks/useShapedCuts';
 import { countOf, STATION_COUNTS } from '../../../services/calc';
+import { BRANCH, MITER } from '../../../services/calculators';
 import { drawWrapGuide } from '../../../services/drawing';
 import { templateDocument, tilesOf } from '../../../services/print';
 import { markInWords, marksOf, wrapSteps, wrapSummary } from '../../../services/solvers';
@@ -26,11 +29,13 @@ const STATIONS = STATION_COUNTS.map((value, i) => ({
 
 /** The tape marks for the miter or branch on the Cut tab. */
 export function MarksScreen() {
-  const [miter, branch] = [useMiter(), useBranch()];
-  const { state, edit, wrap, display } = useCutMode() === 'miter' ? miter : branch;
+  const tab = useCutMode() === 'miter' ? 'miter' : 'branch';
+  const { choices, edit } = useCalculator(tab);
+  const wrap = useAppState((state) => (tab === 'miter' ? MITER : BRANCH).worked(state).wrap);
+  const display = useDisplay();
   const copy = useCopy();
   const printing = useOpen();
-  const { stations } = state;
+  const { stations } = choices;
   if (!wrap) return <Page title="Marks" />;
 
   const asText = () =>

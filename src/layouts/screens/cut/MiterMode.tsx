@@ -2,22 +2,14 @@ import { Table } from '../../../components/content/Table';
 import { Choices } from '../../../components/controls/Choices';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { ResultCard } from '../../../components/results/ResultCard';
-import { useMiter } from '../../../hooks/useShapedCuts';
-import {
-  countOf,
-  fixed,
-  formatLength,
-  reasonOf,
-  WELD_COUNTS,
-  type MiterPiece,
-} from '../../../services/calc';
+import { useAppState } from '../../../contexts/StoreContext';
+import { useCalculator } from '../../../hooks/useCalculator';
+import { useDisplay } from '../../../hooks/useDisplay';
+import { countOf, fixed, formatLength, WELD_COUNTS, type MiterPiece } from '../../../services/calc';
+import { MITER } from '../../../services/calculators';
 import { drawMiter } from '../../../services/drawing';
-import {
-  chosenAngle,
-  formatCutAngle,
-  outsideDiameter,
-  usualRadius,
-} from '../../../services/solvers';
+import { formatCutAngle } from '../../../services/solvers';
+import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
@@ -30,31 +22,40 @@ const WELDS = WELD_COUNTS.map((value) => ({
   testID: `welds-${value}`,
 }));
 
-export function MiterMode() {
-  const { state, edit, field, display, pipe, result, job } = useMiter();
-  const length = (inches: number) => formatLength(inches, display);
-  const pieceRow = (name: string, { long, center, short }: MiterPiece) => [
-    name,
-    ...[long, center, short].map(length),
-  ];
+const miterOf = (state: AppState) => MITER.worked(state).job;
 
-  const restIsSound = [outsideDiameter(pipe), chosenAngle(state)].every(
-    ({ status }) => status === 'ok',
+function cutAngle(state: AppState) {
+  const job = miterOf(state);
+  return job && { main: formatCutAngle(job), decimal: `${fixed(job.cutAngleDeg, 2)}°` };
+}
+
+function announcement(state: AppState) {
+  const job = miterOf(state);
+  return (
+    job &&
+    `Cut angle, ${formatCutAngle(job)}. Cutback, ${formatLength(job.cutback, state.settings)}`
   );
-  const typedRadius = {
-    ...field('radius', 'Bend radius'),
-    error: restIsSound ? reasonOf(result) : undefined,
-  };
-  const radius =
-    pipe && !typedRadius.measure
-      ? {
-          ...typedRadius,
-          source: '1.5 × size',
-          measure: { value: usualRadius(pipe), feet: false },
-          placeholder: length(usualRadius(pipe)),
-        }
-      : typedRadius;
+}
 
+function PieceLengths() {
+  const display = useDisplay();
+  const job = useAppState(miterOf);
+  if (!job?.pieces) return null;
+  const row = (name: string, { long, center, short }: MiterPiece) => [
+    name,
+    ...[long, center, short].map((inches) => formatLength(inches, display)),
+  ];
+  return (
+    <Table
+      title="Piece lengths"
+      head={['Pieces', 'Long', 'Center', 'Short']}
+      rows={[row('2 end', job.pieces.end), row(`${job.welds - 1} middle`, job.pieces.middle)]}
+    />
+  );
+}
+
+export function MiterMode() {
+  const { choices, edit } = useCalculator('miter');
   return (
     <CalculatorLayout
       tab="miter"
@@ -62,51 +63,35 @@ export function MiterMode() {
       cardCount={2}
       cards={
         <>
-          <ResultCard
-            name="angle"
-            label="Cut Angle"
-            tone="ink"
-            shown={job && { main: formatCutAngle(job), decimal: `${fixed(job.cutAngleDeg, 2)}°` }}
-          />
+          <ResultCard name="angle" label="Cut Angle" tone="ink" shown={cutAngle} />
           <LengthCard
             name="cutback"
             label="Cutback"
             letter="B"
             tone="travel"
-            inches={job?.cutback}
+            inches={(state) => miterOf(state)?.cutback}
           />
         </>
       }
-      noteLines={state.welds > 1 ? 2.3 : 0}
-      notes={
-        job?.pieces && (
-          <Table
-            title="Piece lengths"
-            head={['Pieces', 'Long', 'Center', 'Short']}
-            rows={[
-              pieceRow('2 end', job.pieces.end),
-              pieceRow(`${job.welds - 1} middle`, job.pieces.middle),
-            ]}
-          />
-        )
-      }
-      announcement={job && `Cut angle, ${formatCutAngle(job)}. Cutback, ${length(job.cutback)}`}
-      draw={drawMiter(job, display)}
+      noteLines={choices.welds > 1 ? 2.3 : 0}
+      notes={<PieceLengths />}
+      announcement={announcement}
+      draw={(state) => drawMiter(miterOf(state), state.settings)}
       rows={[
-        { key: 'pipe', node: <MarksRow part="Pipe to miter" ready={job !== null} /> },
-        ...(state.welds > 1 ? [{ key: 'radius', fields: [radius] }] : []),
+        { key: 'pipe', node: <MarksRow part="Pipe to miter" worked={MITER.worked} /> },
+        ...(choices.welds > 1 ? [{ key: 'radius', fields: [MITER.radius] }] : []),
         {
           key: 'welds',
           node: (
             <Choices
               label="Number of welds"
               choices={WELDS}
-              value={state.welds}
+              value={choices.welds}
               onChange={(welds) => edit({ welds })}
             />
           ),
         },
-        angleRow({ label: 'Total turn', choice: state, onChange: edit }),
+        angleRow({ label: 'Total turn', choice: choices, onChange: edit }),
       ]}
       modes={<CutModes />}
     />

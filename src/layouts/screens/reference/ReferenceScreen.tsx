@@ -25,6 +25,7 @@ export function ReferenceScreen() {
 
   return (
     <Page inTabs title="Reference">
+      {entry('tape', 'Tape math', 'Add, subtract and split lengths', () => openPage('tapeMath'))}
       <Section minor title="Fittings">
         {article('takeout')}
         {article('rules')}

@@ -12,6 +12,7 @@ import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { useAnnounce } from '../../../hooks/useAnnounce';
 import { useCopy } from '../../../hooks/useCopy';
+import { TYPING_PAUSE_MS } from '../../../hooks/useSettledState';
 import {
   answerOf,
   fixed,
@@ -38,10 +39,10 @@ function Converter() {
     main: formatInches(measure.value),
     decimal: formatDecimal(toSixteenths(measure.value) / 16, 4),
   };
-  useAnnounce(shown && shown.main);
+  useAnnounce(shown && shown.main, TYPING_PAUSE_MS);
   return (
     <CardSizeContext value={{ width: columnWidth, height: 'regular' }}>
-      <ResultCard name="nearest" label="Nearest 1/16" tone="offset" shown={shown} />
+      <ResultCard name="nearest" label="Nearest 1/16" tone="offset" shown={() => shown} />
       {result.status === 'invalid' && <Message reason={result.reason} hint={result.hint} />}
       <Row>
         <TextField

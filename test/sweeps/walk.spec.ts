@@ -11,7 +11,7 @@ function look() {
   const root = document.querySelector('[aria-modal]') ?? document.getElementById('root');
   const shown = (selector, within = root) =>
     [...within.querySelectorAll(selector)].filter((element) => element.checkVisibility());
-  const invalid = shown('[data-testid=entry-cancel]').length > 0;
+  const invalid = shown('[data-testid=key-done][aria-disabled=true]').length > 0;
   // The entry being typed, the sixteenths table and a copy from it may rightly hold "16/16" or "'-12".
   const exempt = shown('[aria-label*=editing], [data-testid^=sixteenth-], [data-testid=toast]');
   return {

@@ -1,0 +1,13 @@
+import { useAnnounce } from '../../hooks/useAnnounce';
+import { useSettledState } from '../../hooks/useSettledState';
+import type { Select } from '../../services/store';
+
+/** Lets a screen reader finish naming the control that was tapped. */
+const AFTER_THE_TAP_MS = 300;
+
+/** Has a screen reader say the answer to a number, and not to each of its digits. */
+export function Announcer({ text }: { text: Select<string | null> }) {
+  const state = useSettledState();
+  useAnnounce(state && text(state), AFTER_THE_TAP_MS);
+  return null;
+}

@@ -1,0 +1,32 @@
+import { previewDraft, startDraft } from '../../services/calc';
+import { problemOf, remembered, type AppState, type Field } from '../../services/store';
+
+/** Of an entry longer than any real length, only the end shows, so that the field stays small. */
+const MAX_SHOWN = 15;
+
+const tail = (text: string) => (text.length > MAX_SHOWN ? `…${text.slice(-MAX_SHOWN)}` : text);
+
+/** All the words that a field shows. */
+export const fieldView = remembered((field: Field) =>
+  remembered((state: AppState) => {
+    const entry = state.entry?.field.id === field.id ? state.entry : null;
+    const preview = previewDraft(entry?.draft ?? startDraft(field.read(state)), field.scale(state));
+    const earlier = preview.earlier.map(({ text, sign }) => ({ text: tail(text), sign }));
+    const last = tail(preview.last);
+    const isSum = earlier.length > 0;
+    const total = preview.echo && `${preview.flipped ? ', as a distance' : ''} = ${preview.echo}`;
+    const source = field.source?.(state);
+    const prompt = field.placeholder?.(state) ?? (entry ? '' : 'Tap to enter');
+    return {
+      open: entry !== null,
+      edited: Boolean(entry?.draft),
+      invalid: Boolean((entry && problemOf(state)) ?? field.error?.(state)),
+      title: field.label + (isSum ? total : source ? ` · ${source}` : ''),
+      earlier,
+      last,
+      echo: isSum ? '' : last ? preview.echo : prompt,
+    };
+  }),
+);
+
+export type FieldView = ReturnType<typeof fieldView>;

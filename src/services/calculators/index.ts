@@ -1,0 +1,5 @@
+export * from './cut';
+export * from './grade';
+export * from './offsets';
+export * from './shapedCuts';
+export * from './tape';

@@ -1,0 +1,59 @@
+import { answerOf, cutLength, formatLength, rackAdvance, reasonOf, showAngle } from '../calc';
+import { offsetEnd } from '../catalog';
+import { chosenAngle, solveOffset, type OffsetTab } from '../solvers';
+import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import { inputField } from './inputField';
+
+/** An offset's triangle, and on the shared pipe its fitting and its cut. */
+function workOffset(state: AppState, tab: OffsetTab) {
+  const record = calculatorOf(state, tab);
+  const pipe = pipeOf(state);
+  const result = live(state, solveOffset(record));
+  const job = answerOf(result);
+  const fromRun = record.angleMode === 'run';
+  const angleDeg = fromRun ? (job?.angleDeg ?? null) : answerOf(chosenAngle(record));
+  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
+  const fittings = end ? [end.fitting, end.fitting] : [];
+  const cut = cutLength(job?.travel ?? null, end, end);
+  return { job, runError: reasonOf(result), fromRun, pipe, angleDeg, end, fittings, cut };
+}
+
+function offsetCalculator(tab: OffsetTab, lengths: Field[]) {
+  const worked = remembered((state: AppState) => workOffset(state, tab));
+  const round = (state: AppState): Field[] => (worked(state).fromRun ? [...fields, run] : fields);
+  const fields = lengths.map((field) => ({ ...field, round }));
+  const run = inputField(tab, 'run', 'Run', { round, error: (state) => worked(state).runError });
+
+  function announcement(state: AppState) {
+    const { job, cut, fromRun } = worked(state);
+    const say = (label: string, inches?: number) =>
+      inches === undefined ? '' : `${label}, ${formatLength(inches, state.settings)}. `;
+    return (
+      job &&
+      say('Cut length', answerOf(cut)?.length) +
+        say('Travel', job.travel) +
+        (fromRun ? `Angle, ${showAngle(job.angleDeg).main}` : say('Run', job.run))
+    );
+  }
+
+  return { tab, fields, run, worked, announcement };
+}
+
+export type OffsetCalculator = ReturnType<typeof offsetCalculator>;
+
+export const ROLLING = offsetCalculator('rolling', [
+  inputField('rolling', 'set', 'Set / Rise', { kind: 'distance' }),
+  inputField('rolling', 'roll', 'Roll', { kind: 'distance' }),
+]);
+
+export const SIMPLE = offsetCalculator('simple', [
+  inputField('simple', 'offset', 'Offset', { kind: 'distance' }),
+  inputField('simple', 'spread', 'Spread (optional)', { placeholder: () => 'Center to center' }),
+]);
+
+/** How much further along each next line of Simple's rack turns. */
+export function advanceOf(state: AppState) {
+  const { job } = SIMPLE.worked(state);
+  const { spread } = calculatorOf(state, 'simple').inputs;
+  return job && spread ? rackAdvance(spread, job.angleDeg) : undefined;
+}

@@ -1,0 +1,81 @@
+import { answerOf, incomplete, isUnchanged, readDraft, type Result } from '../calc';
+import type { PipeSetup } from '../catalog';
+import {
+  freshCalculator,
+  type CalculatorName,
+  type CalculatorPatch,
+  type CalculatorStates,
+} from './calculators';
+import type { PipeChoice, Records } from './records';
+import type { AppState } from './state';
+
+/** Works a value out once for each object that it is asked about. */
+export function remembered<Key extends object, Value>(workOut: (key: Key) => Value) {
+  const known = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    if (!known.has(key)) known.set(key, workOut(key));
+    return known.get(key) as Value;
+  };
+}
+
+const freshCalculators = remembered((_settings: object): Partial<CalculatorStates> => ({}));
+
+export const calculatorOf = <Name extends CalculatorName>(state: AppState, tab: Name) =>
+  (state[tab] ??
+    (freshCalculators(state.settings)[tab] ??= freshCalculator(
+      tab,
+      state.settings.defaultAngleDeg,
+    ))) as CalculatorStates[Name];
+
+/** A calculator's record with some of it changed. */
+export function patched<Name extends CalculatorName>(
+  state: AppState,
+  tab: Name,
+  patch: CalculatorPatch<Name>,
+): Partial<Records> {
+  const current = calculatorOf(state, tab);
+  const inputs = { ...current.inputs, ...patch.inputs };
+  return { [tab]: { ...current, ...patch, inputs, updatedAt: new Date().toISOString() } };
+}
+
+const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
+  size === null ? null : { ...rest, size },
+);
+
+/** The pipe that the calculators share, or null until the user has picked a size. */
+export const pipeOf = (state: AppState) => setupOf(state.pipe);
+
+const readingOf = remembered((state: AppState) =>
+  state.entry?.draft ? readDraft(state.entry.draft, state.entry.field.scale(state)) : incomplete,
+);
+
+export const isSumming = ({ entry }: AppState) => Boolean(entry?.draft?.earlier.length);
+
+/** What is wrong with the entry being typed. */
+export function problemOf(state: AppState) {
+  const reading = readingOf(state);
+  return reading.status === 'invalid' ? reading : null;
+}
+
+/** The value that finishing the entry would give its field, or undefined if it would give none. */
+export function enteredValue(state: AppState) {
+  const draft = state.entry?.draft;
+  return !draft || isUnchanged(draft) || problemOf(state) ? undefined : answerOf(readingOf(state));
+}
+
+/** The records that finishing the entry would change. */
+export function enteredRecords(state: AppState): Partial<Records> | undefined {
+  const measure = enteredValue(state);
+  if (measure === undefined) return undefined;
+  return state.entry?.field.write?.(state, measure, state.entry.draft?.base !== undefined);
+}
+
+/** The state as the screen shows it: the draft laid over the stored value, so results follow every key. */
+export const withDraft = remembered((state: AppState): AppState => {
+  const records = enteredRecords(state);
+  return records ? { ...state, ...records } : state;
+});
+
+/** Withholds a result while an entry is invalid, so that an old answer never stands beside it. */
+export const live = <T>(state: AppState, result: Result<T>): Result<T> =>
+  problemOf(state) ? incomplete : result;

@@ -1,0 +1,47 @@
+import type { Draft, Measure, Scale } from '../calc';
+import type { KeptName, Records } from './records';
+
+/** What is wrong with a kept record. All but `unsaved` lock it against changes. */
+export type Trouble = 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
+
+export interface AppState extends Records {
+  loaded: boolean;
+  trouble: Partial<Record<KeptName, Trouble>>;
+  entry: Entry | null;
+}
+
+export type Select<T> = (state: AppState) => T;
+
+/** A number that the keypad can edit. It holds no value of its own, and need not be on screen. */
+export interface Field {
+  id: string;
+  label: string;
+  scale: Select<Scale>;
+  read: Select<Measure | null>;
+  /** The records as they would be with this value. `adjusted` says it was worked from the old one. */
+  write?(state: AppState, measure: Measure | null, adjusted: boolean): Partial<Records>;
+  /** Takes the finished value of a field that belongs to a form, and not to a record. */
+  onEntered?(measure: Measure | null): void;
+  /** The fields that Next goes round, this one among them. */
+  round?: Select<Field[]>;
+  /** Where the value came from, written after the label. */
+  source?: Select<string | undefined>;
+  placeholder?: Select<string | undefined>;
+  /** Why this value, though it reads, gives no answer. */
+  error?: Select<string | undefined>;
+}
+
+/** The keypad rises over the screen, or sits inside the sheet that holds the field. */
+export type KeypadHost = 'screen' | 'sheet';
+
+/** Which keys fill the part of the keypad that swaps. */
+export type KeypadPage = 'main' | 'sixteenths' | 'more';
+
+/** The open field. Its stored value stays as it was until the entry is finished. */
+export interface Entry {
+  field: Field;
+  host: KeypadHost;
+  page: KeypadPage;
+  /** Null until the first key. */
+  draft: Draft | null;
+}
