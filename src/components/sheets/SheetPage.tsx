@@ -32,7 +32,7 @@ export function SheetPage({
 }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const typing = useTyping('sheet');
-  // Once scrolled, the body does not shrink, or a pick that removes choices would move the rest.
+  // The body never shrinks: scrolled to its end, a pick that removes choices would move the rest.
   const [minHeight, setMinHeight] = useState(0);
   return (
     <>
@@ -49,7 +49,7 @@ export function SheetPage({
           keyboardShouldPersistTaps="handled"
           style={[fields ? styles.divided : null, typing && styles.hidden]}
           contentContainerStyle={[styles.body, { minHeight }]}
-          onScroll={({ nativeEvent }) => setMinHeight(nativeEvent.contentSize.height)}
+          onContentSizeChange={(_, height) => setMinHeight(Math.floor(height))}
         >
           {children}
         </ScrollView>
