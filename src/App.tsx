@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Toast } from './components/content/Toast';
 import { KeypadSheet } from './components/keypad/KeypadSheet';
 import { BounceProvider } from './contexts/BounceContext';
 import { DeviceContext } from './contexts/DeviceContext';
@@ -43,7 +42,6 @@ function Shell() {
                 <Navigation />
                 <KeypadSheet />
               </ErrorBoundary>
-              <Toast />
             </BounceProvider>
           </KeypadProvider>
         </ToastProvider>

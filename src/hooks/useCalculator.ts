@@ -1,5 +1,6 @@
 import { useAppStates, useAppStore } from '../contexts/StoreContext';
-import { calculatorOf, type CalculatorName, type CalculatorPatch } from '../services/store';
+import type { CalculatorName, CalculatorPatch } from '../services/records';
+import { calculatorOf } from '../services/store';
 
 /** What is chosen on a calculator, and a way to change it. It leaves out the lengths, so no key re-runs its caller. */
 export function useCalculator<Name extends CalculatorName>(tab: Name) {

@@ -2,23 +2,26 @@ import { useState } from 'react';
 
 import { reasonOf, type Result } from '../services/calc';
 
-/** A form's unsaved draft. `page` is what FormPage needs to save it and to show a refusal. */
+/**
+ * A form's unsaved changes, laid over `current`. That may change meanwhile, as from another window,
+ * and Save alters only what was changed here. `page` is what FormPage needs.
+ */
 export function useForm<Draft extends object, Saved>(
-  initial: Draft,
+  current: Draft,
   save: (draft: Draft) => Result<Saved>,
   onSaved: (saved: Saved) => void,
 ) {
-  const [edited, setEdited] = useState<Draft>();
+  const [changes, setChanges] = useState<Partial<Draft>>();
   const [refusal, setRefusal] = useState<string>();
-  const draft = edited ?? initial;
+  const draft = { ...current, ...changes };
   return {
     draft,
     change(patch: Partial<Draft>) {
       setRefusal(undefined);
-      setEdited((before) => ({ ...(before ?? initial), ...patch }));
+      setChanges((before) => ({ ...before, ...patch }));
     },
     page: {
-      changed: edited !== undefined,
+      changed: changes !== undefined,
       refusal,
       onSave() {
         const result = save(draft);

@@ -55,7 +55,7 @@ export function useGlovedPress({ onPress, onLongPress, repeats }: Handlers) {
         abandon();
       }),
   };
-  if (Platform.OS !== 'web') return shared;
+  if (Platform.OS !== 'web') return { ...shared, pressRetentionOffset: SLIDE };
 
   // A browser drops a tap that slides, so there the tap is taken from the touch itself.
   return {

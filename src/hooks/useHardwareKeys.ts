@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useKeypad } from '../contexts/KeypadContext';
 import { useAppState } from '../contexts/StoreContext';
 import type { Keypad } from '../services/store';
+import { useBack } from './useBack';
 
 const KEY_OF: Record<string, string> = {
   Backspace: 'back',
@@ -57,20 +58,13 @@ function listenToKeyboard(keypad: Keypad) {
   return () => listening.abort();
 }
 
-function listenToBackButton(keypad: Keypad) {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    keypad.close();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
-/** While the keypad is up, a browser's keyboard types into it and Android's back button closes it. */
+/** While the keypad is up, a browser's keyboard types into it and Back closes it. */
 export function useHardwareKeys() {
   const keypad = useKeypad();
   const typing = useAppState(({ entry }) => entry !== null);
-  useEffect(() => {
-    if (!typing) return;
-    return Platform.OS === 'web' ? listenToKeyboard(keypad) : listenToBackButton(keypad);
-  }, [keypad, typing]);
+  useBack(keypad.close, typing);
+  useEffect(
+    () => (typing && Platform.OS === 'web' ? listenToKeyboard(keypad) : undefined),
+    [keypad, typing],
+  );
 }

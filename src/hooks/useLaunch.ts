@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { Device } from '../services/device/types';
+import { watchAnswers } from '../services/recent';
 import type { AppStore } from '../services/store';
 import { FONT } from '../services/theme';
 
@@ -16,10 +17,26 @@ export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boole
   });
   const loaded = useStore(store.state, (state) => state.loaded);
   const keepAwake = useStore(store.state, (state) => state.settings.keepAwake);
+  const hasWork = useStore(store.state, ({ fittings, cutlist, recent }) =>
+    [fittings.items, cutlist.pieces, recent.items].some(({ length }) => length > 0),
+  );
   const ready = loaded && (fontsLoaded || fontError !== null);
 
   useEffect(() => void store.load(), [store]);
-  useEffect(() => lifecycle.onBackground(store.flush), [lifecycle, store]);
+  useEffect(() => {
+    const answers = watchAnswers(store);
+    const stopListening = lifecycle.onBackground(() => {
+      store.flush();
+      answers.keepOpenEntry();
+    });
+    return () => {
+      stopListening();
+      answers.stop();
+    };
+  }, [lifecycle, store]);
+  useEffect(() => {
+    if (hasWork) lifecycle.keepStorage();
+  }, [lifecycle, hasWork]);
   useEffect(() => lifecycle.onForeignWrite(store.followForeignWrite), [lifecycle, store]);
   useEffect(() => (keepAwake ? screen.keepAwake() : undefined), [screen, keepAwake]);
   useEffect(() => {

@@ -17,7 +17,7 @@ export function usePaste() {
         // The system may take its time to answer, and the user may have moved on.
         else if (state.getState().entry === asked) keypad.paste(text);
       },
-      () => showToast({ text: "Couldn't paste" }),
+      () => showToast({ text: "Couldn't paste. Allow pasting, and try again" }),
     );
   };
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAppState } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { KEPT_TITLE, type KeptName } from '../services/store';
+import { KEPT_TITLE, type KeptName } from '../services/records';
 
 /** Says at once, on whatever screen, that a change to a kept record has not reached storage. */
 export function useSaveWarning(record: KeptName) {

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/content/Text';
 import { Button, CONTROL_SCALE } from '../components/controls/Button';
 import { ListButton } from '../components/cutlist/ListButton';
+import { useKeypad } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
+import { useShowToast } from '../contexts/ToastContext';
+import { useBack } from '../hooks/useBack';
 import { SIZE, SPACE } from '../services/theme';
 import { useOpenPage } from './navigation/routes';
 
@@ -33,8 +36,15 @@ export function TabHeader({
   const openPage = useOpenPage();
   return (
     <View style={[styles.header, hidden && styles.hidden]}>
-      <Title text={title} buttons={3} />
+      <Title text={title} buttons={children ? 3.7 : 2.6} />
       {children}
+      <Button
+        testID="open-recent"
+        kind="quiet"
+        icon="recent"
+        label="Recent"
+        onPress={() => openPage('recent')}
+      />
       <ListButton onPress={() => openPage('cutList')} />
       <Button
         testID="open-settings"
@@ -50,15 +60,18 @@ export function TabHeader({
 /** The header of a page that lies over the tabs. */
 export function PageHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const navigation = useNavigation();
+  const keypad = useKeypad();
+  const showToast = useShowToast();
+  const leave = () => {
+    // An Undo left behind would lie over a calculator's controls.
+    showToast(null);
+    keypad.close();
+    if (navigation.canGoBack()) navigation.goBack();
+  };
+  useBack(leave);
   return (
     <View style={styles.header}>
-      <Button
-        testID="back"
-        kind="quiet"
-        icon="back"
-        label="Back"
-        onPress={() => navigation.goBack()}
-      />
+      <Button testID="back" kind="quiet" icon="back" label="Back" onPress={leave} />
       <Title text={title} buttons={children ? 4 : 1} />
       <View style={styles.actions}>{children}</View>
     </View>

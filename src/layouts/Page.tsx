@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCROLLING } from '../components/content/scrolling';
+import { Toast } from '../components/content/Toast';
 import { useMetrics } from '../contexts/MetricsContext';
 import { SPACE } from '../services/theme';
 import { PageHeader, TabHeader } from './Header';
@@ -32,14 +34,11 @@ export function Page({
       {inTabs ? <TabHeader title={title} /> : <PageHeader title={title}>{actions}</PageHeader>}
       <View style={[styles.column, { width: columnWidth, gap }]}>
         {list ?? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
+          <ScrollView {...SCROLLING} tabIndex={0} contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
         )}
+        <Toast />
         {controls}
       </View>
     </Screen>

@@ -1,3 +1,4 @@
+import { onBack } from '../../src/services/device/expo/back';
 import { fakeStorage } from './storage';
 
 /** A device that records what the app asks of it. */
@@ -10,6 +11,7 @@ export function fakeDevice(records = {}) {
     printed: [],
     splashShown: true,
     awake: false,
+    keepRequests: 0,
     goToBackground: () => backgroundListeners.forEach((listener) => listener()),
 
     appVersion: '9.9.9',
@@ -19,13 +21,15 @@ export function fakeDevice(records = {}) {
       paste: async () => device.copied,
     },
     haptics: { tap: async (strength) => void device.taps.push(strength) },
-    printer: { print: async (document) => void device.printed.push(document) },
+    printer: { leftToUser: null, print: async (document) => void device.printed.push(document) },
     lifecycle: {
       onBackground(listener) {
         backgroundListeners.add(listener);
         return () => backgroundListeners.delete(listener);
       },
       onForeignWrite: () => () => {},
+      onBack,
+      keepStorage: () => void device.keepRequests++,
     },
     screen: {
       hideSplash: () => void (device.splashShown = false),

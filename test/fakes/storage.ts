@@ -14,6 +14,7 @@ export function fakeStorage(records = {}) {
       await storage.onRead(key);
       return texts.get(key) ?? null;
     },
+    getAllKeys: async () => [...texts.keys()],
     async setItem(key, text) {
       storage.writes.push(key);
       await storage.onWrite(key);

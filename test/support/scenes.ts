@@ -47,7 +47,8 @@ export const TOURS = {
     {
       rolling: '',
       keypad: 'field-set',
-      'empty list': 'key-done open-list',
+      'no recent': 'key-done open-recent',
+      'empty list': 'back open-list',
       'new piece': 'type-piece',
       'piece keypad': 'field-length',
       simple: 'key-done cancel back tab-simple',
@@ -106,6 +107,14 @@ export const TOURS = {
   list: [
     crowded('rolling'),
     { pieces: 'open-list', piece: 'edit-piece-1', plan: 'cancel view-plan', stock: 'stock' },
+  ],
+  recent: [
+    { ...crowded('rolling'), ...cutList(2, (i) => ({ name: LONG_NAME, length: i ? 30 : -1 })) },
+    {
+      rows: 'angle-30 tab-grade preset-1/4 tab-cut field-travel key-done mode-miter welds-5 open-recent',
+      row: 'edit-recent-2',
+      'set aside': 'cancel back open-list',
+    },
   ],
   metric: [
     crowded('rolling', 'mm'),

@@ -3,7 +3,7 @@ import { fingers } from '../support/fingers';
 import { asStored } from '../support/records';
 import { TOURS } from '../support/scenes';
 
-const REPEATS = /^key-(\d|\d\/[248]|dot|feet|sep|back|plus|minus|next)$|^quantity-/;
+const REPEATS = /^key-(\d|\d\/[248]|dot|feet|sep|back|plus|minus)$|^quantity-/;
 
 /** Runs in the page: the test id of each control that can be touched. */
 function controls() {
@@ -19,14 +19,18 @@ async function outcome() {
     dispatchEvent(new Event('pagehide'));
     const places = 'h1, [aria-modal], [aria-selected=true], [aria-label*=editing], input:focus';
     return JSON.stringify([
-      Object.entries(localStorage).sort(),
+      Object.entries(localStorage)
+        .sort()
+        .map((entry) => entry.join().replace(/"updatedAt":".*?"/, '')),
       [...document.querySelectorAll(places)]
         .filter((place) => place.checkVisibility())
         .map((place) => place.ariaLabel ?? place.textContent),
     ]);
   };
+  const busy = () =>
+    document.querySelector('#root [role=status], [data-testid=print-now][aria-disabled=true]');
   let [before, now] = ['', look()];
-  while (now !== before || document.body.innerText.includes('Planning')) {
+  while (now !== before || busy()) {
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 20)));
     [before, now] = [now, look()];
   }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { createAppStore, RECORD_NAMES, storageKey } from '../../src/services/store';
+import { RECORD_NAMES, storageKey } from '../../src/services/records';
+import { createAppStore } from '../../src/services/store';
 import { fakeStorage } from '../fakes/storage';
 
 // Each file is storage as a release left it. Add one for each new format, and never edit one.
@@ -13,8 +14,12 @@ const samples = readdirSync(FOLDER).map((file) => [
 test.each(samples)('everything in %s opens whole', async (_file, records) => {
   const store = createAppStore(fakeStorage(records));
   await store.load();
-  for (const [key, { version, ...content }] of Object.entries(records)) {
-    expect(store.state.getState()[key.replace('tab:', '')]).toMatchObject(content);
+  await store.want('recent');
+  for (const [key, content] of Object.entries(records)) {
+    const unstamped = JSON.parse(JSON.stringify(content), (name, value) =>
+      name === 'version' ? undefined : value,
+    );
+    expect(store.state.getState()[key.replace('tab:', '')]).toMatchObject(unstamped);
   }
 });
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { branchOrdinates, miter, miterOrdinates } from '../../src/services/calc';
+import { freshCalculator } from '../../src/services/records';
 import { solveBranch, solveElbow } from '../../src/services/solvers';
-import { freshCalculator } from '../../src/services/store';
 import { angle, between } from '../support/arbitraries';
 
 const stations = fc.constantFrom(4, 8, 16, 32);

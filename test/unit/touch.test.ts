@@ -23,6 +23,7 @@ test.each([
   ['3/16', '1/4', false],
   ['divide', '1/8', false],
   ['more', 'paste', false],
+  ['next', 'next', false],
   ['control', '5', false],
 ])('right after %s, %s counts: %s', (previous, key, counts) => {
   expect(keyMayFollow(key, previous)).toBe(counts);

@@ -17,6 +17,8 @@ const PATHS = {
   expand: 'M6 9l6 6 6-6',
   backspace: 'M8.5 5H22v14H8.5L2 12zM12 9l6 6M18 9l-6 6',
   undo: 'M9 4L4 9l5 5M4 9h10.5a5.5 5.5 0 010 11H11',
+  recent: 'M12 3a9 9 0 100 18 9 9 0 000-18zM12 7v5l3.5 2.5',
+  pin: 'M8 3h8M9.5 3v6L6 14h12l-3.5-5V3M12 14v7',
   plus: 'M12 5v14M5 12h14',
   minus: 'M5 12h14',
   check: 'M4.5 12.5l5 5 10-11',

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { SCROLLING } from './scrolling';
+
 interface Props<Item> {
   testID: string;
   items: Item[];
   keyOf(item: Item): string;
-  render(item: Item): ReactElement;
+  render(item: Item, index: number): ReactElement;
   header?: ReactElement;
 }
 
@@ -13,13 +15,13 @@ interface Props<Item> {
 export function LongList<Item>({ testID, items, keyOf, render, header }: Props<Item>) {
   return (
     <FlatList
+      {...SCROLLING}
       testID={testID}
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.cell}>{render(item)}</View>}
+      renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}
       ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
       windowSize={5}
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={20}

@@ -4,6 +4,7 @@ import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import type { Cell, TableData } from '../../services/reference';
 import { RADIUS, SPACE, textWidth } from '../../services/theme';
+import { SCROLLING } from './scrolling';
 import { Text } from './Text';
 
 const textOf = (cell: Cell = '') => (typeof cell === 'string' ? cell : cell.text);
@@ -18,7 +19,13 @@ export function Table({ title, head, rows }: TableData) {
     return { width: Math.max(...words, ...figures) * textScale + 2 * SPACE.xs + 2 };
   });
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.frame} contentContainerStyle={styles.grow}>
+    <ScrollView
+      {...SCROLLING}
+      horizontal
+      tabIndex={0}
+      style={styles.frame}
+      contentContainerStyle={styles.grow}
+    >
       <View role="table" aria-label={title} style={styles.grow}>
         <View role="row" style={[styles.row, styles.head]}>
           {head.map((heading, i) => (

@@ -1,4 +1,4 @@
-import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
@@ -31,13 +31,13 @@ export function Text({
 }: Props) {
   const tones = useTones();
   const { textScale } = useMetrics();
-  const limit = textScale > 1 ? scaleLimit(rest.children, { variant, fit, maxScale }) : 1;
-  // A phone applies its text size by itself. A browser leaves sizes in px alone.
-  const scale = Platform.OS === 'web' ? Math.min(textScale, limit) : 1;
+  // Scaled here, and not by the system: Android would cap the font but not its line height.
+  const scale =
+    textScale > 1 ? Math.min(textScale, scaleLimit(rest.children, { variant, fit, maxScale })) : 1;
   const { fontSize, lineHeight } = TYPE[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={limit}
+      allowFontScaling={false}
       style={[
         styles[variant],
         tones[tone],

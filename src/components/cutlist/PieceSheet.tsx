@@ -1,3 +1,4 @@
+import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useForm } from '../../hooks/useForm';
@@ -24,7 +25,10 @@ const pipeOf = ({ family, size }: PipePick) => (size ? { family, size } : null);
 const countIn = (text: string) => answerOf(parseNumber(text)) ?? 0;
 
 /** Edits a piece, or with none, types one in. */
-export function PieceSheet({ piece, onClose }: { piece: Piece | null; onClose(): void }) {
+export function PieceSheet({ opened, onClose }: { opened: Piece | null; onClose(): void }) {
+  const piece =
+    useAppState(({ cutlist }) => cutlist.pieces.find(({ number }) => number === opened?.number)) ??
+    opened;
   const display = useDisplay();
   const shared = usePipe();
   const list = useCutList();
@@ -64,12 +68,14 @@ export function PieceSheet({ piece, onClose }: { piece: Piece | null; onClose():
         <FormPage
           {...page}
           title={title}
-          length={{
-            id: 'length',
-            label: 'Cut length',
-            inches: draft.length,
-            onChange: (length) => change({ length }),
-          }}
+          lengths={[
+            {
+              id: 'length',
+              label: 'Cut length',
+              inches: draft.length,
+              onChange: (length) => change({ length }),
+            },
+          ]}
           onCancel={onClose}
           onDelete={
             piece

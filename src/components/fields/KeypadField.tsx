@@ -33,7 +33,11 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   const keypad = useKeypad();
   const host = use(KeypadHostContext);
   const view = fieldView(field);
-  const [open, invalid] = useAppStates((state) => [view(state).open, view(state).invalid]);
+  const [open, invalid, sum] = useAppStates((state) => [
+    view(state).open,
+    view(state).invalid,
+    view(state).earlier.length > 0,
+  ]);
   const room = width - PADDING - (open ? CANCEL_WIDTH : 0);
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
 
@@ -73,8 +77,8 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
         ]}
       >
         <LiveText
-          variant="small"
-          tone="muted"
+          variant={sum ? 'tag' : 'small'}
+          tone={sum ? 'ink' : 'muted'}
           maxScale={CONTROL_SCALE}
           fit={room}
           text={(state) => view(state).title}

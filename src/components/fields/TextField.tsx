@@ -1,8 +1,9 @@
-import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
+import { SheetContext } from '../../contexts/SheetContext';
 import { themed, useScheme } from '../../contexts/ThemeContext';
 import { FONT, TYPE } from '../../services/theme';
 import { Text } from '../content/Text';
@@ -25,6 +26,12 @@ export function TextField({ label, invalid, ...input }: Props) {
   const keypad = useKeypad();
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
   const [focused, setFocused] = useState(false);
+  const onKeyboard = use(SheetContext)?.onKeyboard;
+  useEffect(() => {
+    if (!focused) return;
+    onKeyboard?.(true);
+    return () => onKeyboard?.(false);
+  }, [focused, onKeyboard]);
   return (
     <View style={styles.frame}>
       <TextInput
@@ -36,7 +43,7 @@ export function TextField({ label, invalid, ...input }: Props) {
         enterKeyHint="done"
         keyboardAppearance={scheme}
         selectTextOnFocus={input.inputMode !== undefined}
-        maxFontSizeMultiplier={CONTROL_SCALE}
+        allowFontScaling={false}
         onFocus={() => {
           keypad.close();
           setFocused(true);
@@ -49,7 +56,7 @@ export function TextField({ label, invalid, ...input }: Props) {
           invalid && fieldStyles.invalid,
           {
             paddingTop: TYPE.small.lineHeight * scale + 3,
-            fontSize: 20 * (Platform.OS === 'web' ? scale : 1),
+            fontSize: 20 * scale,
           },
         ]}
       />

@@ -1,5 +1,5 @@
 import { previewDraft, startDraft } from '../../services/calc';
-import { problemOf, remembered, type AppState, type Field } from '../../services/store';
+import { problemOf, remembered, scaleOf, type AppState, type Field } from '../../services/store';
 
 /** Of an entry longer than any real length, only the end shows, so that the field stays small. */
 const MAX_SHOWN = 15;
@@ -10,7 +10,10 @@ const tail = (text: string) => (text.length > MAX_SHOWN ? `…${text.slice(-MAX_
 export const fieldView = remembered((field: Field) =>
   remembered((state: AppState) => {
     const entry = state.entry?.field.id === field.id ? state.entry : null;
-    const preview = previewDraft(entry?.draft ?? startDraft(field.read(state)), field.scale(state));
+    const preview = previewDraft(
+      entry?.draft ?? startDraft(field.read(state)),
+      scaleOf(state, field),
+    );
     const earlier = preview.earlier.map(({ text, sign }) => ({ text: tail(text), sign }));
     const last = tail(preview.last);
     const isSum = earlier.length > 0;

@@ -23,8 +23,9 @@ interface Props {
 export function FittingForm({ initial, onSaved, onBack }: Props) {
   const fittings = useMyFittings();
   const deleting = useOpen();
-  const { draft, change, page } = useForm(initial, fittings.save, onSaved);
   const { id } = initial;
+  const current = fittings.saved.find((fitting) => fitting.id === id) ?? initial;
+  const { draft, change, page } = useForm<FittingDraft, MyFitting>(current, fittings.save, onSaved);
 
   if (deleting.isOpen && id !== undefined) {
     return (
@@ -45,12 +46,14 @@ export function FittingForm({ initial, onSaved, onBack }: Props) {
     <FormPage
       title={id === undefined ? 'Measure a fitting' : 'Edit fitting'}
       {...page}
-      length={{
-        id: 'takeout',
-        label: 'Takeout',
-        inches: draft.takeout,
-        onChange: (takeout) => change({ takeout }),
-      }}
+      lengths={[
+        {
+          id: 'takeout',
+          label: 'Takeout',
+          inches: draft.takeout,
+          onChange: (takeout) => change({ takeout }),
+        },
+      ]}
       onCancel={onBack}
       onDelete={id === undefined ? undefined : deleting.open}
     >

@@ -6,7 +6,7 @@ import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { clickCount, isByTouch } from '../../hooks/useGlovedPress';
 import { useKeyPress } from '../../hooks/useKeyPress';
 import { lengthScale } from '../../services/calc';
-import { problemOf, type AppState } from '../../services/store';
+import { problemOf, scaleOf, type AppState } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { ALL_KEYS, KEY_ROWS, keyAt, keyLayout, keyMayFollow } from '../../services/touch/keyLayout';
 import { Key } from './Key';
@@ -15,7 +15,7 @@ const SUM_KEYS = ['add', 'subtract', 'multiply', 'divide', 'half-od'];
 
 /** What the keys depend on. With no field open it is a tape length's, so opening one changes no key. */
 function padOf(state: AppState) {
-  const scale = state.entry?.field.scale(state) ?? lengthScale(state.settings);
+  const scale = state.entry ? scaleOf(state, state.entry.field) : lengthScale(state.settings);
   return {
     fractions: scale.fractions,
     fine: scale.kind === 'gap',

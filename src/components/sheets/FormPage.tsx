@@ -1,7 +1,7 @@
 import { use, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useTyping } from '../../contexts/KeypadContext';
-import { SheetGuardContext } from '../../contexts/SheetGuardContext';
+import { SheetContext } from '../../contexts/SheetContext';
 import { useOpen } from '../../hooks/useOpen';
 import { lengthScale } from '../../services/calc';
 import type { Field } from '../../services/store';
@@ -11,15 +11,18 @@ import { FieldRow } from '../fields/FieldRow';
 import { ConfirmPage } from './ConfirmPage';
 import { SheetPage } from './SheetPage';
 
+interface FormLength {
+  id: string;
+  label: string;
+  inches: number | null;
+  placeholder?: string;
+  onChange(inches: number | null): void;
+}
+
 interface Props {
   title: string;
-  /** The one length that the form takes on the keypad. */
-  length: {
-    id: string;
-    label: string;
-    inches: number | null;
-    onChange(inches: number | null): void;
-  };
+  /** The lengths that the form takes on the keypad. */
+  lengths?: FormLength[];
   /** Whether anything has been typed that closing the sheet would lose. */
   changed: boolean;
   /** Why the last Save was refused. */
@@ -32,7 +35,7 @@ interface Props {
 /** A sheet page that edits one saved thing. A stray tap outside it asks before it discards. */
 export function FormPage({
   title,
-  length,
+  lengths = [],
   changed,
   refusal,
   onSave,
@@ -41,21 +44,23 @@ export function FormPage({
   children,
 }: PropsWithChildren<Props>) {
   const typing = useTyping('sheet');
-  const guard = use(SheetGuardContext);
+  const guard = use(SheetContext)?.guard;
   const { isOpen: asking, open: ask, close: keepEditing } = useOpen();
-  useEffect(() => (changed ? guard(ask) : undefined), [guard, changed, ask]);
+  const onDismiss = asking ? keepEditing : changed ? ask : onCancel;
+  useEffect(() => guard?.(onDismiss), [guard, onDismiss]);
 
-  const [feet, setFeet] = useState(false);
-  const field: Field = {
-    id: length.id,
-    label: length.label,
+  const [inFeet, setInFeet] = useState<Record<string, boolean>>({});
+  const fields = lengths.map(({ id, label, inches, placeholder, onChange }): Field => ({
+    id,
+    label,
     scale: ({ settings }) => lengthScale(settings),
-    read: () => (length.inches === null ? null : { value: length.inches, feet }),
+    placeholder: () => placeholder,
+    read: () => (inches === null ? null : { value: inches, feet: inFeet[id] ?? false }),
     onEntered(measure) {
-      setFeet(measure?.feet ?? false);
-      length.onChange(measure?.value ?? null);
+      setInFeet((before) => ({ ...before, [id]: measure?.feet ?? false }));
+      onChange(measure?.value ?? null);
     },
-  };
+  }));
 
   if (asking) {
     return (
@@ -73,7 +78,7 @@ export function FormPage({
       title={title}
       fields={
         <>
-          <FieldRow fields={[field]} />
+          {fields.length > 0 && <FieldRow fields={fields} />}
           {refusal && !typing ? <Message reason={refusal} /> : null}
         </>
       }

@@ -22,17 +22,25 @@ interface Props {
   describe(paper: Paper): string;
   /** Null while the document is not ready. */
   build: ((paper: Paper) => PrintDocument) | null;
+  /** Its pages are cut out and joined. */
+  oneSided?: boolean;
   onClose(): void;
 }
 
 /** Picks the paper, and hands a document to the system's print dialog. */
-export function PrintSheet({ title, describe, build, onClose }: Props) {
+export function PrintSheet({ title, describe, build, oneSided, onClose }: Props) {
   const store = useAppStore();
   const { printer } = useDevice();
   const paper = useAppState(
     ({ settings }) => settings.paper ?? (settings.lengths === 'mm' ? 'a4' : 'letter'),
   );
   const [status, setStatus] = useState<'ready' | 'printing' | 'failed'>('ready');
+  const advice =
+    printer.leftToUser &&
+    {
+      sides: oneSided && 'In the print dialog, turn Double-sided off.',
+      paper: `In the print dialog, set the paper size to ${PAPERS[paper].name} too.`,
+    }[printer.leftToUser];
   // The sheet stays up meanwhile: iOS cannot present the dialog over a modal that is closing.
   const print = () => {
     if (!build) return;
@@ -63,6 +71,11 @@ export function PrintSheet({ title, describe, build, onClose }: Props) {
         }
       >
         <Text>{describe(paper)}</Text>
+        {advice ? (
+          <Text testID="print-advice" variant="label">
+            {advice}
+          </Text>
+        ) : null}
         <TitledChoices
           look="grid"
           label="Paper"

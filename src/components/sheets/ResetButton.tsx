@@ -1,5 +1,5 @@
 import { useAppStore } from '../../contexts/StoreContext';
-import type { CalculatorName } from '../../services/store';
+import type { CalculatorName } from '../../services/records';
 import { ConfirmButton } from './ConfirmButton';
 
 export function ResetButton({ tab, title }: { tab: CalculatorName; title: string }) {

@@ -1,11 +1,13 @@
-import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { KeypadHostContext, useKeypad, useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { SheetGuardContext } from '../../contexts/SheetGuardContext';
+import { SheetContext } from '../../contexts/SheetContext';
 import { themed } from '../../contexts/ThemeContext';
+import { useBack } from '../../hooks/useBack';
 import { RADIUS, SIZE, SPACE } from '../../services/theme';
+import { Toast } from '../content/Toast';
 import { Touchable } from '../controls/Touchable';
 import { Tray } from '../keypad/Tray';
 
@@ -41,6 +43,13 @@ export function Sheet({ label, steady, onClose, children }: PropsWithChildren<Pr
     };
   };
 
+  useBack(dismiss);
+
+  // Android's Modal is an edge-to-edge window of its own: the keyboard does not resize it, and it
+  // reports no keyboard (ReactModalHostView.kt). So the panel goes to the top, out of its way.
+  const [keyboard, onKeyboard] = useState(false);
+  const raised = keyboard && Platform.OS === 'android';
+
   return (
     <Modal
       transparent
@@ -55,8 +64,9 @@ export function Sheet({ label, steady, onClose, children }: PropsWithChildren<Pr
           testID="sheet-close"
           label="Close"
           onPress={dismiss}
-          style={[styles.outside, { minHeight: insets.top + SIZE.target }]}
+          style={[styles.outside, { minHeight: insets.top + SIZE.target }, raised && styles.least]}
         />
+        <Toast />
         <View
           style={[
             styles.panel,
@@ -69,7 +79,7 @@ export function Sheet({ label, steady, onClose, children }: PropsWithChildren<Pr
           ]}
         >
           <KeypadHostContext value="sheet">
-            <SheetGuardContext value={guard}>{children}</SheetGuardContext>
+            <SheetContext value={{ guard, onKeyboard }}>{children}</SheetContext>
           </KeypadHostContext>
           <Tray host="sheet" style={{ marginHorizontal: -gutter }} />
         </View>
@@ -82,6 +92,7 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     outside: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
+    least: { flexGrow: 0 },
     panel: {
       flexShrink: 1,
       alignSelf: 'center',

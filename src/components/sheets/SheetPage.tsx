@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTyping } from '../../contexts/KeypadContext';
 import { themed } from '../../contexts/ThemeContext';
 import { SPACE } from '../../services/theme';
+import { SCROLLING } from '../content/scrolling';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Row } from '../controls/Row';
@@ -44,9 +45,9 @@ export function SheetPage({
       </Row>
       {list ?? (
         <ScrollView
+          {...SCROLLING}
           tabIndex={0}
           persistentScrollbar
-          keyboardShouldPersistTaps="handled"
           style={[fields ? styles.divided : null, typing && styles.hidden]}
           contentContainerStyle={[styles.body, { minHeight }]}
           onContentSizeChange={(_, height) => setMinHeight(Math.floor(height))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ResetButton } from '../../components/sheets/ResetButton';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState } from '../../contexts/StoreContext';
-import type { CalculatorName } from '../../services/store';
+import type { CalculatorName } from '../../services/records';
 import { SPACE } from '../../services/theme';
 import { TabHeader } from '../Header';
 import { Screen } from '../Screen';

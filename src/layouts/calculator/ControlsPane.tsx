@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCROLLING } from '../../components/content/scrolling';
 import { FieldRow } from '../../components/fields/FieldRow';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -27,8 +28,8 @@ export function ControlsPane({ rows, rowsShown, oneLine, modes }: Props) {
   const { twoPanes, controlsWidth, gap } = useMetrics();
   return (
     <ScrollView
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLLING}
+
       style={[styles.below, twoPanes && styles.beside, { width: controlsWidth }]}
       contentContainerStyle={{ gap }}
     >

@@ -49,7 +49,7 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
   return (
     <CalculatorLayout
       tab={tab}
-      title={`${OFFSET_TITLE[tab]} offset`}
+      title={OFFSET_TITLE[tab]}
       cardCount={2 + [firstCard, lastCard, hasPipe].filter(Boolean).length}
       favorLastCard={hasPipe}
       cards={

@@ -1,6 +1,8 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { SCROLLING } from '../../components/content/scrolling';
+import { Toast } from '../../components/content/Toast';
 import { LiveDiagram } from '../../components/diagrams/LiveDiagram';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -34,28 +36,32 @@ export function ResultsPane({ cards, notes, draw, favorLastCard, scrolls }: Prop
   };
 
   return (
-    <ScrollView
-      ref={view}
-      testID="results"
-      persistentScrollbar
-      keyboardShouldPersistTaps="handled"
-      onLayout={(event) => measured('view', event)}
+    <View
       // Beside the controls, the results run on down past the keypad.
       style={[
         styles.pane,
         scrolls && styles.divided,
         twoPanes && typing && { marginBottom: insets.bottom - keypadHeight },
       ]}
-      contentContainerStyle={styles.content}
     >
-      <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
-        {cards}
-      </View>
-      {notes}
-      <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
-        <LiveDiagram draw={draw} />
-      </View>
-    </ScrollView>
+      <ScrollView
+        {...SCROLLING}
+        ref={view}
+        testID="results"
+        persistentScrollbar
+        onLayout={(event) => measured('view', event)}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
+          {cards}
+        </View>
+        {notes}
+        <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
+          <LiveDiagram draw={draw} />
+        </View>
+      </ScrollView>
+      <Toast floating={!typing && !scrolls} />
+    </View>
   );
 }
 

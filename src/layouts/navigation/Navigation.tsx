@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,6 +11,7 @@ import { AboutScreen } from '../screens/AboutScreen';
 import { MarksScreen } from '../screens/cut/MarksScreen';
 import { CutListScreen } from '../screens/CutListScreen';
 import { HangersScreen } from '../screens/HangersScreen';
+import { RecentScreen } from '../screens/RecentScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
 import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
@@ -33,10 +35,17 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={dark ? 'light' : 'dark'} />
+      <NavigationBar style={dark ? 'light' : 'dark'} />
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 a slide to the right anywhere would go back, and lose a gloved tap.
+          fullScreenGestureEnabled: false,
+          animation: reducedMotion ? 'none' : 'default',
+        }}
       >
         <Stack.Screen name="tabs" component={Tabs} />
+        <Stack.Screen name="recent" component={RecentScreen} />
         <Stack.Screen name="settings" component={SettingsScreen} />
         <Stack.Screen name="about" component={AboutScreen} />
         <Stack.Screen name="cutList" component={CutListScreen} />

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
-import { TABS, type TabName } from '../../services/store';
+import { TABS, type TabName } from '../../services/records';
 import { SIZE } from '../../services/theme';
 
 const TITLES: Record<TabName, string> = {

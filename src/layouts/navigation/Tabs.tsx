@@ -3,7 +3,7 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ComponentType, type PropsWithChildren } from 'react';
 
 import { useAppStore } from '../../contexts/StoreContext';
-import { TABS, type TabName } from '../../services/store';
+import { TABS, type TabName } from '../../services/records';
 import { CutScreen } from '../screens/cut/CutScreen';
 import { GradeScreen } from '../screens/GradeScreen';
 import { ReferenceScreen } from '../screens/reference/ReferenceScreen';

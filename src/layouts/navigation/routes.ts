@@ -1,14 +1,20 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigationProp,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useShowToast } from '../../contexts/ToastContext';
+import { pipeInWords, recall } from '../../services/recent';
+import type { Calculation, TabName } from '../../services/records';
 import type { ArticleName } from '../../services/reference';
 import { exactAngle } from '../../services/solvers';
-import type { TabName } from '../../services/store';
 
 type PageName =
+  | 'recent'
   | 'settings'
   | 'about'
   | 'hangers'
@@ -19,9 +25,9 @@ type PageName =
   | 'takeoutTables'
   | ArticleName;
 
-export type Routes = Record<'tabs' | PageName, undefined>;
-
 export type TabRoutes = Record<TabName, undefined>;
+
+export type Routes = Record<PageName, undefined> & { tabs: NavigatorScreenParams<TabRoutes> };
 
 /** Opens a page over the tabs, putting the keypad and any toast away first. */
 export function useOpenPage() {
@@ -43,5 +49,18 @@ export function useOpenElbow() {
     store.edit('elbow', exactAngle(angleDeg));
     store.edit('cut', { cutMode: 'elbow' });
     navigation.navigate('cut');
+  };
+}
+
+/** Puts a calculation back and goes to it, saying so if that changes the shared pipe. */
+export function useRecall() {
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
+  const store = useAppStore();
+  const showToast = useShowToast();
+  return (calculation: Calculation) => {
+    const { tab, pipeChanged } = recall(store, calculation);
+    showToast(pipeChanged ? { text: `Pipe changed to ${pipeInWords(store.shown())}` } : null);
+    navigation.popTo('tabs', { screen: tab });
+    if (calculation.record.tab === 'tape') navigation.navigate('tapeMath');
   };
 }

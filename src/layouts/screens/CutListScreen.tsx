@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Panel } from '../../components/content/Panel';
 import { Section } from '../../components/content/Section';
@@ -14,7 +14,6 @@ import { PrintListButton } from '../../components/cutlist/PrintListButton';
 import { StockSheet } from '../../components/cutlist/StockSheet';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
 import { useAppState } from '../../contexts/StoreContext';
-import { useShowToast } from '../../contexts/ToastContext';
 import { useCopy } from '../../hooks/useCopy';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -38,7 +37,6 @@ const VIEWS = [
 export function CutListScreen() {
   const display = useDisplay();
   const copy = useCopy();
-  const showToast = useShowToast();
   const { change } = useCutList();
   const list = useAppState((state) => state.cutlist);
   const locked = useAppState((state) => locks(state.trouble.cutlist));
@@ -47,9 +45,6 @@ export function CutListScreen() {
   const [stocking, setStocking] = useState<PipeGroup | null>(null);
   const filled = list.pieces.length > 0 && !locked;
   const done = countCopies(list.pieces, isCut);
-
-  // An Undo left behind would lie over a calculator's controls.
-  useEffect(() => () => showToast(null), [showToast]);
 
   const controls = (
     <>
@@ -77,7 +72,7 @@ export function CutListScreen() {
         <Choices look="segments" label="View" choices={VIEWS} value={view} onChange={setView} />
       )}
       {editing && (
-        <PieceSheet piece={editing === 'new' ? null : editing} onClose={() => setEditing(null)} />
+        <PieceSheet opened={editing === 'new' ? null : editing} onClose={() => setEditing(null)} />
       )}
       {stocking && <StockSheet group={stocking} onClose={() => setStocking(null)} />}
     </>

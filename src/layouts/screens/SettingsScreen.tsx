@@ -7,8 +7,8 @@ import { ClearNumbersButton } from '../../components/controls/ClearNumbersButton
 import { RowButton } from '../../components/controls/RowButton';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
 import { answerOf } from '../../services/calc';
+import type { Settings } from '../../services/records';
 import { chosenAngle, exactAngle, type AngleChoice } from '../../services/solvers';
-import type { Settings } from '../../services/store';
 import { useOpenPage } from '../navigation/routes';
 import { Page } from '../Page';
 

@@ -1,12 +1,6 @@
 import { lengthScale, type LengthKind } from '../calc';
-import {
-  calculatorOf,
-  patched,
-  type CalculatorName,
-  type CalculatorPatch,
-  type CalculatorStates,
-  type Field,
-} from '../store';
+import type { CalculatorName, CalculatorPatch, CalculatorStates } from '../records';
+import { calculatorOf, patched, type Field } from '../store';
 
 interface Options<Name extends CalculatorName> extends Partial<Field> {
   kind?: LengthKind;
@@ -24,6 +18,7 @@ export function inputField<Name extends CalculatorName>(
   return {
     id: `${tab}.${input}`,
     label,
+    tab,
     scale: ({ settings }) => lengthScale(settings, kind),
     read(state) {
       const { inputs, feet } = calculatorOf(state, tab);

@@ -4,6 +4,7 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, text: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
 }
 
 /** Both calls reject when the system refuses. */
@@ -18,16 +19,19 @@ export interface Haptics {
   tap(strength: HapticStrength): Promise<void>;
 }
 
-/** A page of HTML, and the size of its paper in points. */
+/** A page of HTML, and the size and margin of its paper in points. */
 export interface PrintDocument {
   html: string;
   width: number;
   height: number;
+  margin: number;
 }
 
 export interface Printer {
   /** Opens the system's print dialog. Rejects if printing fails, and not if the user cancels. */
   print(document: PrintDocument): Promise<void>;
+  /** What the app cannot tell that dialog, and the user must set in it. */
+  leftToUser: 'sides' | 'paper' | null;
 }
 
 export interface Lifecycle {
@@ -35,6 +39,10 @@ export interface Lifecycle {
   onBackground(listener: () => void): Unsubscribe;
   /** Another window of the app wrote a storage key. Only a browser has other windows. */
   onForeignWrite(listener: (key: string) => void): Unsubscribe;
+  /** Android's or the browser's Back. Only the latest listener hears it. */
+  onBack(listener: () => void): Unsubscribe;
+  /** Asks a browser not to clear the app's storage when it runs short of room. A phone never does. */
+  keepStorage(): void;
 }
 
 export interface ScreenControl {

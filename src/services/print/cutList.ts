@@ -19,8 +19,9 @@ import {
 import { printDocument, type Paper } from './document';
 import { markup } from './markup';
 
-const STYLE = markup`@page { margin: .6in }
-h2 { margin: 20pt 0 4pt } h2, h3 { break-after: avoid } p { margin: 3pt 0 }
+const MARGIN = 0.6;
+
+const STYLE = markup`h2 { margin: 20pt 0 4pt } h2, h3 { break-after: avoid } p { margin: 3pt 0 }
 table { width: 100%; border-collapse: collapse } tr, .stick { break-inside: avoid }
 td { padding: 4pt; border-top: .5pt solid #777; overflow-wrap: anywhere } small { display: block }
 .amount { font-size: 15pt; font-weight: bold; text-align: right; white-space: nowrap } .done { text-decoration: line-through }
@@ -54,5 +55,5 @@ ${plan.tooLong.map((piece) => markup`<p><b>${tooLongName(piece, display)}</b></p
 ${plan.sticks.map((stick, i) => stickBlock(stick, i + 1, plan.stock, display))}`,
   );
   const heading = markup`<h1>Cut list</h1><p>${listSummary(plans.flatMap(({ pieces }) => pieces))}</p>`;
-  return printDocument('Cut list', paper, STYLE, [heading, ...sections]);
+  return printDocument('Cut list', paper, MARGIN, STYLE, [heading, ...sections]);
 }

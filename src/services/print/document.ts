@@ -10,10 +10,13 @@ export const PAPERS = {
 
 export type Paper = keyof typeof PAPERS;
 
+const points = (inches: number) => Math.round(inches * 72);
+
 /** A whole page that runs no script and fetches nothing. */
 export function printDocument(
   title: string,
   paper: Paper,
+  marginInches: number,
   style: Markup,
   body: Markup[],
 ): PrintDocument {
@@ -22,7 +25,12 @@ export function printDocument(
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
-<style>@page { size: ${name} } body { margin: 0; color: #000; font: 11pt Helvetica, Arial, sans-serif } ${style}</style>
+<style>@page { size: ${name}; margin: ${marginInches}in } body { margin: 0; color: #000; font: 11pt Helvetica, Arial, sans-serif } ${style}</style>
 </head><body>${body}</body></html>`;
-  return { html: page.source, width: Math.round(width * 72), height: Math.round(height * 72) };
+  return {
+    html: page.source,
+    width: points(width),
+    height: points(height),
+    margin: points(marginInches),
+  };
 }

@@ -12,8 +12,7 @@ const HATCH_PITCH = 0.25;
 /** Left off the foot of each page, so that rounding cannot spill it onto a blank one. */
 const PAGE_SLACK = 0.25;
 
-const STYLE = markup`@page { margin: 0 }
-body > svg { display: block; max-width: 100%; break-inside: avoid } body > svg + svg { break-before: page }
+const STYLE = markup`body > svg { display: block; max-width: 100%; break-inside: avoid } body > svg + svg { break-before: page }
 path, circle { fill: none; stroke: #000; stroke-width: .5 } text { font-size: 9px }
 .hatch { stroke: #777 } .kept { fill: #fff; stroke: none } .cut { stroke-width: 1.4 } .wrap { stroke: #00565e; stroke-width: 1.2 }
 .title { font-size: 13px; font-weight: bold } .mid { text-anchor: middle } .tiny { font-size: 6px }
@@ -140,5 +139,5 @@ ${notes.map((note, line) => text('', [0, 0.88 + line * 0.18], note))}
 ${drawBorder(tile)}</g>
 <g transform="translate(0 ${pt(width - 0.75)})">${drawScaleBar()}</g></g></svg>`,
   );
-  return printDocument(wrap.title, paper, STYLE, pages);
+  return printDocument(wrap.title, paper, 0, STYLE, pages);
 }

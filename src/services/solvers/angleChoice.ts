@@ -7,7 +7,7 @@ import {
   parseAngle,
   type Result,
 } from '../calc';
-import type { CalculatorStates } from '../store';
+import type { CalculatorStates } from '../records';
 
 /** What the angle chips and the Custom field hold. */
 export type AngleChoice = Pick<CalculatorStates['rolling'], 'angleDeg' | 'angleMode' | 'angleText'>;

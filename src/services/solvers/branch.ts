@@ -13,7 +13,7 @@ import {
   type Saddle,
 } from '../calc';
 import { scheduleName, sizeName, steelPipe, type Pipe } from '../catalog';
-import type { CalculatorStates } from '../store';
+import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 import { outsideDiameter, type Wrap } from './wrap';
 

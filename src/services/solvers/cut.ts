@@ -1,6 +1,6 @@
 import { cutLength, type Allowance, type Cut, type Result } from '../calc';
 import { barePipe, type End, type Pipe } from '../catalog';
-import type { CalculatorPatch, CalculatorStates } from '../store';
+import type { CalculatorPatch, CalculatorStates } from '../records';
 
 type CutState = CalculatorStates['cut'];
 

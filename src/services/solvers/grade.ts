@@ -7,7 +7,7 @@ import {
   type Result,
   type Slope,
 } from '../calc';
-import type { CalculatorStates } from '../store';
+import type { CalculatorStates } from '../records';
 
 type GradeState = CalculatorStates['grade'];
 

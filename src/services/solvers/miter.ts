@@ -10,7 +10,7 @@ import {
   type Result,
 } from '../calc';
 import { sizeName, timesSize, type Pipe } from '../catalog';
-import type { CalculatorStates } from '../store';
+import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 import { outsideDiameter, type Wrap } from './wrap';
 

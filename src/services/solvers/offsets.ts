@@ -1,5 +1,5 @@
 import { andThen, offsetAtAngle, offsetInRun, trueOffset, type Offset, type Result } from '../calc';
-import type { CalculatorStates } from '../store';
+import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 
 export type OffsetTab = 'rolling' | 'simple';

@@ -2,42 +2,35 @@ import { createStore } from 'zustand/vanilla';
 
 import { invalid, type Result } from '../calc';
 import type { KeyValueStorage } from '../device/types';
-import type { CalculatorName, CalculatorPatch } from './calculators';
 import {
   FRESH_RECORDS,
   isKept,
+  KEPT_TITLE,
   NO_NUMBERS,
-  RECORD_NAMES,
-  storageKey,
+  type CalculatorName,
+  type CalculatorPatch,
   type KeptName,
   type PipeChoice,
   type Records,
-  type Settings,
-} from './records';
+} from '../records';
 import { createSaving, locks } from './saving';
 import { patched, withDraft } from './select';
 import type { AppState } from './state';
-
-export const KEPT_TITLE: Record<KeptName, string> = {
-  fittings: 'My fittings',
-  cutlist: 'The cut list',
-};
 
 export function createAppStore(storage: KeyValueStorage) {
   const state = createStore<AppState>(() => ({
     ...FRESH_RECORDS,
     loaded: false,
-    trouble: {},
+    trouble: { fittings: 'unread', cutlist: 'unread', recent: 'unread' },
+    setAside: {},
     entry: null,
   }));
-  const { load, read, put, flush, setAside } = createSaving(state, storage);
+  const saving = createSaving(state, storage);
+  const { read, put, flush } = saving;
 
   return {
+    ...saving,
     state,
-    load,
-    put,
-    flush,
-    setAside,
 
     /** The state as the screen shows it at this moment. */
     shown: () => withDraft(state.getState()),
@@ -52,12 +45,7 @@ export function createAppStore(storage: KeyValueStorage) {
     },
 
     clearNumbers() {
-      put(NO_NUMBERS);
-      flush();
-    },
-
-    changeSettings(patch: Partial<Settings>) {
-      put({ settings: { ...state.getState().settings, ...patch } });
+      put({ ...NO_NUMBERS, trouble: { ...state.getState().trouble, recent: undefined } });
       flush();
     },
 
@@ -71,9 +59,8 @@ export function createAppStore(storage: KeyValueStorage) {
       change: (value: Records[Name]) => Result<Records[Name]>,
     ): Result<Records[Name]> {
       const now = state.getState();
-      if (!now.loaded || locks(now.trouble[record])) {
+      if (locks(now.trouble[record]))
         return invalid(`${KEPT_TITLE[record]} couldn't be loaded, so it can't be changed`);
-      }
       const result = change(now[record]);
       if (result.status === 'ok' && result.value !== now[record]) {
         put({ [record]: result.value });
@@ -82,15 +69,17 @@ export function createAppStore(storage: KeyValueStorage) {
       return result;
     },
 
-    retry(record: KeptName) {
-      if (locks(state.getState().trouble[record])) void read(record);
-      else flush();
+    /** Reads a record that is not in yet, or whose last read came to nothing. */
+    async want(record: KeptName) {
+      if (locks(state.getState().trouble[record])) await read(record);
     },
 
     /** Takes in what another window saved, so that this window's next change does not erase it. */
     followForeignWrite(key: string) {
-      const record = RECORD_NAMES.filter(isKept).find((kept) => storageKey(kept) === key);
-      if (record && state.getState().trouble[record] !== 'unsaved') void read(record);
+      if (key === 'settings') void read(key);
+      if (!isKept(key)) return;
+      const trouble = state.getState().trouble[key];
+      if (trouble !== 'unsaved' && trouble !== 'unread') void read(key);
     },
   };
 }

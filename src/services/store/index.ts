@@ -1,7 +1,6 @@
 export * from './appStore';
-export * from './calculators';
 export * from './keypad';
-export * from './records';
 export { locks } from './saving';
 export * from './select';
+export { isSetAsideFrom } from './setAside';
 export * from './state';

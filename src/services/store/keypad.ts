@@ -7,7 +7,7 @@ import {
   type Measure,
   type Scale,
 } from '../calc';
-import { enteredRecords, enteredValue, problemOf, withDraft } from './select';
+import { enteredRecords, enteredValue, problemOf, scaleOf, withDraft } from './select';
 import type { AppState, Entry, Field, KeypadHost, KeypadPage } from './state';
 
 interface KeypadStore {
@@ -35,7 +35,7 @@ export function createKeypad(
     const now = state.getState();
     if (!now.entry) return;
     const { field, draft } = now.entry;
-    const next = change(draft ?? startDraft(field.read(now)), field.scale(now));
+    const next = change(draft ?? startDraft(field.read(now)), scaleOf(now, field));
     put({ entry: { ...now.entry, draft: next, page: page ?? now.entry.page } });
   }
 
@@ -49,8 +49,8 @@ export function createKeypad(
   }
 
   function open(field: Field, host: KeypadHost, page: KeypadPage = 'main') {
-    const entry = entryNow();
-    if (entry?.field.id !== field.id) leave({ field, host, page, draft: null });
+    const { entry, settings } = state.getState();
+    if (entry?.field.id !== field.id) leave({ field, host, settings, page, draft: null });
     else if (page !== 'main') put({ entry: { ...entry, page } });
   }
 

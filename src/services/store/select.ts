@@ -5,9 +5,10 @@ import {
   type CalculatorName,
   type CalculatorPatch,
   type CalculatorStates,
-} from './calculators';
-import type { PipeChoice, Records } from './records';
-import type { AppState } from './state';
+  type PipeChoice,
+  type Records,
+} from '../records';
+import type { AppState, Field } from './state';
 
 /** Works a value out once for each object that it is asked about. */
 export function remembered<Key extends object, Value>(workOut: (key: Key) => Value) {
@@ -45,8 +46,11 @@ const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
 /** The pipe that the calculators share, or null until the user has picked a size. */
 export const pipeOf = (state: AppState) => setupOf(state.pipe);
 
+export const scaleOf = (state: AppState, field: Field) =>
+  field.scale(state.entry ? { ...state, settings: state.entry.settings } : state);
+
 const readingOf = remembered((state: AppState) =>
-  state.entry?.draft ? readDraft(state.entry.draft, state.entry.field.scale(state)) : incomplete,
+  state.entry?.draft ? readDraft(state.entry.draft, scaleOf(state, state.entry.field)) : incomplete,
 );
 
 export const isSumming = ({ entry }: AppState) => Boolean(entry?.draft?.earlier.length);

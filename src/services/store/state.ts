@@ -1,12 +1,14 @@
 import type { Draft, Measure, Scale } from '../calc';
-import type { KeptName, Records } from './records';
+import type { CalculatorName, KeptName, Records, Settings } from '../records';
 
-/** What is wrong with a kept record. All but `unsaved` lock it against changes. */
-export type Trouble = 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
+/** What is wrong with a kept record, or that it is `unread` so far. All but `unsaved` lock it against changes. */
+export type Trouble = 'unread' | 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
 
 export interface AppState extends Records {
   loaded: boolean;
   trouble: Partial<Record<KeptName, Trouble>>;
+  /** Text that could not be read, by the storage key that keeps it. */
+  setAside: Record<string, string>;
   entry: Entry | null;
 }
 
@@ -16,6 +18,8 @@ export type Select<T> = (state: AppState) => T;
 export interface Field {
   id: string;
   label: string;
+  /** The calculator that it is an input of. */
+  tab?: CalculatorName;
   scale: Select<Scale>;
   read: Select<Measure | null>;
   /** The records as they would be with this value. `adjusted` says it was worked from the old one. */
@@ -41,6 +45,8 @@ export type KeypadPage = 'main' | 'sixteenths' | 'more';
 export interface Entry {
   field: Field;
   host: KeypadHost;
+  /** As they were when it opened. Another window may change the units, and 12″ must not become 12 mm. */
+  settings: Settings;
   page: KeypadPage;
   /** Null until the first key. */
   draft: Draft | null;

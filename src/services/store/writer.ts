@@ -8,6 +8,7 @@ export const STALL_MS = 2000;
  */
 export function createWriter(write: () => Promise<void>, report: (saved: boolean) => void) {
   let dirty = false;
+  let changes = 0;
   let queued = false;
   let newest = 0;
   /** Writes up to this one began before the last change, so their text is out of date. */
@@ -45,8 +46,9 @@ export function createWriter(write: () => Promise<void>, report: (saved: boolean
 
   function markChanged() {
     dirty = true;
+    changes++;
     outdated = newest;
   }
 
-  return { markChanged, flush };
+  return { markChanged, flush, changes: () => changes };
 }

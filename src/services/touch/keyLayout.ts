@@ -1,4 +1,5 @@
-import type { KeypadPage, Settings } from '../store';
+import type { Settings } from '../records';
+import type { KeypadPage } from '../store';
 
 export const KEY_ROWS = 5;
 
@@ -88,8 +89,8 @@ export function keyAt(layout: KeyLayout, across: number, down: number): string |
 const swaps = (key: string) =>
   /^(?:16ths|more|divide|multiply|half-od|paste)$|\/(?:16|32)$/.test(key);
 
-/** Keys repeat at any speed, except where the first of two put the second there. */
+/** Keys repeat at any speed, except where the first of two put the second there. A second Next would go round to a field just filled. */
 export function keyMayFollow(key: string, previous: string): boolean {
-  if (!ALL_KEYS.includes(previous)) return false;
+  if (!ALL_KEYS.includes(previous) || (key === 'next' && previous === key)) return false;
   return !swaps(previous) || /^\d$/.test(key) || (previous === '16ths' && key.endsWith('/16'));
 }

@@ -1,7 +1,7 @@
 import { Choices } from '../../../components/controls/Choices';
 import { useAppStore } from '../../../contexts/StoreContext';
 import { useCutMode } from '../../../hooks/useCutMode';
-import { CUT_MODES } from '../../../services/store';
+import { CUT_MODES } from '../../../services/records';
 
 const TITLES = { length: 'Length', elbow: 'Elbow', miter: 'Miter', branch: 'Branch' };
 

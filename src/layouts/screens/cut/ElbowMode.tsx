@@ -38,7 +38,7 @@ export function ElbowMode() {
   return (
     <CalculatorLayout
       tab="elbow"
-      title="Cut an elbow"
+      title="Elbow"
       cardCount={4}
       cards={
         <>

@@ -93,6 +93,7 @@ export function MarksScreen() {
       />
       {printing.isOpen && (
         <PrintSheet
+          oneSided
           title="Print a wrap template"
           describe={(paper) =>
             `Full size, on ${countOf(tilesOf(wrap, paper).length, 'page')}. Print at 100%, and check the scale bar with a tape.`

@@ -1,4 +1,4 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { getStringAsync, hasStringAsync, setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
 import type { Clipboard } from '../types';
@@ -10,5 +10,11 @@ export const clipboard: Clipboard = {
     const copied = await setStringAsync(text, { ios: { localOnly: true } });
     if (!copied) throw new Error('The clipboard refused the text');
   },
-  paste: () => getStringAsync(),
+  async paste() {
+    const text = await getStringAsync();
+    // When its prompt is refused, iOS gives an empty string, yet still says that it has one.
+    if (!text && Platform.OS === 'ios' && (await hasStringAsync()))
+      throw new Error('Pasting was not allowed');
+    return text;
+  },
 };

@@ -1,6 +1,7 @@
 import { AppState, Platform } from 'react-native';
 
 import type { Lifecycle } from '../types';
+import { onBack } from './back';
 
 function onWindow<Name extends keyof WindowEventMap>(
   name: Name,
@@ -23,4 +24,9 @@ export const lifecycle: Lifecycle = {
     };
   },
   onForeignWrite: (listener) => onWindow('storage', ({ key }) => key && listener(key)),
+  onBack,
+  keepStorage() {
+    // A page that is not on HTTPS has no `navigator.storage`.
+    if (Platform.OS === 'web') navigator.storage?.persist().catch(() => {});
+  },
 };

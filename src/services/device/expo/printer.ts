@@ -24,9 +24,14 @@ async function printInFrame(html: string) {
 }
 
 export const printer: Printer = {
-  async print(page) {
+  // expo-print starts iOS on two-sided, and tells Android's dialog of no paper size.
+  leftToUser: Platform.select({ ios: 'sides', android: 'paper', default: null }),
+
+  async print({ margin, ...page }) {
     if (Platform.OS === 'web') return printInFrame(page.html);
-    await printAsync(page).catch((error: { code?: string }) => {
+    // iOS takes its margins from here, and Android from the page's own CSS.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    await printAsync({ ...page, margins }).catch((error: { code?: string }) => {
       // This is how iOS reports a dialog closed without printing.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
     });

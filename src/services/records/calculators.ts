@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { GRADE_UNITS, MAX_GRADE, MIN_BRANCH_ANGLE, STATION_COUNTS, WELD_COUNTS } from '../calc';
 import { SCHEDULES } from '../catalog';
+import { wholeFormat, type Format } from './format';
 import { angle, between, blank, endFitting, gap, inches, pipe, size } from './shapes';
 
 export const CUT_MODES = ['length', 'elbow', 'miter', 'branch'] as const;
@@ -20,21 +21,25 @@ const calculator = <
   tab: Tab,
   inputs: Inputs,
   extras: Extras,
+  ...migrations: Format<unknown>['migrations']
 ) =>
-  v.object({
-    tab: v.literal(tab),
-    inputs: v.object(inputs),
-    /** The inputs that were typed in feet. */
-    feet: v.optional(v.array(v.string()), []),
-    angleDeg: angle,
-    angleMode: v.optional(v.picklist(['stock', 'custom', 'run']), 'stock'),
-    /** The Custom field as last typed. It is kept while a chip is picked. */
-    angleText: blank(v.string()),
-    gradeMode: blank(v.picklist(['drop', 'grade', 'run'])),
-    gradeUnit: blank(v.picklist(GRADE_UNITS)),
-    updatedAt: blank(v.string()),
-    ...extras,
-  });
+  wholeFormat(
+    v.object({
+      tab: v.literal(tab),
+      inputs: v.object(inputs),
+      /** The inputs that were typed in feet. */
+      feet: v.optional(v.array(v.string()), []),
+      angleDeg: angle,
+      angleMode: v.optional(v.picklist(['stock', 'custom', 'run']), 'stock'),
+      /** The Custom field as last typed. It is kept while a chip is picked. */
+      angleText: blank(v.string()),
+      gradeMode: blank(v.picklist(['drop', 'grade', 'run'])),
+      gradeUnit: blank(v.picklist(GRADE_UNITS)),
+      updatedAt: blank(v.string()),
+      ...extras,
+    }),
+    ...migrations,
+  );
 
 /** Each calculator's stored inputs. Validation, Reset and saving all work from this table. */
 export const CALCULATORS = {
@@ -82,7 +87,7 @@ export const CALCULATORS = {
 
 export type CalculatorName = keyof typeof CALCULATORS;
 export type CalculatorStates = {
-  [Name in CalculatorName]: v.InferOutput<(typeof CALCULATORS)[Name]>;
+  [Name in CalculatorName]: ReturnType<(typeof CALCULATORS)[Name]['read']>;
 };
 export type CalculatorPatch<Name extends CalculatorName> = Partial<
   Omit<CalculatorStates[Name], 'inputs'>
@@ -94,8 +99,11 @@ export const CALCULATOR_NAMES = Object.keys(CALCULATORS) as CalculatorName[];
 
 /** A calculator that has no record: never edited, or reset. */
 export const freshCalculator = <Name extends CalculatorName>(tab: Name, angleDeg: number) =>
-  v.parse(CALCULATORS[tab], {
-    tab,
-    inputs: {},
-    angleDeg: tab === 'branch' && angleDeg < MIN_BRANCH_ANGLE ? 90 : angleDeg,
-  }) as CalculatorStates[Name];
+  CALCULATORS[tab].read(
+    {
+      tab,
+      inputs: {},
+      angleDeg: tab === 'branch' && angleDeg < MIN_BRANCH_ANGLE ? 90 : angleDeg,
+    },
+    () => {},
+  ) as CalculatorStates[Name];

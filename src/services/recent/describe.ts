@@ -1,0 +1,152 @@
+import { answerOf, countOf, formatAngle, formatGrade, formatLength } from '../calc';
+import {
+  BRANCH,
+  CUT,
+  ELBOW,
+  GRADE,
+  MITER,
+  ROLLING,
+  SIMPLE,
+  TAPE,
+  type OffsetCalculator,
+} from '../calculators';
+import { fitUpName, pipeName, shortName } from '../catalog';
+import { NO_PIPE, type Calculation, type CalculatorName } from '../records';
+import { formatCutAngle, OFFSET_TITLE, SIDES } from '../solvers';
+import { calculatorOf, pipeOf, type AppState, type Field } from '../store';
+
+/** A calculator's answer, and what it was worked from. */
+interface Account {
+  title: string;
+  lengths: Field[];
+  /** What was chosen, as against measured. */
+  choices: (string | null | undefined)[];
+  /** A number is a length. */
+  answer: [label: string, value: number | string | undefined | null];
+}
+
+const offsetAccount =
+  ({ tab, worked, fields, run }: OffsetCalculator) =>
+  (state: AppState): Account => {
+    const { job, cut, fromRun } = worked(state);
+    return {
+      title: OFFSET_TITLE[tab],
+      lengths: fromRun ? [...fields, run] : fields,
+      choices: [job && formatAngle(job.angleDeg)],
+      answer: cut.status === 'ok' ? ['Cut', cut.value.length] : ['Travel', job?.travel],
+    };
+  };
+
+const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
+  rolling: offsetAccount(ROLLING),
+  simple: offsetAccount(SIMPLE),
+  grade(state) {
+    const { mode, slope, unit } = GRADE.worked(state);
+    const grade = slope && formatGrade(slope.inPerFt, unit);
+    return {
+      title: 'Grade',
+      lengths: GRADE.fields[mode].filter((field) => field !== GRADE.grade),
+      choices: mode === 'grade' ? [] : [grade],
+      answer:
+        mode === 'grade' ? ['Grade', grade] : [mode === 'run' ? 'Run' : 'Drop', slope?.[mode]],
+    };
+  },
+  cut(state) {
+    const { cut, fittings } = CUT.worked(state);
+    return {
+      title: 'Cut length',
+      lengths: [
+        CUT.travel,
+        ...SIDES.filter((_, i) => !fittings[i]).map((side) => CUT.takeouts[side]),
+      ],
+      choices: fittings.map((fitting) => fitting && shortName(fitting)),
+      answer: ['Cut', answerOf(cut)?.length],
+    };
+  },
+  elbow(state) {
+    const { job } = ELBOW.worked(state);
+    return {
+      title: 'Elbow',
+      lengths: [],
+      choices: [job && formatAngle(job.angleDeg)],
+      answer: ['Outside', job?.outerArc],
+    };
+  },
+  miter(state) {
+    const { job } = MITER.worked(state);
+    return {
+      title: 'Miter',
+      lengths: job?.pieces && calculatorOf(state, 'miter').inputs.radius ? [MITER.radius] : [],
+      choices: job
+        ? [
+            `${formatAngle(job.turnDeg)} turn`,
+            countOf(job.welds, 'weld'),
+            `cut at ${formatCutAngle(job)}`,
+          ]
+        : [],
+      answer: ['Cutback', job?.cutback],
+    };
+  },
+  branch(state) {
+    const { wrap, depth } = BRANCH.worked(state);
+    return {
+      title: 'Branch',
+      lengths: calculatorOf(state, 'branch').schedule === 'measured' ? [BRANCH.wall] : [],
+      choices: [wrap?.title],
+      answer: ['Ordinate', depth],
+    };
+  },
+  tape: (state) => ({
+    title: 'Tape math',
+    lengths: [TAPE.field],
+    choices: [],
+    answer: ['Total', TAPE.total(state)],
+  }),
+};
+
+/** The state with a calculation put back in it. */
+const staged = (state: AppState, { record, pipe }: Calculation): AppState => ({
+  ...state,
+  [record.tab]: record,
+  pipe: pipe ?? NO_PIPE,
+  entry: null,
+});
+
+/** What a calculator holds now, if that has an answer. */
+export function calculationIn(state: AppState, tab: CalculatorName): Calculation | null {
+  const usesPipe = tab !== 'grade' && tab !== 'tape' && pipeOf(state);
+  const answered = (ACCOUNTS[tab](state).answer[1] ?? null) !== null;
+  return answered ? { record: calculatorOf(state, tab), pipe: usesPipe ? state.pipe : null } : null;
+}
+
+/** Equal for two calculations exactly when they were worked from the same typed lengths. */
+export function typedLengths(state: AppState, calculation: Calculation): string {
+  const stage = staged(state, calculation);
+  const { title, lengths } = ACCOUNTS[calculation.record.tab](stage);
+  return [title, ...lengths.flatMap(({ id, read }) => [id, read(stage)?.value])].join();
+}
+
+/** The shared pipe and its gap: `2″ butt-weld · 1/8″ gap`. */
+export function pipeInWords(state: AppState): string {
+  const pipe = pipeOf(state);
+  const words = pipe ? [pipeName(pipe, state.settings), fitUpName(pipe, null, state.settings)] : [];
+  return words.filter(Boolean).join(' · ');
+}
+
+/** A row of Recent, in the units of the moment. */
+export function describeCalculation(state: AppState, calculation: Calculation) {
+  const stage = staged(state, calculation);
+  const { title, lengths, choices, answer } = ACCOUNTS[calculation.record.tab](stage);
+  const [answerLabel, value] = answer;
+  const typed = lengths.map(({ label, read, scale }) => {
+    const measure = read(stage);
+    return measure && `${label.replace(/ [/(].*/, '')} ${scale(stage).show(measure)[0]}`;
+  });
+  return {
+    title,
+    inputs: [...typed, ...choices].filter(Boolean).join(' · '),
+    pipe: pipeInWords(stage),
+    answerLabel,
+    answer: typeof value === 'number' ? formatLength(value, state.settings) : (value ?? '—'),
+  };
+}

@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+
+import { NINETIES } from '../catalog';
+import { wholeFormat } from './format';
+import { blank, family, gap, size } from './shapes';
+
+const pipeChoice = v.object({
+  family: v.optional(family, 'butt-weld'),
+  size: blank(size),
+  ninety: v.optional(v.picklist(NINETIES), 'LR90'),
+  rootGap: v.optional(gap, 0),
+  socketGap: v.optional(v.picklist([1 / 16, 1 / 8]), 1 / 16),
+});
+
+export type PipeChoice = v.InferOutput<typeof pipeChoice>;
+
+export const PIPE = wholeFormat(pipeChoice);
+export const NO_PIPE = v.parse(pipeChoice, {});
