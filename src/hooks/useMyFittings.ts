@@ -12,14 +12,14 @@ export function useMyFittings() {
   const store = useAppStore();
   const saved = useAppState((state) => state.fittings.items);
   const change = (next: (items: MyFitting[]) => MyFitting[]) =>
-    store.changeKept('fittings', ({ items }) => ok({ items: next(items) }));
+    store.changeKept('fittings', (all) => ok({ ...all, items: next(all.items) }));
 
   return {
     saved,
     save: (draft: FittingDraft) =>
-      andThen(checkFitting(saved, draft), (fitting) =>
+      andThen(checkFitting(store.shown().fittings, draft), (fitting) =>
         andThen(
-          change((items) => withFitting(items, fitting)),
+          store.changeKept('fittings', (all) => ok(withFitting(all, fitting))),
           () => ok(fitting),
         ),
       ),

@@ -50,15 +50,7 @@ test('a piece is typed in, given a quantity, deleted, brought back and cleared',
   await expect(app.get('message')).toHaveText('Enter a length greater than 0');
   await app.enter({ length: "20'6" });
   await app.get('field-name').fill('Riser');
-  await app.tap(
-    'piece-pipe',
-    'family-more',
-    'family-copper',
-    'size-3/4',
-    'sheet-done',
-    'quantity-plus',
-    'save',
-  );
+  await app.tap('piece-pipe', 'family-copper', 'size-3/4', 'sheet-done', 'quantity-plus', 'save');
   await expect(app.get('piece-1')).toHaveText('#1 Riser246″ × 2');
   await expect(page.getByRole('heading', { name: '3/4″ copper' })).toBeVisible();
 

@@ -19,7 +19,7 @@ test('an earlier offset comes back in two taps, with its pipe, after a restart',
   await app.open();
   await app.tap('open-recent');
   await expect(app.get('recent-1')).toHaveText(
-    /SimpleCut11-3\/4″Offset 12″ · 45°4″ butt-weld.*Today/,
+    /SimpleCut11-3\/4″Offset 12″ · 45° · LR 454″ butt-weld.*Today/,
   );
   await app.tap('recent-2');
   await expect(app.result('cut')).toHaveText('25-5/16″');

@@ -96,3 +96,30 @@ test('a desktop puts the controls beside the results', async ({ app, page }) => 
   ];
   expect(field.x).toBeGreaterThan(results.x + results.width);
 });
+
+test('at 360×640 the picker hides none of its choices, with the pipe unfolded or a stack built', async ({
+  app,
+  page,
+}) => {
+  await app.tap('tab-cut');
+  for (const taps of [
+    'calc-A',
+    'size-4 group-tee fitting-TEE port-branch',
+    'group-flange fitting-WN150 add-part valve-gate',
+  ]) {
+    await app.tap(...taps.split(' '));
+    for (const choice of await page.getByRole('dialog').getByRole('radio').all())
+      await expect(choice).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('a table’s headings stay in view, and the next table opens at its top', async ({
+  app,
+  page,
+}) => {
+  await app.tap('tab-reference', 'reference-tables', 'group-tee');
+  await app.get('passages').evaluate((view) => (view.scrollTop = 1500));
+  await expect(page.getByRole('columnheader', { name: 'On its branch' })).toBeInViewport();
+  await app.tap('family-copper');
+  expect(await app.get('passages').evaluate((view) => view.scrollTop)).toBe(0);
+});

@@ -28,7 +28,7 @@ test('all three bundles export, and hold only the app and its libraries', () => 
     const bundle = readdirSync(folder).find((file) => !file.endsWith('.map'));
     const bytes = readFileSync(`${folder}/${bundle}`);
     expect(
-      ['Takeouts exceed travel', 'Pump suction', 'Ball valve'].map((text) => bytes.includes(text)),
+      ['Takeouts exceed travel', 'Pump suction', 'Shop 45'].map((text) => bytes.includes(text)),
       platform,
     ).toEqual([true, false, false]);
   }

@@ -31,7 +31,7 @@ test('a failed save says so and keeps the piece until it works', async () => {
 });
 
 test('an offset says when the fittings that might stand in could not be loaded', async () => {
-  await launch({ ...JOB, fittings: { version: 2 } });
+  await launch({ ...JOB, fittings: { version: 99 } });
   expect(get('trouble-fittings')).toHaveTextContent(/A newer Soapstone saved it/);
 });
 

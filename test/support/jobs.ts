@@ -62,6 +62,28 @@ export const JOBS = [
     shows: { 'result-cut-main': '22-1/8″', equation: '24 − 7/8 − 7/8 − 1/16 − 1/16 = 22-1/8″' },
   },
   {
+    name: 'Cut from a 90 to the far face of a valve, pipe remembered',
+    records: pipe('butt-weld', '4', { rootGap: 1 / 8 }),
+    taps: taps(
+      'tab-cut calc-A fitting-LR90 sheet-done calc-B group-flange fitting-WN150 add-part valve-gate sheet-done field-travel [48]',
+    ),
+    shows: { 'result-cut-main': '29-5/8″', 'field-travel': 'center to face' },
+  },
+  {
+    name: 'Cut from a wye to a 1/8 bend',
+    taps: taps(
+      'tab-cut calc-A family-pvc-dwv size-3 group-tee fitting-WYE other-size-4 sheet-done calc-B fitting-45 sheet-done field-travel [33 15/16]',
+    ),
+    shows: { 'result-cut-main': '26-3/16″' },
+  },
+  {
+    name: 'Studs and wrench, pipe remembered',
+    records: pipe('butt-weld', '6'),
+    taps: taps('tab-reference reference-size'),
+    most: 3,
+    shows: { passages: 'Studs8 × 3/4″Stud length4″Wrench1-1/4″' },
+  },
+  {
     name: 'Angle from the run',
     taps: taps(ODD_ANGLE),
     shows: {

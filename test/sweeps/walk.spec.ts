@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
 import { expect, test } from '../support/e2e';
+import { fingers } from '../support/fingers';
 import { NONSENSE } from '../support/nonsense';
-import { pipe, tab } from '../support/records';
+import { inchesIn, takenBy } from '../support/oracle';
+import { fittings, pipe, tab } from '../support/records';
 
 const TEXTS = ['45', '33.3', '95', '0.1', '7', '', 'x', '22,5', '<b>'];
 
@@ -16,6 +18,12 @@ function look() {
   const exempt = shown('[aria-label*=editing], [data-testid^=sixteenth-], [data-testid=toast]');
   return {
     invalid,
+    words: Object.fromEntries(
+      shown('[data-testid^=field-t], [data-testid=pipe], [data-testid$=-decimal]').map(
+        (element) => [element.dataset.testid, element.innerText],
+      ),
+    ),
+    saved: JSON.parse(localStorage.fittings ?? '{}').items,
     covered: root.id !== 'root',
     text: exempt.reduce((text, element) => text.replace(element.innerText, ''), root.innerText),
     answers: shown('[data-testid=results] [data-testid$=-main]', document).map(
@@ -38,31 +46,68 @@ const weightOf = ({ id }) =>
       ? 2
       : 1;
 
-test('2,000 random actions show no nonsense and no stale answer', async ({
-  app,
-  page,
-  context,
-}) => {
+/** The cut that the screen's own words come to, where they are in inches and a cut is showing. */
+function namedCut({ words, saved }) {
+  if (!words['result-cut-decimal']?.endsWith('″') || !/^\S+″/.test(words.pipe)) return null;
+  const decimalOf = (id) => inchesIn(/(\d+\.\d+)″/.exec(words[id])[1]);
+  if (words['result-travel-decimal']) {
+    const [a, b = a] = words.pipe.split('\n')[1].split(' and ');
+    return (
+      decimalOf('result-travel-decimal') -
+      takenBy(a, words.pipe, saved) -
+      takenBy(b, words.pipe, saved)
+    );
+  }
+  const titles = ['A', 'B'].map((side) => / · (.*)/.exec(words[`field-takeout${side}`] ?? '')?.[1]);
+  if (titles.includes(undefined) || Object.values(words).some((text) => text.includes('=')))
+    return null;
+  return titles.reduce(
+    (rest, title, i) => {
+      if (!/^(as typed|Adjusted)/.test(title)) return rest - takenBy(title, words.pipe, saved);
+      const typed = words[`field-takeout${'AB'[i]}`];
+      return (
+        rest - inchesIn(/\S+$/.exec(typed)[0]) - inchesIn(/(\S+″) gap/.exec(title)?.[1] ?? '0')
+      );
+    },
+    inchesIn(/\S+$/.exec(words['field-travel'])[0]),
+  );
+}
+
+const AMONG_ENDS =
+  /^(calc|group|fitting|valve|class|port|other-size|size|family|gap|gasket|sheet|remove-part|my-fitting|angle)(-|$)|^(pipe|add-part|same-both-ends|my-fittings|fittings-back|tab-(cut|rolling)|field-takeout.|key-(plus|1\/2|done)|entry-cancel)$/;
+
+async function walk({ app, page, context }, steps, allowed) {
   test.setTimeout(900_000);
+  const { tapAt } = await fingers(app);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openWith({
     ...pipe('butt-weld', '4'),
+    ...fittings(2, (i) => ({ takeout: 1.5 + i })),
     ...tab('rolling', { set: 12, roll: 16 }),
     ...tab('grade', { run: 450, grade: 0.25 }),
     ...tab('cut', { travel: 400, takeoutA: 3, takeoutB: 3 }),
   });
   const fresh = await context.newPage();
   const used = new Set();
-  let compared = 0;
+  let [compared, worked, clock] = [0, 0, Date.now()];
 
   for (const [step, draw] of fc
-    .sample(fc.noBias(fc.nat()), { seed: 1609, numRuns: 2000 })
+    .sample(fc.noBias(fc.nat()), { seed: 1609, numRuns: steps })
     .entries()) {
-    const { invalid, covered, text, answers, controls } = await page.evaluate(look);
+    const screen = await page.evaluate(look);
+    const { invalid, covered, text, answers, controls } = screen;
     if (NONSENSE.test(text) || text.includes('Something went wrong'))
       throw new Error(`Step ${step} shows:\n${text}`);
     if (invalid && answers.some((answer) => answer !== '—') && !covered)
       throw new Error(`Step ${step} answers a bad entry`);
+
+    const cut = namedCut(screen);
+    if (cut !== null) {
+      expect(Math.abs(inchesIn(screen.words['result-cut-decimal']) - cut), text).toBeLessThan(
+        0.025,
+      );
+      worked++;
+    }
 
     // A window opened anew has no past, so its answers cannot be stale.
     if (step % 10 === 0 && !invalid && answers.some((answer) => answer !== '—')) {
@@ -73,12 +118,33 @@ test('2,000 random actions show no nonsense and no stale answer', async ({
       compared++;
     }
 
-    const pool = controls.flatMap((control) => Array(weightOf(control)).fill(control));
+    const pool = controls
+      .filter(({ id }) => allowed.test(id))
+      .flatMap((control) => Array(weightOf(control)).fill(control));
     const { id, isText } = pool[draw % pool.length];
     used.add(id);
     if (isText) await app.get(id).fill(TEXTS[step % TEXTS.length]);
-    else await app.get(id).evaluateAll(([control]) => control?.click());
+    else await tapAt((clock = Math.max(clock + 400, Date.now())), await app.centerOf(id));
+    await page.evaluate('new Promise(requestAnimationFrame)');
   }
+  return { used, compared, worked };
+}
+
+test('2,000 random touches show no nonsense and no stale answer', async ({
+  app,
+  page,
+  context,
+}) => {
+  const { used, compared } = await walk({ app, page, context }, 2000, /./);
   expect(used.size).toBeGreaterThan(100);
   expect(compared).toBeGreaterThan(5);
+});
+
+test('after any touches among pipes and ends, the cut is the one that the screen names', async ({
+  app,
+  page,
+  context,
+}) => {
+  const { worked } = await walk({ app, page, context }, 1200, AMONG_ENDS);
+  expect(worked).toBeGreaterThan(50);
 });

@@ -9,12 +9,14 @@ import {
   offsetAtAngle,
   trueOffset,
 } from '../../src/services/calc';
-import { FITTING_CODES, STEEL_PIPES } from '../../src/services/catalog';
+import { fitEnd, FITTING_CODES, STEEL_PIPES } from '../../src/services/catalog';
 import * as drawing from '../../src/services/drawing';
+import { NO_PIPE } from '../../src/services/records';
 import { branchWrap } from '../../src/services/solvers';
 import { SIZE } from '../../src/services/theme';
 import { angle, between, display, tapeLength } from '../support/arbitraries';
 import { NONSENSE } from '../support/nonsense';
+import { stackOf } from '../support/parts';
 
 const from = (...parts) => {
   const make = parts.pop();
@@ -24,7 +26,10 @@ const orZero = fc.oneof(fc.constant(0), tapeLength);
 const offset = from(tapeLength, angle, (inches, angleDeg) => offsetAtAngle(inches, angleDeg).value);
 const steel = fc.constantFrom(...STEEL_PIPES);
 const fitting = fc.option(
-  fc.constantFrom(...FITTING_CODES).map((code) => ({ kind: 'table', code })),
+  fc
+    .constantFrom(...FITTING_CODES, 'WN150 globe:150 WN150 REDUCER::8 TEE')
+    .map((words) => fitEnd(stackOf(words), { pipe: { ...NO_PIPE, size: '4' }, saved: [] }).parts),
+  { nil: undefined },
 );
 const branch = from(steel, steel, between(30, 90), (a, b, angleDeg) => {
   const [small, large] = a.od < b.od ? [a, b] : [b, a];

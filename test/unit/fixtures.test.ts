@@ -11,6 +11,15 @@ const samples = readdirSync(FOLDER).map((file) => [
   JSON.parse(readFileSync(`${FOLDER}/${file}`, 'utf8')),
 ]);
 
+/** What a migration makes of the fields that it changes, by key and version. */
+const MIGRATED = {
+  'tab:cut 1': {
+    inputs: { travel: 28.284271247461902 },
+    endA: [{ kind: 'fixed', name: 'Fixed 2″ LR 90', inches: 3, gap: 0.125 }],
+    endB: [{ kind: 'mine', id: 1, name: 'Ball valve' }],
+  },
+};
+
 test.each(samples)('everything in %s opens whole', async (_file, records) => {
   const store = createAppStore(fakeStorage(records));
   await store.load();
@@ -19,7 +28,10 @@ test.each(samples)('everything in %s opens whole', async (_file, records) => {
     const unstamped = JSON.parse(JSON.stringify(content), (name, value) =>
       name === 'version' ? undefined : value,
     );
-    expect(store.state.getState()[key.replace('tab:', '')]).toMatchObject(unstamped);
+    expect(store.state.getState()[key.replace('tab:', '')]).toMatchObject({
+      ...unstamped,
+      ...MIGRATED[`${key} ${content.version}`],
+    });
   }
 });
 

@@ -48,7 +48,9 @@ test('an answer is kept when the keypad closes, and neither start-up nor a key t
   await type('1 2 next 1 6');
   expect(reads).not.toContain('recent');
   await type('done', ROLLING.fields[1]);
-  expect(await rows()).toEqual(['Set 12″ · Roll 16″ · 45°|2″ butt-weld · 1/8″ gap|25-5/16″']);
+  expect(await rows()).toEqual([
+    'Set 12″ · Roll 16″ · 45° · LR 45|2″ butt-weld · 1/8″ gap|25-5/16″',
+  ]);
 });
 
 test('a second offset does not wipe the first, though Done is never tapped', async () => {
@@ -70,7 +72,7 @@ test('the same lengths merge, with the latest angle and pipe, and half a job is 
   store.edit('rolling', exactAngle(90));
   store.choosePipe({ size: '4' });
   expect(await rows()).toEqual([
-    'Set 12″ · Roll 16″ · 90°|4″ butt-weld · 1/8″ gap|7-3/4″',
+    'Set 12″ · Roll 16″ · 90° · LR 90|4″ butt-weld · 1/8″ gap|7-3/4″',
     'Sum 5″||5″',
   ]);
 });

@@ -81,7 +81,8 @@ test.each([
   [{ branchSize: '22', schedule: '40' }, header('24'), 'no wall listed'],
   [{ branchSize: '2', schedule: 'measured', inputs: { wall: 2 } }, header('4'), 'less than half'],
   [{ branchSize: '2', angleDeg: 22.5 }, header('4'), 'from 30° to 90°'],
-  [{ branchSize: '2' }, header('4', 'copper'), 'No diameter is listed for copper'],
+  [{ branchSize: '2' }, header('4', 'press'), 'No diameter is listed for press'],
+  [{ branchSize: '2' }, header('4', 'copper'), 'no wall listed'],
 ])('a branch of %j on %j is refused', (state, pipe, cause) => {
   expect(solveBranch({ ...freshCalculator('branch', 45), ...state }, pipe).reason).toContain(cause);
 });

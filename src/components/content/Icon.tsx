@@ -15,6 +15,8 @@ const PATHS = {
   back: 'M15 4l-8 8 8 8',
   forward: 'M9 6l6 6-6 6',
   expand: 'M6 9l6 6 6-6',
+  fold: 'M6 15l6-6 6 6',
+  close: 'M6 6l12 12M18 6L6 18',
   backspace: 'M8.5 5H22v14H8.5L2 12zM12 9l6 6M18 9l-6 6',
   undo: 'M9 4L4 9l5 5M4 9h10.5a5.5 5.5 0 010 11H11',
   recent: 'M12 3a9 9 0 100 18 9 9 0 000-18zM12 7v5l3.5 2.5',

@@ -20,32 +20,38 @@ interface Props<T> extends Pick<ViewProps, 'style'> {
   choices: Choice<T>[];
   value: T | null | undefined;
   onChange(value: T): void;
-  /** `chips` share a line, a `grid` has even columns, and `segments` switch a calculator's mode. */
-  look?: 'chips' | 'grid' | 'segments';
+  /** `chips` share a line, a `grid` has even columns, a `dense` one as many as will go, and `segments` switch a calculator's mode. */
+  look?: 'chips' | 'grid' | 'dense' | 'segments';
 }
 
-const GRID_GAP = 4;
+const GRID_GAP = { grid: 4, dense: 2 };
 
-function cellWidth(texts: string[], { columnWidth, textScale }: Metrics) {
+function cellWidth(
+  texts: string[],
+  look: keyof typeof GRID_GAP,
+  { columnWidth, textScale }: Metrics,
+) {
+  const gap = GRID_GAP[look];
+  const words = texts.flatMap((text) => text.split(' '));
   const widest = Math.max(
-    ...texts.flatMap((text) => text.split(' ')).map((word) => textWidth(word, 'tag')),
+    ...words.map((word) => textWidth(word, look === 'dense' ? 'chip' : 'tag')),
   );
-  const least = Math.max(SIZE.target, widest * Math.min(textScale, CONTROL_SCALE) + 4);
-  const columns = Math.min(texts.length, Math.floor((columnWidth + GRID_GAP) / (least + GRID_GAP)));
-  return Math.floor((columnWidth + GRID_GAP) / columns - GRID_GAP);
+  const least = Math.max(SIZE.target, widest * Math.min(textScale, CONTROL_SCALE) + gap);
+  const most = Math.floor((columnWidth + gap) / (least + gap));
+  const columns = Math.ceil(texts.length / Math.ceil(texts.length / most));
+  return Math.floor((columnWidth + gap) / columns - gap);
 }
 
 /** Picks one of a few values with one tap. */
 export function Choices<T>({ label, choices, value, onChange, look = 'chips', style }: Props<T>) {
   const styles = useStyles();
   const metrics = useMetrics();
-  const cell = look === 'grid' && {
-    width: cellWidth(
-      choices.map(({ text }) => text),
-      metrics,
-    ),
+  const texts = choices.map(({ text }) => text);
+  const cell = (look === 'grid' || look === 'dense') && { width: cellWidth(texts, look, metrics) };
+  const variantOf = (text: string) => {
+    if (cell && look === 'dense') return cell.width < 72 ? 'chip' : 'tag';
+    return choices.length > 5 && (look === 'grid' || text.length > 4) ? 'tag' : 'label';
   };
-  const crowded = (text: string) => choices.length > 5 && (look === 'grid' || text.length > 4);
   return (
     <Row
       wrap
@@ -60,7 +66,7 @@ export function Choices<T>({ label, choices, value, onChange, look = 'chips', st
           role="radio"
           label={choice.label ?? choice.text}
           text={choice.text}
-          variant={crowded(choice.text) ? 'tag' : 'label'}
+          variant={variantOf(choice.text)}
           selected={choice.value === value}
           onPress={() => onChange(choice.value)}
           style={[styles.chip, cell || styles.share]}
@@ -81,9 +87,10 @@ export function TitledChoices<T>(props: Props<T>) {
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
-    chip: { paddingHorizontal: 2 },
+    chip: { paddingHorizontal: 1, paddingVertical: 0 },
     share: { flexGrow: 1 },
-    grid: { gap: GRID_GAP },
+    grid: { gap: GRID_GAP.grid },
+    dense: { gap: GRID_GAP.dense },
     segments: { backgroundColor: colors.key, borderRadius: RADIUS.control },
   }),
 );

@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe } from '../../hooks/usePipe';
 import { answerOf, parseNumber } from '../../services/calc';
-import type { PipePick } from '../../services/catalog';
+import { barePipe, pipeKey, type PipePick } from '../../services/catalog';
 import { pipeTitle, type Piece } from '../../services/cutlist';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
@@ -21,7 +21,6 @@ import { FormPage } from '../sheets/FormPage';
 import { Sheet } from '../sheets/Sheet';
 import { SheetPage } from '../sheets/SheetPage';
 
-const pipeOf = ({ family, size }: PipePick) => (size ? { family, size } : null);
 const countIn = (text: string) => answerOf(parseNumber(text)) ?? 0;
 
 /** Edits a piece, or with none, types one in. */
@@ -42,16 +41,18 @@ export function PieceSheet({ opened, onClose }: { opened: Piece | null; onClose(
       quantity: String(piece?.copies.length ?? 1),
       pipe,
     },
-    (edited) =>
-      list.save({
+    (edited) => {
+      // Its ends were another pipe's, and its equation led to another length.
+      const worked = piece && pipeKey(piece.pipe) === pipeKey(barePipe(edited.pipe)) ? piece : null;
+      return list.save({
         ...edited,
         number: piece?.number,
         quantity: countIn(edited.quantity),
-        pipe: pipeOf(edited.pipe),
-        ends: piece?.ends ?? '',
-        // The equation no longer leads to a length that was typed over.
-        equation: piece?.length === edited.length ? piece.equation : '',
-      }),
+        pipe: barePipe(edited.pipe),
+        ends: worked?.ends ?? '',
+        equation: worked?.length === edited.length ? worked.equation : '',
+      });
+    },
     onClose,
   );
   const title = piece ? `Piece #${piece.number}` : 'Type a piece';
@@ -97,7 +98,7 @@ export function PieceSheet({ opened, onClose }: { opened: Piece | null; onClose(
           <RowButton
             testID="piece-pipe"
             icon="forward"
-            title={pipeTitle(pipeOf(draft.pipe), display)}
+            title={pipeTitle(barePipe(draft.pipe), display)}
             onPress={picking.open}
           />
           <NameField

@@ -13,20 +13,23 @@ const LEAST_WIDTH = 300;
 
 interface Props {
   draw: Draw;
+  testID?: string;
   height?: number;
+  /** The height that it takes at the least, if it can be drawn in less than a diagram usually needs. */
+  least?: number;
   /** The numbers have moved on from what `draw` shows. */
   outdated?: boolean;
 }
 
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
-export function Diagram({ draw, height, outdated }: Props) {
+export function Diagram({ draw, outdated, ...rest }: Props) {
   // The cards paint first, and the drawing in the frame after.
   const drawn = useAfterPaint(draw);
   const wasOutdated = useAfterPaint(outdated);
-  return <FittedPicture draw={drawn} height={height} outdated={outdated || wasOutdated} />;
+  return <FittedPicture {...rest} draw={drawn} outdated={outdated || wasOutdated} />;
 }
 
-function FittedPicture({ draw, height, outdated }: Props) {
+function FittedPicture({ draw, testID = 'diagram', height, least, outdated }: Props) {
   const { textScale } = useMetrics();
   const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
 
@@ -34,16 +37,16 @@ function FittedPicture({ draw, height, outdated }: Props) {
   const forText = Math.min(textScale, room.width / LEAST_WIDTH, room.height / SIZE.diagram);
   const zoom = Math.max(1, forSpace, forText);
   const frame = { width: Math.max(LEAST_WIDTH, room.width / zoom), height: room.height / zoom };
-  const drawing = room.height >= SIZE.diagram - 1 ? draw(frame) : null;
+  const drawing = room.height >= (least ?? SIZE.diagram) - 1 ? draw(frame) : null;
 
   return (
     <View
-      style={height ? { height } : styles.rest}
+      style={height ? { height } : [styles.rest, { minHeight: least }]}
       onLayout={({ nativeEvent: { layout } }) =>
         setRoom({ width: layout.width, height: layout.height })
       }
     >
-      {drawing && <Picture testID="diagram" drawing={drawing} frame={frame} unlabeled={outdated} />}
+      {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}
     </View>
   );
 }

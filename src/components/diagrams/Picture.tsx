@@ -17,7 +17,8 @@ export function Picture({
   frame,
   unlabeled,
 }: {
-  testID: string;
+  /** Without one it is a decoration, and goes unspoken. */
+  testID?: string;
   drawing: Drawing;
   frame: Frame;
   /** Leaves out all but the letters. */
@@ -27,7 +28,8 @@ export function Picture({
   const { fontFamily, fontSize } = TYPE.tag;
   return (
     <View
-      accessible
+      accessible={Boolean(testID)}
+      aria-hidden={!testID}
       testID={testID}
       role="img"
       aria-label={unlabeled ? 'Diagram, to be redrawn' : spoken(drawing.description)}

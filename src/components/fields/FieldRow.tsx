@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppStates } from '../../contexts/StoreContext';
@@ -7,7 +7,7 @@ import { Message } from '../content/Message';
 import { Row } from '../controls/Row';
 import { KeypadField } from './KeypadField';
 
-const BUTTON_WIDTH = 110;
+const BUTTON_WIDTH = 76;
 
 /** The share of a row that an open field takes from the one beside it. */
 const OPEN_SHARE = 0.6;
@@ -30,7 +30,8 @@ export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren
     const index = openAmong(fields, state);
     return { open: index, sum: index >= 0 && isSumming(state) };
   });
-  const shared = controlsWidth - (children ? BUTTON_WIDTH : 0) - gap * (fields.length - 1);
+  const shared =
+    controlsWidth - Children.count(children) * BUTTON_WIDTH - gap * (fields.length - 1);
   const widthOf = (i: number) => {
     if (sum) return controlsWidth;
     if (open < 0 || fields.length === 1) return shared / fields.length;

@@ -1,18 +1,18 @@
 import { useForm } from '../../hooks/useForm';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
-import type { FittingDraft, Joint, MyFitting } from '../../services/catalog';
+import { GAP_NAME, OWN_JOINTS, type FittingDraft, type MyFitting } from '../../services/catalog';
 import { Text } from '../content/Text';
-import { TitledChoices, type Choice } from '../controls/Choices';
+import { TitledChoices } from '../controls/Choices';
 import { NameField } from '../fields/NameField';
 import { ConfirmPage } from '../sheets/ConfirmPage';
 import { FormPage } from '../sheets/FormPage';
 
-const JOINT_CHOICES: Choice<Joint>[] = [
-  { value: 'other', text: 'None', testID: 'joint-other' },
-  { value: 'butt-weld', text: 'Root gap', testID: 'joint-butt-weld' },
-  { value: 'socket-weld', text: 'Socket gap', testID: 'joint-socket-weld' },
-];
+const JOINT_CHOICES = OWN_JOINTS.map((value) => ({
+  value,
+  text: value === 'other' ? 'None' : GAP_NAME[value],
+  testID: `joint-${value}`,
+}));
 
 interface Props {
   initial: FittingDraft;
@@ -31,7 +31,7 @@ export function FittingForm({ initial, onSaved, onBack }: Props) {
     return (
       <ConfirmPage
         question="Delete this fitting?"
-        consequence={`“${initial.name}” goes from My fittings and from the offsets that use it. Lengths already on the Cut tab or the cut list stay.`}
+        consequence={`“${initial.name}” goes from My fittings and from the offsets and ends that use it. Pieces already on the cut list stay.`}
         action="Delete"
         onCancel={deleting.close}
         onConfirm={() => {
@@ -53,6 +53,13 @@ export function FittingForm({ initial, onSaved, onBack }: Props) {
           inches: draft.takeout,
           onChange: (takeout) => change({ takeout }),
         },
+        {
+          id: 'depth',
+          label: 'Socket depth',
+          placeholder: 'Optional',
+          inches: draft.depth,
+          onChange: (depth) => change({ depth }),
+        },
       ]}
       onCancel={onBack}
       onDelete={id === undefined ? undefined : deleting.open}
@@ -62,7 +69,8 @@ export function FittingForm({ initial, onSaved, onBack }: Props) {
       </Text>
       <NameField label="Name" value={draft.name} onChange={(name) => change({ name })} />
       <TitledChoices
-        label="Weld gap at this fitting"
+        look="dense"
+        label="Gap at this fitting"
         choices={JOINT_CHOICES}
         value={draft.joint}
         onChange={(joint) => change({ joint })}

@@ -5,7 +5,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { formatLength } from '../../services/calc';
-import type { FittingDraft, MyFitting } from '../../services/catalog';
+import { findFittings, type FittingDraft, type MyFitting } from '../../services/catalog';
 import { LongList } from '../content/LongList';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
@@ -17,21 +17,33 @@ import { TextField } from '../fields/TextField';
 import { SheetPage } from '../sheets/SheetPage';
 import { FittingForm } from './FittingForm';
 
-const BLANK: FittingDraft = { name: '', takeout: null, joint: 'other' };
+const BLANK: FittingDraft = { name: '', takeout: null, depth: null, joint: 'other' };
 
 /** A list longer than this gets a search field. */
 const SHORT_LIST = 8;
 
 interface Props {
   /** What a new fitting starts as. */
-  template?: FittingDraft;
+  template?: Partial<FittingDraft>;
+  /** What a pick is for, and the fitting that serves there now. */
+  purpose?: string;
+  inUse?: number;
+  onUnassign?(): void;
   /** Takes a tapped or newly measured fitting. Without it, a tap edits. */
   onPick?(fitting: MyFitting): void;
   onBack(): void;
 }
 
 /** The user's fittings as a sheet page, and the form for one of them. */
-export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
+export function MyFittingsPages({
+  template: given,
+  purpose,
+  inUse,
+  onUnassign,
+  onPick,
+  onBack,
+}: Props) {
+  const template = { ...BLANK, ...given };
   const display = useDisplay();
   const { saved } = useMyFittings();
   const troubled = useAppState((state) => state.trouble.fittings !== undefined);
@@ -47,10 +59,14 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
     );
   }
 
-  const wanted = search.trim().toLowerCase();
-  const found = saved.filter(({ name }) => name.toLowerCase().includes(wanted));
+  const found = findFittings(saved, search);
   const header = (
     <View style={styles.header}>
+      {purpose ? (
+        <Text testID="fittings-purpose" variant="label">
+          {purpose}
+        </Text>
+      ) : null}
       <TroubleNotice record="fittings" />
       {(saved.length > SHORT_LIST || search !== '') && (
         <Row>
@@ -65,9 +81,9 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
       {found.length === 0 && !troubled && (
         <Panel>
           <Text>
-            {wanted
+            {search
               ? 'No fitting has that in its name.'
-              : 'Copper, press, grooved and no-hub fittings and valves differ by maker. Measure one once, name it, and it is here for every job.'}
+              : 'For a fitting that is not listed, or differs from the table: measure it once, name it, and it is here for every job.'}
           </Text>
         </Panel>
       )}
@@ -86,7 +102,8 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
             look="item"
             testID={`my-fitting-${item.id}`}
             title={item.name}
-            detail={`Takeout ${formatLength(item.takeout, display)}${item.joint === 'other' ? '' : ` · ${item.joint}`}`}
+            icon={item.id === inUse ? 'check' : undefined}
+            detail={`${item.id === inUse ? 'In use · ' : ''}Takeout ${formatLength(item.takeout, display)}${item.joint === 'other' ? '' : ` · ${item.joint}`}`}
             onPress={() => (onPick ?? setEditing)(item)}
           />
           <Button
@@ -103,6 +120,10 @@ export function MyFittingsPages({ template = BLANK, onPick, onBack }: Props) {
   return (
     <SheetPage
       title="My fittings"
+      actions={
+        inUse !== undefined &&
+        onUnassign && <Button testID="unassign" label="Unassign" onPress={onUnassign} />
+      }
       list={list}
       buttons={
         <>

@@ -1,11 +1,10 @@
-import { useAppState, useAppStates } from '../../contexts/StoreContext';
-import { useOpen } from '../../hooks/useOpen';
+import { useAppStates } from '../../contexts/StoreContext';
 import type { OffsetCalculator } from '../../services/calculators';
 import { fitUpName } from '../../services/catalog';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { PipeButton } from '../pipe/PipeButton';
-import { MathSheet } from './MathSheet';
+import { MathButton } from '../results/MathButton';
 
 interface Props {
   offset: OffsetCalculator;
@@ -19,7 +18,7 @@ export function PipeRow({ offset, onMarkElbow }: Props) {
     return {
       angleDeg: worked.angleDeg,
       fitUp: pipe && fitUpName(pipe, end, state.settings),
-      isCutElbow: end?.fitting.kind === 'cut-elbow',
+      isCutElbow: end?.parts[0]?.part.kind === 'cut-elbow',
     };
   });
   return (
@@ -33,25 +32,7 @@ export function PipeRow({ offset, onMarkElbow }: Props) {
           onPress={() => onMarkElbow(angleDeg)}
         />
       )}
-      {fitUp !== null && <MathButton offset={offset} />}
+      {fitUp !== null && <MathButton worked={offset.worked} />}
     </Row>
-  );
-}
-
-function MathButton({ offset }: Pick<Props, 'offset'>) {
-  const math = useOpen();
-  const hasCut = useAppState((state) => offset.worked(state).cut.status === 'ok');
-  return (
-    <>
-      <Button
-        testID="show-equation"
-        variant="tag"
-        text="Math"
-        label="Math for the cut length"
-        disabled={!hasCut}
-        onPress={math.open}
-      />
-      {math.isOpen && <MathSheet offset={offset} onClose={math.close} />}
-    </>
   );
 }

@@ -4,7 +4,6 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useTravelLink } from '../../hooks/useTravelLink';
 import { formatLength } from '../../services/calc';
 import { OFFSET_TITLE, type OffsetTab } from '../../services/solvers';
-import { SPACE } from '../../services/theme';
 import { Button } from '../controls/Button';
 
 export function TravelLink({ source }: { source: OffsetTab }) {
@@ -18,12 +17,13 @@ export function TravelLink({ source }: { source: OffsetTab }) {
       testID={`use-${source}`}
       variant="tag"
       kind={stale && travel !== null ? 'primary' : 'plain'}
-      label={stale ? `${title} changed.\n${update}` : `Use ${title} travel`}
+      text={stale ? `${title}\nchanged` : `Use\n${title}`}
+      label={stale ? `${title} changed. ${update}` : `Use ${title} travel`}
       disabled={travel === null}
       onPress={carry}
-      style={styles.half}
+      style={styles.link}
     />
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({ link: { minWidth: 64, paddingHorizontal: 2 } });

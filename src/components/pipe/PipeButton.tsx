@@ -1,8 +1,6 @@
-import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
-import { usePipe } from '../../hooks/usePipe';
-import { pipeName } from '../../services/catalog';
-import { RowButton } from '../controls/RowButton';
+import { usePipeChoice } from '../../hooks/usePipe';
+import { PipeName } from './PipeName';
 import { PipeSheet } from './PipeSheet';
 
 interface Props {
@@ -12,21 +10,12 @@ interface Props {
   angleDeg?: number | null;
 }
 
-/** Names the shared pipe, or invites one, and opens the sheet that picks it. */
+/** Names the shared pipe, and opens the sheet that picks it. */
 export function PipeButton({ detail, angleDeg = null }: Props) {
-  const display = useDisplay();
-  const pipe = usePipe();
   const sheet = useOpen();
   return (
     <>
-      <RowButton
-        grow
-        testID="pipe"
-        icon="expand"
-        title={pipe ? pipeName(pipe, display) : 'Choose your pipe'}
-        detail={detail}
-        onPress={sheet.open}
-      />
+      <PipeName testID="pipe" pipe={usePipeChoice()} detail={detail} onPress={sheet.open} />
       {sheet.isOpen && <PipeSheet angleDeg={angleDeg} onClose={sheet.close} />}
     </>
   );

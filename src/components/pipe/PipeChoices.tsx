@@ -7,7 +7,7 @@ import {
   type Family,
   type PipePick,
 } from '../../services/catalog';
-import { TitledChoices, type Choice } from '../controls/Choices';
+import { Choices, TitledChoices, type Choice } from '../controls/Choices';
 import { familyChoices } from './choices';
 import { SizeChoices } from './SizeChoices';
 
@@ -18,18 +18,18 @@ const MORE: Choice<'more'> = {
   testID: 'family-more',
 };
 
-/** A pipe's family and size. */
-export function PipeChoices({
-  label = 'Kind of pipe',
-  value: { family, size },
-  onChange,
-}: {
-  label?: string;
+interface Props {
   value: PipePick;
+  /** A kind that does not come in the present size is given with none. */
   onChange(pipe: PipePick): void;
-}) {
+  untitled?: boolean;
+}
+
+/** A pipe's family and size. */
+export function PipeChoices({ value: { family, size }, onChange, untitled }: Props) {
   const [showAll, setShowAll] = useState(!LISTED_FAMILIES.includes(family));
   const families = showAll ? familyChoices(FAMILIES) : [...familyChoices(LISTED_FAMILIES), MORE];
+  const Kinds = untitled ? Choices : TitledChoices;
 
   const chooseFamily = (next: Family | 'more') => {
     if (next === 'more') return setShowAll(true);
@@ -38,14 +38,15 @@ export function PipeChoices({
 
   return (
     <>
-      <TitledChoices<Family | 'more'>
-        look="grid"
-        label={label}
+      <Kinds<Family | 'more'>
+        look="dense"
+        label="Kind of pipe"
         choices={families}
         value={family}
         onChange={chooseFamily}
       />
       <SizeChoices
+        untitled={untitled}
         label="Pipe size"
         idPrefix="size"
         sizes={sizesOf(family)}

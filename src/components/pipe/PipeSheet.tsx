@@ -3,24 +3,11 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipe, usePipeChoice } from '../../hooks/usePipe';
-import {
-  catalogElbow,
-  describeEnd,
-  FAMILY,
-  ninetiesOf,
-  noFittingAt,
-  offsetEnd,
-  slotOf,
-} from '../../services/catalog';
-import { Section } from '../content/Section';
+import { catalogElbow, describeEnd, noFittingAt, offsetEnd, slotOf } from '../../services/catalog';
 import { Button } from '../controls/Button';
 import { StandInPages } from '../fittings/StandInPages';
-import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
-import { SheetPage } from '../sheets/SheetPage';
-import { GapChoices } from './GapChoices';
-import { NinetyChoices } from './NinetyChoices';
-import { PipeChoices } from './PipeChoices';
+import { PipePage } from './PipePage';
 
 /** Picks the shared pipe and its gap, and shows the fitting that an offset at `angleDeg` gets. */
 export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onClose(): void }) {
@@ -41,20 +28,24 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
       {mine.isOpen && slot ? (
         <StandInPages {...slot} onBack={mine.close} onChosen={onClose} />
       ) : (
-        <SheetPage
-          title="Pipe"
+        <PipePage
+          shared
+          value={choice}
+          onChange={store.choosePipe}
           summary={end ? describeEnd(end, display) : missing}
-          fields={<GapChoices joint={FAMILY[choice.family].joint} />}
+          onDone={onClose}
           buttons={
             <>
-              {slot && end?.fitting.kind === 'mine' && catalogElbow(slot.pipe, slot.angleDeg) && (
-                <Button
-                  grow
-                  testID="use-table"
-                  label="Use the table"
-                  onPress={() => standIn(slotOf(slot.pipe, slot.angleDeg), null)}
-                />
-              )}
+              {slot &&
+                end?.parts[0]?.part.kind === 'mine' &&
+                catalogElbow(slot.pipe, slot.angleDeg) && (
+                  <Button
+                    grow
+                    testID="use-table"
+                    label="Use the table"
+                    onPress={() => standIn(slotOf(slot.pipe, slot.angleDeg), null)}
+                  />
+                )}
               {angleDeg !== null && (
                 <Button
                   grow
@@ -64,17 +55,9 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
                   onPress={mine.open}
                 />
               )}
-              <DoneButton onPress={onClose} />
             </>
           }
-        >
-          <PipeChoices value={choice} onChange={store.choosePipe} />
-          {pipe && ninetiesOf(pipe).length > 1 && (
-            <Section minor title="Which 90">
-              <NinetyChoices pipe={pipe} />
-            </Section>
-          )}
-        </SheetPage>
+        />
       )}
     </Sheet>
   );

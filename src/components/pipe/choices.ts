@@ -1,11 +1,11 @@
 import { formatFine, MM_PER_INCH, type Display } from '../../services/calc';
-import { FAMILY, fittingName, type Family, type FittingCode } from '../../services/catalog';
+import { FAMILY, type Family, type Rating } from '../../services/catalog';
 
 export const familyChoices = (families: Family[]) =>
   families.map((value) => ({ value, text: FAMILY[value].label, testID: `family-${value}` }));
 
-export const fittingChoices = <Code extends FittingCode>(codes: Code[]) =>
-  codes.map((value) => ({ value, text: fittingName(value), testID: `fitting-${value}` }));
+export const ratingChoices = (ratings: readonly Rating[]) =>
+  ratings.map((value) => ({ value, text: `Class ${value}`, testID: `class-${value}` }));
 
 /** The usual root gaps, which are also the usual kerfs. */
 export const gapPresets = ({ lengths }: Display) =>

@@ -1,27 +1,27 @@
 import { useAppState } from '../../contexts/StoreContext';
 import { useForm } from '../../hooks/useForm';
 import { useRecent } from '../../hooks/useRecent';
+import { describeCalculation } from '../../services/recent';
 import type { RecentItem } from '../../services/records';
 import { CheckRow } from '../controls/CheckRow';
 import { NameField } from '../fields/NameField';
 import { FormPage } from '../sheets/FormPage';
 import { Sheet } from '../sheets/Sheet';
 
-const TITLE = 'Keep it';
-
 /** Names and pins a row of Recent, or deletes it. */
 export function RecentSheet({ opened, onClose }: { opened: RecentItem; onClose(): void }) {
   const recent = useRecent();
   const item =
     useAppState((state) => state.recent.items.find(({ id }) => id === opened.id)) ?? opened;
+  const title = useAppState((state) => describeCalculation(state, item).answer);
   const { draft, change, page } = useForm(item, recent.label, onClose);
   // What is worth a name is worth keeping.
   const rename = (name: string) => change(draft.name ? { name } : { name, pinned: true });
   return (
-    <Sheet label={TITLE} onClose={onClose}>
+    <Sheet label={title} onClose={onClose}>
       <FormPage
         {...page}
-        title={TITLE}
+        title={title}
         onCancel={onClose}
         onDelete={() => {
           recent.remove(item);

@@ -4,8 +4,8 @@ import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
-import { answerOf, formatLength, reasonOf, type Cut, type Result } from '../../services/calc';
-import { pieceFrom, type CutOrigin } from '../../services/solvers';
+import { answerOf, formatLength } from '../../services/calc';
+import { pieceFrom, type WorkedPiece } from '../../services/solvers';
 import type { AppState, Select } from '../../services/store';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
@@ -15,22 +15,23 @@ import { LengthCard } from './LengthCard';
 import { useCardStyles } from './ResultCard';
 
 /** The length to cut, with Add to list beside it: yellow, or red when the fittings leave no pipe. */
-export function CutCard({ worked }: { worked: Select<CutOrigin & { cut: Result<Cut> }> }) {
+export function CutCard({ worked }: { worked: Select<WorkedPiece> }) {
   const size = useCardSize();
   const store = useAppStore();
   const { add } = useCutList();
   const beside = size.width - SIZE.target - SPACE.xs;
   const length = (state: AppState) => answerOf(worked(state).cut)?.length;
-  const { reason, hasCut, tooLong } = useAppStates((state) => {
+  const { reason, hint, hasCut, tooLong } = useAppStates((state) => {
+    const { cut } = worked(state);
     const inches = length(state);
     const main = inches === undefined ? '' : formatLength(inches, state.settings);
     return {
-      reason: reasonOf(worked(state).cut),
+      ...(cut.status === 'invalid' && cut),
       hasCut: main !== '',
       tooLong: textWidth(main, 'result') > beside - 2 * PADDING,
     };
   });
-  if (reason) return <NoPipeLeft reason={reason} />;
+  if (reason) return <NoPipeLeft reason={reason} hint={hint} />;
 
   const addToList = () => {
     const state = store.shown();
@@ -47,10 +48,10 @@ export function CutCard({ worked }: { worked: Select<CutOrigin & { cut: Result<C
   );
 }
 
-function NoPipeLeft({ reason }: { reason: string }) {
+function NoPipeLeft({ reason, hint }: { reason: string; hint?: string }) {
   const card = useCardStyles();
   const { width, height } = useCardSize();
-  useAlert(reason);
+  useAlert(hint ? `${reason}. ${hint}` : reason);
   return (
     <View
       accessible
@@ -59,11 +60,11 @@ function NoPipeLeft({ reason }: { reason: string }) {
       style={[card.card, card[height], card.red, { width }]}
     >
       <View style={card.words}>
-        <Text variant="tag" tone="onDanger">
-          Cut Length
-        </Text>
         <Text testID="result-cut-main" variant="title" tone="onDanger">
           {reason}
+        </Text>
+        <Text variant="tag" tone="onDanger">
+          {hint}
         </Text>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { themed } from '../../contexts/ThemeContext';
@@ -19,7 +19,14 @@ interface Props {
   list?: ReactNode;
   /** Keypad fields. They stay put, and are all that shows above the keypad while it is up. */
   fields?: ReactNode;
+  /** The body fills the sheet, holds its own fields, and puts the rest in `AwayWhileTyping`. */
+  dense?: boolean;
   buttons: ReactNode;
+}
+
+export function AwayWhileTyping({ style, children }: ViewProps) {
+  const styles = useStyles();
+  return <View style={useTyping('sheet') ? styles.hidden : [styles.close, style]}>{children}</View>;
 }
 
 export function SheetPage({
@@ -28,6 +35,7 @@ export function SheetPage({
   summary,
   list,
   fields,
+  dense,
   buttons,
   children,
 }: PropsWithChildren<Props>) {
@@ -48,9 +56,11 @@ export function SheetPage({
           {...SCROLLING}
           tabIndex={0}
           persistentScrollbar
-          style={[fields ? styles.divided : null, typing && styles.hidden]}
-          contentContainerStyle={[styles.body, { minHeight }]}
-          onContentSizeChange={(_, height) => setMinHeight(Math.floor(height))}
+          style={[fields ? styles.divided : null, typing && !dense && styles.hidden]}
+          contentContainerStyle={
+            dense ? [styles.close, styles.filling] : [styles.body, { minHeight }]
+          }
+          onContentSizeChange={dense ? undefined : (_, height) => setMinHeight(Math.floor(height))}
         >
           {children}
         </ScrollView>
@@ -72,7 +82,9 @@ const useStyles = themed((colors) =>
     head: { alignItems: 'center' },
     title: { flex: 1, paddingHorizontal: SPACE.xs },
     summary: { paddingHorizontal: SPACE.xs },
-    body: { gap: SPACE.md, paddingBottom: SPACE.sm },
+    body: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+    close: { gap: 5 },
+    filling: { flexGrow: 1 },
     hidden: { display: 'none' },
   }),
 );

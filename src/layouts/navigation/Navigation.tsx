@@ -14,6 +14,7 @@ import { HangersScreen } from '../screens/HangersScreen';
 import { RecentScreen } from '../screens/RecentScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
+import { SizeScreen } from '../screens/reference/SizeScreen';
 import { TakeoutTablesScreen } from '../screens/reference/TakeoutTablesScreen';
 import { TapeMathScreen } from '../screens/reference/TapeMathScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -52,6 +53,7 @@ export function Navigation() {
         <Stack.Screen name="marks" component={MarksScreen} />
         <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
+        <Stack.Screen name="size" component={SizeScreen} />
         <Stack.Screen name="tapeMath" component={TapeMathScreen} />
         <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />
         {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (

@@ -1,6 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useState, type ComponentType, type PropsWithChildren } from 'react';
+import { useRoute, type NavigationState } from '@react-navigation/native';
+import {
+  Activity,
+  createContext,
+  use,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
+} from 'react';
 
 import { useAppStore } from '../../contexts/StoreContext';
 import { TABS, type TabName } from '../../services/records';
@@ -22,12 +29,17 @@ const SCREENS: Record<TabName, ComponentType> = {
   reference: ReferenceScreen,
 };
 
-/** A tab's numbers live in the store, so a hidden tab need not exist, and no key can re-render it. */
+const SelectedContext = createContext<string | undefined>(undefined);
+
+/** A visited tab stays mounted. Hidden, it follows no state, so no key re-renders it. */
 function WhileSelected({ children }: PropsWithChildren) {
   const { key } = useRoute();
-  return useNavigationState(({ routes, index }) => routes[index]?.key === key) ? children : null;
+  return <Activity mode={use(SelectedContext) === key ? 'visible' : 'hidden'}>{children}</Activity>;
 }
 
+const layout = ({ state, children }: PropsWithChildren<{ state: NavigationState }>) => (
+  <SelectedContext value={state.routes[state.index]?.key}>{children}</SelectedContext>
+);
 const screenLayout = ({ children }: PropsWithChildren) => <WhileSelected>{children}</WhileSelected>;
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
@@ -38,6 +50,7 @@ export function Tabs() {
     <Tab.Navigator
       initialRouteName={firstTab}
       backBehavior="none"
+      layout={layout}
       tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}

@@ -21,6 +21,7 @@ type PageName =
   | 'marks'
   | 'cutList'
   | 'sixteenths'
+  | 'size'
   | 'tapeMath'
   | 'takeoutTables'
   | ArticleName;

@@ -5,9 +5,5 @@ import { Page } from '../Page';
 
 export function AboutScreen() {
   const { appVersion } = useDevice();
-  return (
-    <Page title="About">
-      <Passages passages={about(appVersion)} />
-    </Page>
-  );
+  return <Page title="About" list={<Passages passages={about(appVersion)} />} />;
 }

@@ -18,3 +18,4 @@ export * from './scales';
 export * from './speech';
 export * from './stations';
 export * from './units';
+export * from './vector';

@@ -26,3 +26,7 @@ export const answerOf = <T>(result: Result<T>): T | null =>
 
 export const reasonOf = (result: Result<unknown>): string | undefined =>
   result.status === 'invalid' ? result.reason : undefined;
+
+/** Adds to a refusal how to mend it. */
+export const withHint = <T>(result: Result<T>, hint: () => string | null | undefined): Result<T> =>
+  result.status === 'invalid' ? { ...result, hint: hint() ?? undefined } : result;

@@ -30,6 +30,11 @@ export const toSixteenths = (inches: number) => roundHalfUp(inches * 16);
 export const roundAsShown = (inches: number, { lengths }: Display) =>
   lengths === 'mm' ? roundHalfUp(inches * MM_PER_INCH) / MM_PER_INCH : toSixteenths(inches) / 16;
 
+export function roundUpAsShown(inches: number, { lengths }: Display) {
+  const steps = lengths === 'mm' ? MM_PER_INCH : 16;
+  return Math.ceil(inches * steps - HAIR) / steps;
+}
+
 export const radians = (angleDeg: number) => (angleDeg * Math.PI) / 180;
 
 export const degrees = (angleRad: number) => (angleRad * 180) / Math.PI;

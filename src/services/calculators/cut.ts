@@ -1,20 +1,36 @@
-import { answerOf, formatLength } from '../calc';
-import { endName, measuredTo, pipeKey, pipeName } from '../catalog';
-import { OFFSET_TITLE, SIDES, solveCut, type Side } from '../solvers';
-import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import { answerOf, cutLength, formatLength, withHint } from '../calc';
+import { endName, faultOf, measuredTo, sound } from '../catalog';
+import {
+  adjustedEnd,
+  allowanceAt,
+  endAt,
+  fillEnd,
+  leastInWords,
+  OFFSET_TITLE,
+  SIDES,
+  type Side,
+} from '../solvers';
+import {
+  calculatorOf,
+  live,
+  patched,
+  pipeOf,
+  remembered,
+  settingOf,
+  type AppState,
+  type Field,
+} from '../store';
 import { inputField } from './inputField';
 
 const worked = remembered((state: AppState) => {
   const record = calculatorOf(state, 'cut');
-  const [pipeA, pipeB] = SIDES.map((side) => record[`end${side}`]?.pipe);
+  const ends = SIDES.map((side) => endAt(record, side, settingOf(state)));
+  const [a = null, b = null] = SIDES.map((side, i) => allowanceAt(record, side, ends[i] ?? null));
+  const cut = live(state, cutLength(record.inputs.travel, a, b));
   return {
-    cut: live(state, solveCut(record)),
-    pipe: pipeA ?? pipeB ?? pipeOf(state),
-    fittings: SIDES.map((side) => record[`end${side}`]?.fitting ?? null),
-    mismatch:
-      pipeA && pipeB && pipeKey(pipeA) !== pipeKey(pipeB)
-        ? `Check the ends: A is for ${pipeName(pipeA, state.settings)} and B for ${pipeName(pipeB, state.settings)}`
-        : null,
+    cut: withHint(cut, () => a && b && leastInWords('travel', a, b, state.settings)),
+    pipe: pipeOf(state),
+    ends,
   };
 });
 
@@ -27,22 +43,41 @@ const travel = inputField('cut', 'travel', 'Travel', {
     const { travelFrom } = calculatorOf(state, 'cut');
     return travelFrom
       ? `from ${OFFSET_TITLE[travelFrom]}`
-      : worked(state).fittings.map(measuredTo).join(' to ');
+      : worked(state).ends.map(measuredTo).join(' to ');
   },
 });
 
-const takeout = (side: Side) =>
-  inputField('cut', `takeout${side}`, `Takeout ${side}`, {
+function takeout(side: Side): Field {
+  const typed = inputField('cut', `takeout${side}`, `Takeout ${side}`, {
     round,
     origin: `end${side}`,
-    placeholder: () => 'Tap to enter. An open end is zero',
-    source(state) {
-      const record = calculatorOf(state, 'cut');
-      const filled = record[`end${side}`];
-      if (filled) return endName(filled, state.settings);
-      return record.inputs[`takeout${side}`] === null ? undefined : 'as typed, no gap';
-    },
   });
+  const endIn = (state: AppState) => worked(state).ends[SIDES.indexOf(side)] ?? null;
+  return {
+    ...typed,
+    read(state) {
+      const end = sound(endIn(state));
+      return end ? { value: end.takeout, feet: false } : typed.read(state);
+    },
+    write(state, measure, adjusted) {
+      const end = sound(endIn(state));
+      return adjusted && measure && end?.parts.length
+        ? patched(state, 'cut', fillEnd(side, adjustedEnd(end, measure.value, state.settings)))
+        : (typed.write?.(state, measure, adjusted) ?? {});
+    },
+    placeholder: (state) =>
+      endIn(state) ? 'Tap Calc to pick again' : 'Tap to enter. An open end is zero',
+    source(state) {
+      const end = endIn(state);
+      if (end) return endName(end, state.settings);
+      return typed.read(state) ? 'as typed, no gap' : undefined;
+    },
+    error(state) {
+      const end = endIn(state);
+      return end ? faultOf(end, state.settings) : undefined;
+    },
+  };
+}
 
 const takeouts = { A: takeout('A'), B: takeout('B') };
 

@@ -1,6 +1,15 @@
-import { answerOf, cutLength, formatLength, rackAdvance, reasonOf, showAngle } from '../calc';
-import { offsetEnd } from '../catalog';
-import { chosenAngle, solveOffset, type OffsetTab } from '../solvers';
+import {
+  answerOf,
+  cutLength,
+  formatLength,
+  rackAdvance,
+  reasonOf,
+  showAngle,
+  withHint,
+  type Offset,
+} from '../calc';
+import { offsetEnd, slotOf, standInFor } from '../catalog';
+import { chosenAngle, fittingAngle, leastInWords, solveOffset, type OffsetTab } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
@@ -11,11 +20,29 @@ function workOffset(state: AppState, tab: OffsetTab) {
   const result = live(state, solveOffset(record));
   const job = answerOf(result);
   const fromRun = record.angleMode === 'run';
-  const angleDeg = fromRun ? (job?.angleDeg ?? null) : answerOf(chosenAngle(record));
-  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
-  const fittings = end ? [end.fitting, end.fitting] : [];
-  const cut = cutLength(job?.travel ?? null, end, end);
-  return { job, runError: reasonOf(result), fromRun, pipe, angleDeg, end, fittings, cut };
+  const saved = state.fittings.items;
+  const angleOf = (exact: Offset) =>
+    pipe && standInFor(saved, slotOf(pipe, exact.angleDeg))
+      ? exact.angleDeg
+      : fittingAngle(exact, state.settings);
+  const angleDeg = fromRun ? job && angleOf(job) : answerOf(chosenAngle(record));
+  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, saved) : null;
+  const cut = withHint(
+    cutLength(job?.travel ?? null, end, end),
+    () =>
+      job &&
+      end &&
+      (fromRun
+        ? leastInWords('travel', end, end, state.settings)
+        : leastInWords(
+            tab === 'rolling' ? 'true offset' : 'offset',
+            end,
+            end,
+            state.settings,
+            job.offset / job.travel,
+          )),
+  );
+  return { job, runError: reasonOf(result), fromRun, pipe, angleDeg, end, ends: [end, end], cut };
 }
 
 function offsetCalculator(tab: OffsetTab, lengths: Field[]) {

@@ -1,109 +1,98 @@
-import { formatAngle, formatFine, formatLength, type Allowance, type Display } from '../calc';
-import { FAMILY, type Joint, type Pipe } from './families';
-import { describeTakeout, fittingName, tableTakeout, type FittingCode } from './fittings';
-import type { MyFitting } from './myFittings';
-import { sizeName } from './sizes';
+import type { Allowance } from '../calc';
+import { figureOf } from './dimensions';
+import { FAMILY, type Family } from './families';
+import { fitPart, type Lack } from './fit';
+import { canJoin, gapAt, type Joint, type Port } from './joints';
+import { throughPort, type Fitted, type Part, type Setting } from './part';
 
-export interface Gaps {
-  rootGap: number;
-  socketGap: number;
+/** Gaskets count. */
+export const MAX_PARTS = 8;
+
+/** A part in its place in a stack. */
+export interface Placed extends Fitted {
+  /** Its place among the parts picked. A gasket that came in by itself has none. */
+  index: number | null;
+  /** The joint on its pipe side, and the gap left there. */
+  joint: Joint;
+  gap: number;
+  /** What it takes from the length measured: all of it, or for the last part, as far as its `point`. */
+  length: number;
 }
 
-export type EndFitting =
-  /** `size` is the pipe's, except on a reducer, which goes by its large end. */
-  | ({ kind: 'table'; code: FittingCode } & Pipe)
-  | { kind: 'cut-elbow'; code: FittingCode; size: string; angleDeg: number }
-  | { kind: 'mine'; name: string; joint: Joint }
-  | { kind: 'open' };
-
-/** One end of a piece. It is a copy of the figures, so later choices leave it as it was. */
+/** One end of a piece: a stack of parts, from the pipe outward. With no parts it is open. */
 export interface End extends Allowance {
-  fitting: EndFitting;
+  family: Family;
+  parts: Placed[];
+  /** Where another part could go, if one can. */
+  open: Port | null;
+  /** The first part that cannot be worked out. The end then has no takeout. */
+  fault?: { index: number; part: Part; size: string | null; lack: Lack };
 }
 
-export const OPEN_END: End = { takeout: 0, gap: 0, fitting: { kind: 'open' } };
+function place(
+  parts: Placed[],
+  open: Port,
+  fitted: Fitted,
+  index: number | null,
+  { pipe }: Setting,
+) {
+  const before = parts.at(-1);
+  if (before) before.length += open.takeout ?? 0;
+  const joint = before && fitted.near.joint === 'other' ? open.joint : fitted.near.joint;
+  const gap = fitted.part.kind === 'fixed' ? fitted.part.gap : gapAt(joint, pipe);
+  parts.push({ ...fitted, index, joint, gap, length: fitted.near.takeout });
+}
 
-export const gapAt = (joint: Joint, { rootGap, socketGap }: Gaps) =>
-  ({ 'butt-weld': rootGap, 'socket-weld': socketGap, other: 0 })[joint];
+export function fitEnd(picked: Part[], setting: Setting): End {
+  const { family, size } = setting.pipe;
+  const parts: Placed[] = [];
+  let open: Port | null = { size, joint: FAMILY[family].joint, takeout: 0, turn: 0 };
+  let fault: End['fault'];
 
-export function tableEnd({ family, size }: Pipe, code: FittingCode, gaps: Gaps): End | null {
-  const takeout = tableTakeout({ family, size }, code);
-  if (takeout === null) return null;
+  for (const [index, part] of picked.entries()) {
+    const before = parts.at(-1);
+    const fitted: Fitted | Lack = open ? fitPart(part, open, setting) : 'joint';
+    const joins =
+      open &&
+      typeof fitted !== 'string' &&
+      (before ? canJoin(open, fitted.near) : fitted.near.joint !== 'face');
+    if (!open || typeof fitted === 'string' || !joins) {
+      fault = {
+        index,
+        part,
+        size: open?.size ?? size,
+        lack: typeof fitted === 'string' ? fitted : 'joint',
+      };
+      break;
+    }
+    const gasket = fitPart({ kind: 'gasket' }, open, setting);
+    const bare = open.joint === 'face' && before?.shape !== 'gasket' && fitted.shape !== 'gasket';
+    if (bare && typeof gasket !== 'string') place(parts, open, gasket, null, setting);
+    place(parts, open, fitted, index, setting);
+    open = throughPort(fitted) ?? null;
+  }
+
+  const [first] = parts;
+  const gap = first?.gap ?? 0;
+  const nipple =
+    size && first?.joint === 'threaded'
+      ? figureOf(`${family} CLOSE-NIPPLE`, size, 'end_to_end')
+      : null;
   return {
-    takeout,
-    gap: gapAt(FAMILY[family].joint, gaps),
-    fitting: { kind: 'table', code, family, size },
+    family,
+    parts,
+    fault,
+    open: fault ? null : open,
+    takeout: parts.reduce((sum, part, i) => sum + part.length + (i > 0 ? part.gap : 0), 0),
+    gap,
+    depth: first?.near.depth,
+    shortest: first?.part.kind === 'fixed' ? first.part.shortest : nipple?.inches,
   };
 }
 
-export const myEnd = ({ name, takeout, joint }: MyFitting, gaps: Gaps): End => ({
-  takeout,
-  gap: gapAt(joint, gaps),
-  fitting: { kind: 'mine', name, joint },
-});
+/** An end, unless it cannot be worked out. */
+export const sound = (end: End | null) => (end?.fault ? null : end);
 
-export function jointOf(fitting: EndFitting): Joint {
-  if (fitting.kind === 'table') return FAMILY[fitting.family].joint;
-  if (fitting.kind === 'mine') return fitting.joint;
-  return fitting.kind === 'cut-elbow' ? 'butt-weld' : 'other';
-}
-
-/** `1/8″ gap` or `no gap` at a weld, and nothing at a joint that never has one. */
-export function gapName(joint: Joint, gap: number, display: Display): string | null {
-  if (joint === 'other') return null;
-  return gap > 0 ? `${formatFine(gap, display)} gap` : 'no gap';
-}
-
-/** A fitting's name where the pipe is already named: `LR 45`, `30° cut from LR 90`. */
-export function shortName(fitting: EndFitting): string {
-  switch (fitting.kind) {
-    case 'table':
-      return `${fittingName(fitting.code)}${FAMILY[fitting.family].typical ? ' (typical)' : ''}`;
-    case 'cut-elbow':
-      return `${formatAngle(fitting.angleDeg)} cut from ${fittingName(fitting.code)}`;
-    case 'mine':
-      return `My fitting: ${fitting.name}`;
-    case 'open':
-      return 'Open end';
-  }
-}
-
-/** `2″ LR 90`, leaving out a size that is already `known`. */
-const sizedName = (fitting: EndFitting, display: Display, known?: string) =>
-  'size' in fitting && fitting.size !== known
-    ? `${sizeName(fitting.size, display)} ${shortName(fitting)}`
-    : shortName(fitting);
-
-/** `2″ LR 90 · 1/8″ gap`. */
-export const endName = ({ fitting, gap }: Omit<End, 'takeout'>, display: Display, known?: string) =>
-  [sizedName(fitting, display, known), gapName(jointOf(fitting), gap, display)]
-    .filter(Boolean)
-    .join(' · ');
-
-function endSource(fitting: EndFitting, display: Display): string {
-  switch (fitting.kind) {
-    case 'table':
-      return describeTakeout(fitting, fitting.code, display);
-    case 'cut-elbow':
-      return `The 90’s center to end × tan(half the angle). ${FAMILY['butt-weld'].source}.`;
-    case 'mine':
-      return 'Your own measurement.';
-    case 'open':
-      return 'Measured to the end of the pipe, so nothing comes off.';
-  }
-}
-
-/** An end's takeout, what that measures, and where the figure comes from. */
-export const describeEnd = ({ fitting, takeout }: End, display: Display) =>
-  `${sizedName(fitting, display)}: takeout ${formatLength(takeout, display)}. ${endSource(fitting, display)}`;
-
-/** The point on an end that travel is measured to. */
-export function measuredTo(fitting: EndFitting | null): string {
-  if (fitting?.kind === 'open') return 'end';
-  if (fitting?.kind !== 'table') return 'center';
-  return fitting.code === 'REDUCER'
-    ? 'reducer’s far end'
-    : fitting.code.startsWith('WN')
-      ? 'face'
-      : 'center';
-}
+/** The point on an end that the length is measured to. A typed takeout goes to a center. */
+export const measuredTo = (end: End | null) =>
+  sound(end) ? (end?.parts.at(-1)?.point ?? 'end') : 'center';

@@ -1,10 +1,7 @@
 import type { Display } from '../calc';
-import { sizeName } from './sizes';
-
-export const JOINTS = ['butt-weld', 'socket-weld', 'other'] as const;
-
-/** How an end is joined, which decides the gap left there. */
-export type Joint = (typeof JOINTS)[number];
+import { figureOf } from './dimensions';
+import type { Joint } from './joints';
+import { sizeName, steelPipe } from './sizes';
 
 interface FamilyInfo {
   /** As it reads after a size: 2″ butt-weld. */
@@ -12,13 +9,14 @@ interface FamilyInfo {
   /** Short enough for a chip. */
   label: string;
   joint: Joint;
-  /** Whether it is made up on the steel pipe of the diameter table. */
-  steel?: true;
-  threaded?: true;
+  /** What its pipe is. PVC has steel's outside diameter. */
+  pipe?: 'steel' | 'pvc' | 'copper';
   /** Where its figures come from. A family without a source has none, and is measured. */
   source?: string;
   /** Its figures differ between makers or publishers. */
   typical?: true;
+  /** It is sold in sizes that no table here lists, whose fittings are measured. */
+  anySize?: true;
 }
 
 const B16_11 = 'ASME B16.11 dimensions';
@@ -28,53 +26,76 @@ const families = {
     name: 'butt-weld',
     label: 'Butt-weld',
     joint: 'butt-weld',
-    steel: true,
+    pipe: 'steel',
     source: 'ASME B16.9 dimensions',
   },
   'socket-weld-3000': {
     name: 'socket-weld 3000',
     label: 'Socket 3000',
     joint: 'socket-weld',
-    steel: true,
+    pipe: 'steel',
     source: B16_11,
   },
   'socket-weld-6000': {
     name: 'socket-weld 6000',
     label: 'Socket 6000',
     joint: 'socket-weld',
-    steel: true,
+    pipe: 'steel',
     source: B16_11,
-  },
-  'pvc-dwv': {
-    name: 'PVC DWV',
-    label: 'PVC DWV',
-    joint: 'other',
-    source: 'Charlotte Pipe DWV dimensions',
-    typical: true,
   },
   'threaded-150': {
     name: 'threaded 150',
     label: 'Threaded 150',
-    joint: 'other',
-    steel: true,
-    threaded: true,
+    joint: 'threaded',
+    pipe: 'steel',
     source: 'ASME B16.3 dimensions',
     typical: true,
   },
   'threaded-3000': {
     name: 'threaded 3000',
     label: 'Threaded 3000',
-    joint: 'other',
-    steel: true,
-    threaded: true,
+    joint: 'threaded',
+    pipe: 'steel',
     source: B16_11,
     typical: true,
   },
-  copper: { name: 'copper', label: 'Copper', joint: 'other' },
-  press: { name: 'press', label: 'Press', joint: 'other' },
-  grooved: { name: 'grooved', label: 'Grooved', joint: 'other' },
-  'no-hub': { name: 'no-hub', label: 'No-hub', joint: 'other' },
-  'pvc-pressure': { name: 'PVC pressure', label: 'PVC pressure', joint: 'other' },
+  copper: {
+    name: 'copper',
+    label: 'Copper',
+    joint: 'socket',
+    pipe: 'copper',
+    source: 'NIBCO wrought dimensions',
+    typical: true,
+    anySize: true,
+  },
+  'pvc-dwv': {
+    name: 'PVC DWV',
+    label: 'PVC DWV',
+    joint: 'socket',
+    pipe: 'pvc',
+    source: 'Charlotte Pipe DWV dimensions',
+    typical: true,
+  },
+  'pvc-pressure': {
+    name: 'PVC pressure',
+    label: 'PVC pressure',
+    joint: 'socket',
+    pipe: 'pvc',
+    source: 'Charlotte Pipe Schedule 40 dimensions',
+    typical: true,
+    anySize: true,
+  },
+  grooved: {
+    name: 'grooved',
+    label: 'Grooved',
+    joint: 'grooved',
+    pipe: 'steel',
+    source: 'Victaulic and Gruvlok standard dimensions',
+    typical: true,
+    anySize: true,
+  },
+  press: { name: 'press', label: 'Press', joint: 'other', anySize: true },
+  'no-hub': { name: 'no-hub', label: 'No-hub', joint: 'other', anySize: true },
 } satisfies Record<string, FamilyInfo>;
 
 export type Family = keyof typeof families;
@@ -100,5 +121,12 @@ export interface PipePick {
 }
 
 /** Family and size alone, for a record that should not keep the gaps too. */
-export const barePipe = (pipe: Pipe | null): Pipe | null =>
-  pipe && { family: pipe.family, size: pipe.size };
+export const barePipe = (pick: PipePick | null): Pipe | null =>
+  pick?.size ? { family: pick.family, size: pick.size } : null;
+
+/** The outside diameter in inches, or null where none is listed. */
+export function diameterOf({ family, size }: Pipe): number | null {
+  const { pipe } = FAMILY[family];
+  if (pipe === 'copper') return figureOf('copper TUBE', size, 'od')?.inches ?? null;
+  return pipe ? steelPipe(size).od : null;
+}

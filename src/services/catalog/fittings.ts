@@ -1,91 +1,126 @@
-import { formatFine, type Display } from '../calc';
-import { FAMILY, type Family, type Pipe, type PipePick } from './families';
-import dimensions from './fittings.json';
+import { figureOf, sizesListed } from './dimensions';
+import { FAMILY, type Family, type Pipe } from './families';
+import type { Port } from './joints';
+import { FITTING, FITTING_CODES, type FittingCode } from './kinds';
+import type { Fitted, FittingPart, TeePort } from './part';
 import { SIZES, steelPipe } from './sizes';
 
-interface FittingInfo {
-  code: string;
-  name: string;
-  /** What the table's figure measures, where that is not the family's usual dimension. */
-  dimension?: string;
-  source?: string;
+const FROM_CENTER = ['center_to_end', 'center_to_socket_bottom'];
+const WHOLE_LENGTH = ['face_to_weld_end', 'length', 'end_to_end', 'laying_length', 'pipe_end_gap'];
+
+/** How many thread make-ups a threaded fitting's dimension takes in. */
+const MAKEUPS: Record<string, number> = { center_to_end: 1, end_to_end: 2 };
+
+const isLarger = (a: string, b: string) => SIZES.indexOf(a) > SIZES.indexOf(b);
+
+export const portOf = ({ code, port }: FittingPart): TeePort =>
+  port ?? (FITTING[code].flows ? 'branch' : 'run');
+
+/** A part's sizes as the trade gives them: a tee's run and then its branch, or a reducer's larger end first. */
+export function sizesOfPart(part: FittingPart, size: string): string[] {
+  const { other = size } = part;
+  if (other === size) return [size];
+  const otherFirst =
+    FITTING[part.code].shape === 'tee' ? portOf(part) === 'branch' : isLarger(other, size);
+  return otherFirst ? [other, size] : [size, other];
 }
 
-const FLANGE = {
-  dimension: 'Face to weld end, raised face included, no gasket',
-  source: 'ASME B16.5 dimensions',
-};
-
-const FITTINGS = [
-  { code: 'LR90', name: 'LR 90' },
-  { code: 'SR90', name: 'SR 90' },
-  { code: 'LR45', name: 'LR 45' },
-  { code: 'LR90-older', name: 'LR 90 older' },
-  { code: 'LR45-older', name: 'LR 45 older' },
-  { code: '90', name: '90° elbow' },
-  { code: '90-long-sweep', name: 'Long sweep 90' },
-  { code: '45', name: '45° elbow' },
-  { code: '22.5', name: '22½° elbow' },
-  { code: 'TEE', name: 'Tee' },
-  { code: 'REDUCER', name: 'Reducer', dimension: 'End to end, by the large end' },
-  { code: 'WN150', name: 'WN150 flange', ...FLANGE },
-  { code: 'WN300', name: 'WN300 flange', ...FLANGE },
-] as const satisfies FittingInfo[];
-
-export type FittingCode = (typeof FITTINGS)[number]['code'];
-export const FITTING_CODES = FITTINGS.map((fitting) => fitting.code);
-
-const FITTING = Object.fromEntries<FittingInfo>(
-  FITTINGS.map((fitting) => [fitting.code, fitting]),
-) as Record<FittingCode, FittingInfo>;
-
-/** Family, then fitting, then nominal size, to a dimension in inches. */
-const DIMENSIONS: Partial<Record<Family, Partial<Record<FittingCode, Record<string, number>>>>> =
-  dimensions;
-
-export const fittingName = (code: FittingCode) => FITTING[code].name;
-
-/** The table's takeout in inches, or null where it has no figure. No rule ever fills a blank. */
-export function tableTakeout({ family, size }: Pipe, code: FittingCode): number | null {
-  const dimension = DIMENSIONS[family]?.[code]?.[size];
-  const makeup = FAMILY[family].threaded ? steelPipe(size).threadMakeup : 0;
-  return dimension === undefined || makeup === undefined ? null : dimension - makeup;
+function takeoutAt({ family, size }: Pipe, part: FittingPart, port: TeePort) {
+  const figure = figureOf(
+    `${family} ${part.code}`,
+    sizesOfPart(part, size).join('x'),
+    ...FROM_CENTER.map((dimension) => `${port}_${dimension}`),
+    ...FROM_CENTER,
+    ...WHOLE_LENGTH,
+  );
+  const makeup = FAMILY[family].joint === 'threaded' ? steelPipe(size).threadMakeup : 0;
+  if (!figure || makeup === undefined) return null;
+  return { ...figure, inches: figure.inches - makeup * (MAKEUPS[figure.dimension] ?? 0) };
 }
+
+/** A tee's other two ports, and how far the line turns into each. */
+function waysOut(port: TeePort, angle: number, flows?: true): [TeePort, number][] {
+  if (port === 'branch')
+    return [
+      [flows ? 'downstream' : 'run', angle],
+      [flows ? 'upstream' : 'run', angle - 180],
+    ];
+  const opposite = { run: 'run', upstream: 'downstream', downstream: 'upstream' } as const;
+  return [
+    [opposite[port], 0],
+    ['branch', port === 'upstream' ? 180 - angle : angle],
+  ];
+}
+
+/** A listed fitting on this pipe, or null where the table has no figure for it. */
+export function fitFromTable(pipe: Pipe, part: FittingPart): Fitted | null {
+  const { family, size } = pipe;
+  const { shape, angle = 0, flows, rating = part.rating ?? 150 } = FITTING[part.code];
+  const figure = takeoutAt(pipe, part, portOf(part));
+  if (!figure) return null;
+
+  const depth = (
+    figureOf(`${family} ${part.code}`, size, 'socket_depth') ??
+    figureOf(`${family} SOCKET`, size, 'socket_depth', 'socket_depth_min')
+  )?.inches;
+  const isHalved = shape === 'coupling' || shape === 'union';
+  const near = {
+    size,
+    joint: FAMILY[family].joint,
+    takeout: figure.inches / (isHalved ? 2 : 1),
+    turn: 0,
+    depth,
+  };
+  const fitted = (point: Fitted['point'], ...others: Partial<Port>[]): Fitted => ({
+    part,
+    shape,
+    near,
+    point,
+    others: others.map((port) => ({ ...near, ...port })),
+    figure: { dimension: figure.dimension, typical: FAMILY[family].typical ?? figure.oneSource },
+  });
+
+  switch (shape) {
+    case 'tee':
+      return fitted(
+        'center',
+        ...waysOut(portOf(part), angle, flows).map(([port, turn]) => ({
+          turn,
+          size: (port === 'branch') === (portOf(part) === 'branch') ? size : (part.other ?? size),
+          takeout: takeoutAt(pipe, part, port)?.inches ?? null,
+        })),
+      );
+    case 'reducer':
+      return fitted('far end', { size: part.other, takeout: 0 });
+    case 'cap':
+      return fitted('far end');
+    case 'weld-neck':
+    case 'stub-end':
+      return fitted('face', { joint: 'face', rating, takeout: 0 });
+    default:
+      return fitted('center', { turn: angle });
+  }
+}
+
+/** The takeout of a fitting of one size, in inches, or null where none is listed. */
+export const tableTakeout = (pipe: Pipe, code: FittingCode) =>
+  fitFromTable(pipe, { kind: 'fitting', code })?.near.takeout ?? null;
+
+/** The sizes that a fitting is listed in, smallest first. A reducing one has two. */
+export const listingsOf = (family: Family, code: FittingCode) =>
+  sizesListed(`${family} ${code}`)
+    .map((sizes) => sizes.split('x'))
+    .sort(
+      ([a = '', a2 = a], [b = '', b2 = b]) =>
+        SIZES.indexOf(a) - SIZES.indexOf(b) || SIZES.indexOf(b2) - SIZES.indexOf(a2),
+    );
 
 export const fittingsOf = (family: Family) =>
-  FITTING_CODES.filter((code) => DIMENSIONS[family]?.[code]);
+  FITTING_CODES.filter((code) => sizesListed(`${family} ${code}`).length > 0);
 
-/** The fittings to choose from: those listed in the size, or before there is one, the usual patterns. */
-export const fittingsOffered = ({ family, size }: PipePick) =>
-  fittingsOf(family).filter((code) =>
-    size && code !== 'REDUCER'
-      ? tableTakeout({ family, size }, code) !== null
-      : !code.endsWith('-older'),
+export const sizesOf = (family: Family) =>
+  SIZES.filter(
+    (size) =>
+      FAMILY[family].anySize ??
+      fittingsOf(family).some((code) => sizesListed(`${family} ${code}`).includes(size)),
   );
-
-/** What the large end of a reducer on this size of pipe can be. */
-export const reducerSizes = (size: string) =>
-  SIZES.slice(SIZES.indexOf(size)).filter((large) => DIMENSIONS['butt-weld']?.REDUCER?.[large]);
-
-/** The sizes that a family has figures for. A measured family comes in any size. */
-export function sizesOf(family: Family): string[] {
-  const codes = fittingsOf(family);
-  if (codes.length === 0) return SIZES;
-  return SIZES.filter((size) =>
-    codes.some((code) => tableTakeout({ family, size }, code) !== null),
-  );
-}
-
-/** What a takeout measures and where the figure comes from. */
-export function describeTakeout(
-  { family, size }: { family: Family; size?: string },
-  code: FittingCode,
-  display: Display,
-): string {
-  const { threaded, joint, source, typical } = FAMILY[family];
-  const makeup = size && steelPipe(size).threadMakeup;
-  const lessMakeup = `Center to end less ${makeup ? `${formatFine(makeup, display)} ` : ''}thread make-up`;
-  const plain = joint === 'butt-weld' ? 'Center to end' : 'Center to socket bottom';
-  const dimension = FITTING[code].dimension ?? (threaded ? lessMakeup : plain);
-  return `${dimension}. ${FITTING[code].source ?? source}${typical ? ', typical' : ''}.`;
-}

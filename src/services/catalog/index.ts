@@ -1,7 +1,14 @@
 export * from './ends';
 export * from './families';
+export { fitAlone } from './fit';
 export * from './fittings';
+export * from './flanges';
+export * from './joints';
+export * from './kinds';
 export * from './myFittings';
 export * from './offsetFitting';
+export * from './part';
 export * from './rules';
 export * from './sizes';
+export * from './stack';
+export * from './wording';

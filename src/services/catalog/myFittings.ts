@@ -1,5 +1,6 @@
 import { invalid, ok, type Result } from '../calc';
-import { pipeKey, type Joint, type Pipe } from './families';
+import type { Pipe } from './families';
+import type { OwnJoint } from './joints';
 
 export const MAX_FITTINGS = 500;
 export const MAX_NAME = 60;
@@ -9,17 +10,25 @@ export interface MyFitting {
   id: number;
   name: string;
   takeout: number;
-  joint: Joint;
+  joint: OwnJoint;
+  /** How far pipe goes into its socket, where it has one. */
+  depth: number | null;
   /** The offsets that use it in place of the table, each a `slotOf` a pipe and an angle. */
   standsIn: string[];
 }
 
-export type FittingDraft = Pick<MyFitting, 'name' | 'joint'> & {
+export interface MyFittings {
+  items: MyFitting[];
+  /** No id is given out twice, or an end that held a deleted fitting would take up a new one. */
+  nextId: number;
+}
+
+export type FittingDraft = Pick<MyFitting, 'name' | 'joint' | 'depth'> & {
   id?: number;
   takeout: number | null;
 };
 
-export const slotOf = (pipe: Pipe, angleDeg: number) => `${pipeKey(pipe)}|${angleDeg}`;
+export const slotOf = ({ family, size }: Pipe, angleDeg: number) => `${family}|${size}|${angleDeg}`;
 
 /** A name on one line, or the reason that it is too long. */
 export function cleanName(text: string): Result<string> {
@@ -29,8 +38,42 @@ export function cleanName(text: string): Result<string> {
     : invalid(`Name must be at most ${MAX_NAME} characters. This one has ${name.length}`);
 }
 
+/** A name's words, however its case, inch marks and fractions were typed. */
+const wordsOf = (name: string) =>
+  name
+    .replace(/(\d)([¼-¾⅛-⅞])/g, '$1-$2')
+    .replace(/["'”“″’′]/g, ' ')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/⁄/g, '/')
+    .replace(/(\d) (\d+\/)/g, '$1-$2')
+    .replace(/(\d) ?in(?:ch)?\b\.?|[°,]/g, '$1 ')
+    .split(' ')
+    .filter(Boolean);
+
+export const isSameName = (a: string, b: string) => wordsOf(a).join(' ') === wordsOf(b).join(' ');
+
+/** The fittings whose names have every word of `search`, those with the very words first. */
+export function findFittings(saved: MyFitting[], search: string): MyFitting[] {
+  const wanted = wordsOf(search);
+  if (wanted.length === 0) return saved;
+  const having = (has: (word: string, part: string) => boolean) =>
+    saved.filter(({ name }) =>
+      wanted.every((part) => wordsOf(name).some((word) => has(word, part))),
+    );
+  return [
+    ...new Set([
+      ...having((word, part) => word === part),
+      ...having((word, part) => word.includes(part)),
+    ]),
+  ];
+}
+
 /** Checks a new or edited fitting and gives it an id. */
-export function checkFitting(saved: MyFitting[], draft: FittingDraft): Result<MyFitting> {
+export function checkFitting(
+  { items: saved, nextId }: MyFittings,
+  draft: FittingDraft,
+): Result<MyFitting> {
   const before = saved.find((fitting) => fitting.id === draft.id);
   if (!before && saved.length >= MAX_FITTINGS) {
     return invalid(`My fittings is full at ${MAX_FITTINGS}. Delete one to add another`);
@@ -38,20 +81,28 @@ export function checkFitting(saved: MyFitting[], draft: FittingDraft): Result<My
   const name = cleanName(draft.name);
   if (name.status !== 'ok') return name;
   if (!name.value) return invalid('Give the fitting a name');
+  if (
+    name.value !== before?.name &&
+    saved.some((other) => other !== before && isSameName(other.name, name.value))
+  )
+    return invalid(`You already have a fitting named “${name.value}”`);
   if (draft.takeout === null) return invalid('Enter the takeout you measured');
   return ok({
-    id: before?.id ?? Math.max(0, ...saved.map((fitting) => fitting.id)) + 1,
+    id: before?.id ?? nextId,
     name: name.value,
     takeout: draft.takeout,
     joint: draft.joint,
+    depth: draft.depth,
     standsIn: before?.standsIn ?? [],
   });
 }
 
-export const withFitting = (saved: MyFitting[], fitting: MyFitting) =>
-  saved.some(({ id }) => id === fitting.id)
-    ? saved.map((other) => (other.id === fitting.id ? fitting : other))
-    : [fitting, ...saved];
+export const withFitting = ({ items, nextId }: MyFittings, fitting: MyFitting): MyFittings => ({
+  nextId: Math.max(nextId, fitting.id + 1),
+  items: items.some(({ id }) => id === fitting.id)
+    ? items.map((other) => (other.id === fitting.id ? fitting : other))
+    : [fitting, ...items],
+});
 
 /** Gives a slot to one fitting, or with a null id back to the table. */
 export const withStandIn = (saved: MyFitting[], slot: string, id: number | null) =>

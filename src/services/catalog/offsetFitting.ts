@@ -1,11 +1,23 @@
-import { elbowTakeout, formatAngle, type Display } from '../calc';
-import { gapAt, gapName, jointOf, myEnd, shortName, tableEnd, type End, type Gaps } from './ends';
+import { formatAngle, type Display } from '../calc';
+import { fitEnd, type End } from './ends';
 import { FAMILY, pipeName, type Pipe } from './families';
-import { tableTakeout, type FittingCode } from './fittings';
+import { tableTakeout } from './fittings';
+import { gapAt, type Gaps } from './joints';
+import { FITTING, FITTING_CODES } from './kinds';
 import { slotOf, standInFor, type MyFitting } from './myFittings';
+import type { Part } from './part';
+import { endName, gapName } from './wording';
 
 /** The patterns that a 90 comes in, each family's usual one first. */
-export const NINETIES = ['LR90', 'SR90', 'LR90-older', '90', '90-long-sweep'] as const;
+export const NINETIES = [
+  'LR90',
+  'SR90',
+  '3D90',
+  'LR90-older',
+  '90',
+  '90-long-sweep',
+  '90-long-radius',
+] as const;
 type Ninety = (typeof NINETIES)[number];
 
 /** The pipe in the user's hand, and how they fit it up. */
@@ -25,32 +37,33 @@ export function ninetyOf(pipe: PipeSetup): { code: Ninety; takeout: number } | n
   return null;
 }
 
-function factoryCode(pipe: Pipe, ninety: Ninety, angleDeg: number): FittingCode | null {
-  if (angleDeg === 90) return ninety;
-  if (angleDeg === 22.5) return '22.5';
-  if (angleDeg !== 45) return null;
-  if (pipe.family !== 'butt-weld') return '45';
-  return ninety === 'LR90-older' ? 'LR45-older' : 'LR45';
-}
-
-/** The factory fitting at an angle, or in butt-weld an elbow cut from a 90. Null where there is neither. */
-export function catalogElbow(pipe: PipeSetup, angleDeg: number): End | null {
-  const ninety = ninetyOf(pipe);
+/** The factory elbow at an angle, or in butt-weld one cut from a 90. Null where there is neither. */
+export function catalogElbow(pipe: PipeSetup, angleDeg: number): Part | null {
+  const ninety = ninetyOf(pipe)?.code;
   if (!ninety) return null;
-  const code = factoryCode(pipe, ninety.code, angleDeg);
-  const factory = code && tableEnd(pipe, code, pipe);
-  if (factory || pipe.family !== 'butt-weld') return factory;
-  return {
-    takeout: elbowTakeout(ninety.takeout, angleDeg),
-    gap: pipe.rootGap,
-    fitting: { kind: 'cut-elbow', code: ninety.code, size: pipe.size, angleDeg },
-  };
+  const listed = FITTING_CODES.filter(
+    (code) =>
+      FITTING[code].shape === 'elbow' &&
+      FITTING[code].angle === angleDeg &&
+      tableTakeout(pipe, code) !== null,
+  );
+  const code =
+    listed.find((each) => each === ninety || each === FITTING[ninety].fortyFive) ?? listed[0];
+  if (code) return { kind: 'fitting', code };
+  return FAMILY[pipe.family].joint === 'butt-weld'
+    ? { kind: 'cut-elbow', code: ninety, angleDeg }
+    : null;
 }
 
-/** The fitting at each end of an offset: the user's own where one stands in, else the catalog's. */
-export function offsetEnd(pipe: PipeSetup, angleDeg: number, saved: MyFitting[]): End | null {
+/** What turns this pipe through an angle: the user's own fitting where one stands in, else the catalog's. */
+export function elbowFor(pipe: PipeSetup, angleDeg: number, saved: MyFitting[]): Part | null {
   const mine = standInFor(saved, slotOf(pipe, angleDeg));
-  return mine ? myEnd(mine, pipe) : catalogElbow(pipe, angleDeg);
+  return mine ? { kind: 'mine', id: mine.id, name: mine.name } : catalogElbow(pipe, angleDeg);
+}
+
+export function offsetEnd(pipe: PipeSetup, angleDeg: number, saved: MyFitting[]): End | null {
+  const elbow = elbowFor(pipe, angleDeg, saved);
+  return elbow && fitEnd([elbow], { pipe, saved });
 }
 
 export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
@@ -58,8 +71,8 @@ export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
 
 /** An offset's fitting and gap, as they read beside the pipe: `LR 45 · 1/8″ gap`. */
 export function fitUpName(pipe: PipeSetup, end: End | null, display: Display): string {
-  const joint = end ? jointOf(end.fitting) : FAMILY[pipe.family].joint;
-  return [end && shortName(end.fitting), gapName(joint, gapAt(joint, pipe), display)]
-    .filter(Boolean)
-    .join(' · ');
+  const { joint } = FAMILY[pipe.family];
+  return end
+    ? endName(end, display, pipe.size)
+    : (gapName(joint, gapAt(joint, pipe), display) ?? '');
 }

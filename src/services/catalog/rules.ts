@@ -1,5 +1,6 @@
 import { HAIR } from '../calc';
-import { tableTakeout, type FittingCode } from './fittings';
+import { tableTakeout } from './fittings';
+import type { FittingCode } from './kinds';
 import { timesSize } from './sizes';
 
 interface TakeoutRule {

@@ -1,7 +1,18 @@
 import { answerOf, parseNumber, type Display } from '../calc';
-import pipes from './pipes.json';
+import pipes from './data/pipes.json';
 
-export const SCHEDULES = ['10', 'STD', '40', 'XS', '80', '160'] as const;
+export const SCHEDULES = [
+  '10',
+  '10S',
+  'STD',
+  '40',
+  '40S',
+  'XS',
+  '80',
+  '80S',
+  '160',
+  'XXS',
+] as const;
 export type Schedule = (typeof SCHEDULES)[number];
 
 /** One nominal size of steel pipe, in inches: ASME B36.10 dimensions and NPT make-up. */
@@ -33,3 +44,12 @@ export const scheduleName = (schedule: Schedule) =>
 /** `factor` times the number in a size's name, as the trade's rules of thumb use it. */
 export const timesSize = (factor: number, size: string) =>
   factor * (answerOf(parseNumber(size)) ?? NaN);
+
+/**
+ * Pounds a foot of plain-end carbon steel, 10.69 (OD − t) t as in ASME B36.10, and the same full of
+ * water at 62.4 lb/ft³. 6″ STD weighs 19.0, and 31.5 full.
+ */
+export function weightOf(od: number, wall: number) {
+  const empty = 10.69 * (od - wall) * wall;
+  return { empty, full: empty + (62.4 * Math.PI * (od / 2 - wall) ** 2) / 144 };
+}

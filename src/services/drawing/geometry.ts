@@ -45,20 +45,22 @@ export function inset(
   };
 }
 
+export function boundsOf(points: Point[]): Box {
+  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const [x, y] of points) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
 /** A mapping that centers `points` in `box`, as large as they go with their proportions kept. */
-export function fit(points: Point[], box: Box) {
-  const xs = points.map(([x]) => x);
-  const ys = points.map(([, y]) => y);
-  const [left, right, top, bottom] = [
-    Math.min(...xs),
-    Math.max(...xs),
-    Math.min(...ys),
-    Math.max(...ys),
-  ];
-  const scale = Math.min(box.width / (right - left), box.height / (bottom - top), Number.MAX_VALUE);
+export function fit(points: Point[], box: Box, mostScale = Number.MAX_VALUE) {
+  const { x: left, y: top, width, height } = boundsOf(points);
+  const scale = Math.min(box.width / width, box.height / height, mostScale);
   const place = ([x, y]: Point): Point => [
-    box.x + box.width / 2 + (x - (left + right) / 2) * scale,
-    box.y + box.height / 2 + (y - (top + bottom) / 2) * scale,
+    box.x + box.width / 2 + (x - left - width / 2) * scale,
+    box.y + box.height / 2 + (y - top - height / 2) * scale,
   ];
   return { place, scale };
 }

@@ -1,6 +1,8 @@
+export * from './boltCircle';
 export * from './branch';
 export * from './cut';
 export * from './elbow';
+export * from './end';
 export { pathOf, type Point } from './geometry';
 export * from './grade';
 export * from './miter';

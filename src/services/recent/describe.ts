@@ -1,4 +1,4 @@
-import { answerOf, countOf, formatAngle, formatGrade, formatLength } from '../calc';
+import { answerOf, countOf, formatAngle, formatGrade, formatLength, HAIR, reasonOf } from '../calc';
 import {
   BRANCH,
   CUT,
@@ -10,7 +10,7 @@ import {
   TAPE,
   type OffsetCalculator,
 } from '../calculators';
-import { fitUpName, pipeName, shortName } from '../catalog';
+import { fitUpName, partsName, pipeName } from '../catalog';
 import { NO_PIPE, type Calculation, type CalculatorName } from '../records';
 import { formatCutAngle, OFFSET_TITLE, SIDES } from '../solvers';
 import { calculatorOf, pipeOf, type AppState, type Field } from '../store';
@@ -28,11 +28,15 @@ interface Account {
 const offsetAccount =
   ({ tab, worked, fields, run }: OffsetCalculator) =>
   (state: AppState): Account => {
-    const { job, cut, fromRun } = worked(state);
+    const { job, cut, fromRun, end, pipe } = worked(state);
     return {
       title: OFFSET_TITLE[tab],
       lengths: fromRun ? [...fields, run] : fields,
-      choices: [job && formatAngle(job.angleDeg)],
+      choices: [
+        job && formatAngle(job.angleDeg),
+        end && partsName(end, state.settings, pipe?.size),
+        reasonOf(cut),
+      ],
       answer: cut.status === 'ok' ? ['Cut', cut.value.length] : ['Travel', job?.travel],
     };
   };
@@ -52,14 +56,13 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     };
   },
   cut(state) {
-    const { cut, fittings } = CUT.worked(state);
+    const { cut, ends, pipe } = CUT.worked(state);
     return {
       title: 'Cut length',
-      lengths: [
-        CUT.travel,
-        ...SIDES.filter((_, i) => !fittings[i]).map((side) => CUT.takeouts[side]),
-      ],
-      choices: fittings.map((fitting) => fitting && shortName(fitting)),
+      lengths: [CUT.travel, ...SIDES.filter((_, i) => !ends[i]).map((side) => CUT.takeouts[side])],
+      choices: ends.map(
+        (end, i) => end && `${SIDES[i]}: ${partsName(end, state.settings, pipe?.size)}`,
+      ),
       answer: ['Cut', answerOf(cut)?.length],
     };
   },
@@ -115,15 +118,23 @@ const staged = (state: AppState, { record, pipe }: Calculation): AppState => ({
 /** What a calculator holds now, if that has an answer. */
 export function calculationIn(state: AppState, tab: CalculatorName): Calculation | null {
   const usesPipe = tab !== 'grade' && tab !== 'tape' && pipeOf(state);
-  const answered = (ACCOUNTS[tab](state).answer[1] ?? null) !== null;
-  return answered ? { record: calculatorOf(state, tab), pipe: usesPipe ? state.pipe : null } : null;
+  const [, answer = null] = ACCOUNTS[tab](state).answer;
+  const gave = typeof answer === 'number' ? answer : null;
+  return answer === null
+    ? null
+    : { record: calculatorOf(state, tab), pipe: usesPipe ? state.pipe : null, gave };
 }
 
 /** Equal for two calculations exactly when they were worked from the same typed lengths. */
 export function typedLengths(state: AppState, calculation: Calculation): string {
   const stage = staged(state, calculation);
   const { title, lengths } = ACCOUNTS[calculation.record.tab](stage);
-  return [title, ...lengths.flatMap(({ id, read }) => [id, read(stage)?.value])].join();
+  const { record } = calculation;
+  return [
+    title,
+    record.tab === 'branch' && record.branchSize,
+    ...lengths.flatMap(({ id, read }) => [id, read(stage)?.value]),
+  ].join();
 }
 
 /** The shared pipe and its gap: `2″ butt-weld · 1/8″ gap`. */
@@ -142,9 +153,14 @@ export function describeCalculation(state: AppState, calculation: Calculation) {
     const measure = read(stage);
     return measure && `${label.replace(/ [/(].*/, '')} ${scale(stage).show(measure)[0]}`;
   });
+  const { gave } = calculation;
+  const was =
+    gave !== null &&
+    !(Math.abs(Number(value) - gave) < HAIR) &&
+    `It gave ${formatLength(gave, state.settings)} before My fittings changed`;
   return {
     title,
-    inputs: [...typed, ...choices].filter(Boolean).join(' · '),
+    inputs: [...typed, ...choices, was].filter(Boolean).join(' · '),
     pipe: pipeInWords(stage),
     answerLabel,
     answer: typeof value === 'number' ? formatLength(value, state.settings) : (value ?? '—'),

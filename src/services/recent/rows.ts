@@ -24,7 +24,7 @@ function agedOut(items: RecentItem[]) {
   return items.filter(({ pinned }) => pinned || ++count <= MAX_RECENT);
 }
 
-/** Puts a calculation first, in place of any with the same typed lengths. A pinned row is never altered. */
+/** Puts a calculation first, in place of any with the same typed lengths. A named or pinned row is never altered. */
 export function withCalculation(
   state: AppState,
   calculation: Calculation,
@@ -35,21 +35,22 @@ export function withCalculation(
   const alike = items.filter(
     (item) => item.record.tab === calculation.record.tab && typedLengths(state, item) === lengths,
   );
-  const loose = alike.filter(({ pinned }) => !pinned);
-  const merged =
-    alike.find((item) => item.pinned && isSameCalculation(item, calculation)) ?? loose[0];
+  const loose = alike.filter(({ pinned, name }) => !pinned && !name);
+  const merged = alike.find((item) => isSameCalculation(item, calculation)) ?? loose[0];
   const row = { id: nextId(items), name: '', pinned: false, ...merged, ...calculation, at };
   return agedOut([row, ...items.filter((item) => item !== merged && !loose.includes(item))]);
 }
 
-export function withLabel(
-  items: RecentItem[],
-  { id, name, pinned }: Pick<RecentItem, 'id' | 'name' | 'pinned'>,
-): Result<RecentItem[]> {
+export function withLabel(items: RecentItem[], row: RecentItem): Result<RecentItem[]> {
+  const { id, name, pinned } = row;
   if (pinned && items.filter((item) => item.pinned && item.id !== id).length >= MAX_RECENT)
     return invalid(`${MAX_RECENT} rows are pinned already. Unpin one first`);
   return andThen(cleanName(name), (clean) =>
-    ok(items.map((item) => (item.id === id ? { ...item, name: clean, pinned } : item))),
+    ok(
+      items.some((item) => item.id === id)
+        ? items.map((item) => (item.id === id ? { ...item, name: clean, pinned } : item))
+        : withRowBack(items, { ...row, name: clean }),
+    ),
   );
 }
 

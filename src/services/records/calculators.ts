@@ -2,16 +2,14 @@ import * as v from 'valibot';
 
 import { GRADE_UNITS, MAX_GRADE, MIN_BRANCH_ANGLE, STATION_COUNTS, WELD_COUNTS } from '../calc';
 import { SCHEDULES } from '../catalog';
+import { formerPart, toStackedEnds } from './cutEnds';
 import { wholeFormat, type Format } from './format';
-import { angle, between, blank, endFitting, gap, inches, pipe, size } from './shapes';
+import { angle, between, blank, inches, size, stack } from './shapes';
 
 export const CUT_MODES = ['length', 'elbow', 'miter', 'branch'] as const;
 
 const length = blank(inches);
 const stations = v.optional(v.picklist(STATION_COUNTS), 16);
-
-/** What Calc put behind a takeout. A typed takeout has none. */
-const filledEnd = blank(v.object({ fitting: endFitting, gap, pipe: v.nullable(pipe) }));
 
 const calculator = <
   const Tab extends string,
@@ -62,9 +60,13 @@ export const CALCULATORS = {
     {
       cutMode: v.optional(v.picklist(CUT_MODES), 'length'),
       travelFrom: blank(v.picklist(['rolling', 'simple'])),
-      endA: filledEnd,
-      endB: filledEnd,
+      /** The parts at each end. A typed takeout has none, and is among the inputs. */
+      endA: blank(stack),
+      endB: blank(stack),
+      formerA: formerPart,
+      formerB: formerPart,
     },
+    toStackedEnds,
   ),
   elbow: calculator('elbow', {}, {}),
   miter: calculator(

@@ -17,6 +17,9 @@ export interface Format<T> {
   write?(value: T): object;
 }
 
+/** The migration to a version that only gained fields, each with a default in its schema. */
+export const gainedDefaults = (older: Json) => older;
+
 /** The format of a record that is good or bad as a whole. */
 export const wholeFormat = <Schema extends v.GenericSchema>(
   schema: Schema,

@@ -5,6 +5,7 @@ import {
   type CalculatorName,
   type CalculatorStates,
 } from './calculators';
+import { regainedEnd } from './cutEnds';
 import { CUT_LIST } from './cutlist';
 import { FITTINGS } from './fittings';
 import type { Format } from './format';
@@ -61,6 +62,20 @@ export const NO_NUMBERS = {
 export const FRESH_RECORDS: Records = {
   ...NO_NUMBERS,
   settings: FIRST_SETTINGS,
-  fittings: { items: [] },
+  fittings: { items: [], nextId: 1 },
   cutlist: EMPTY_LIST,
 };
+
+/** What is left of a migration once every record is in, because it needs more than one of them. */
+export function finishMigrations({ cut, pipe, fittings }: Records): Partial<Records> {
+  if (!cut?.formerA && !cut?.formerB) return {};
+  const { formerA, formerB, ...rest } = cut;
+  const setting = { pipe, saved: fittings.items };
+  return {
+    cut: {
+      ...rest,
+      endA: regainedEnd(cut.endA, formerA, setting),
+      endB: regainedEnd(cut.endB, formerB, setting),
+    },
+  };
+}

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { NINETIES } from '../catalog';
-import { wholeFormat } from './format';
-import { blank, family, gap, size } from './shapes';
+import { gainedDefaults, wholeFormat } from './format';
+import { blank, family, gap, inches, size } from './shapes';
 
 const pipeChoice = v.object({
   family: v.optional(family, 'butt-weld'),
@@ -10,9 +10,12 @@ const pipeChoice = v.object({
   ninety: v.optional(v.picklist(NINETIES), 'LR90'),
   rootGap: v.optional(gap, 0),
   socketGap: v.optional(v.picklist([1 / 16, 1 / 8]), 1 / 16),
+  couplingGap: v.optional(gap, 0),
+  gasket: v.optional(gap, 1 / 8),
+  setback: blank(inches),
 });
 
 export type PipeChoice = v.InferOutput<typeof pipeChoice>;
 
-export const PIPE = wholeFormat(pipeChoice);
+export const PIPE = wholeFormat(pipeChoice, gainedDefaults);
 export const NO_PIPE = v.parse(pipeChoice, {});

@@ -8,13 +8,15 @@ import {
 } from './calculators';
 import { firstOfItsKind, open, salvage, stamped, type Format, type Reject } from './format';
 import { PIPE, type PipeChoice } from './pipe';
-import { name, serial } from './shapes';
+import { blank, name, serial } from './shapes';
 
 /** All that an answer was worked from. The answer itself is worked again whenever it is shown. */
 export interface Calculation {
   record: CalculatorStates[CalculatorName];
   /** Null where none was chosen, or the calculator has no use for one. */
   pipe: PipeChoice | null;
+  /** The length that it gave, so that a row can say when a changed fitting gives another. */
+  gave: number | null;
 }
 
 export interface RecentItem extends Calculation {
@@ -29,6 +31,7 @@ const storedItem = v.object({
   at: v.pipe(v.string(), v.isoTimestamp()),
   name,
   pinned: v.boolean(),
+  gave: blank(v.number()),
   record: v.looseObject({ tab: v.picklist(CALCULATOR_NAMES) }),
   pipe: v.nullable(v.looseObject({})),
 });

@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 
 import { MAX_GAP, MAX_INCHES } from '../calc';
-import { FAMILIES, FITTING_CODES, JOINTS, MAX_NAME, SIZES } from '../catalog';
+import {
+  FAMILIES,
+  FITTING_CODES,
+  MAX_NAME,
+  MAX_PARTS,
+  OWN_JOINTS,
+  RATINGS,
+  SIZES,
+  TEE_PORTS,
+  VALVE_CODES,
+  type Part,
+} from '../catalog';
 
 export const between = (min: number, max: number) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -17,14 +28,33 @@ export const serial = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 export const name = v.pipe(v.string(), v.maxLength(MAX_NAME));
 export const family = v.picklist(FAMILIES);
 export const size = v.picklist(SIZES);
-export const joint = v.picklist(JOINTS);
+export const joint = v.picklist(OWN_JOINTS);
 export const pipe = v.object({ family, size });
 
 const code = v.picklist(FITTING_CODES);
+const rating = v.picklist(RATINGS);
 
-export const endFitting = v.variant('kind', [
-  v.object({ kind: v.literal('table'), code, family, size }),
-  v.object({ kind: v.literal('cut-elbow'), code, size, angleDeg: angle }),
-  v.object({ kind: v.literal('mine'), name, joint }),
-  v.object({ kind: v.literal('open') }),
+export const part: v.GenericSchema<unknown, Part> = v.variant('kind', [
+  v.object({
+    kind: v.literal('fitting'),
+    code,
+    port: v.optional(v.picklist(TEE_PORTS)),
+    other: v.optional(size),
+    rating: v.optional(rating),
+  }),
+  v.object({ kind: v.literal('valve'), valve: v.picklist(VALVE_CODES), rating }),
+  v.object({ kind: v.literal('gasket') }),
+  v.object({ kind: v.literal('cut-elbow'), code, angleDeg: angle }),
+  v.object({ kind: v.literal('length'), inches: v.nullable(inches) }),
+  v.object({ kind: v.literal('mine'), id: serial, name }),
+  v.object({
+    kind: v.literal('fixed'),
+    name: v.string(),
+    inches,
+    gap,
+    depth: v.optional(inches),
+    shortest: v.optional(inches),
+  }),
 ]);
+
+export const stack = v.pipe(v.array(part), v.maxLength(MAX_PARTS));

@@ -4,7 +4,8 @@ import { pipeSizes } from './pipeSizes';
 import { buttWeldRules, takeoutExplainer } from './takeouts';
 
 export { about } from './about';
-export { takeoutTables } from './takeouts';
+export { sizePage } from './sizePage';
+export { takeoutTables } from './takeoutTables';
 export * from './types';
 
 export const ARTICLES = {

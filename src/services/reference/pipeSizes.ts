@@ -1,5 +1,5 @@
 import { fixed, formatFine, MM_PER_INCH } from '../calc';
-import { scheduleName, SCHEDULES, sizeName, STEEL_PIPES, type Schedule } from '../catalog';
+import { scheduleName, sizeName, STEEL_PIPES, type Schedule } from '../catalog';
 import type { Article, Passage } from './types';
 
 export const pipeSizes: Article = {
@@ -24,7 +24,7 @@ export const pipeSizes: Article = {
       {
         heading: `Steel pipe, in ${unit}`,
         paragraphs: [
-          'ASME B36.10 dimensions. Thread make-up is typical for NPT. A dash means that there is no figure.',
+          'ASME B36.10 and B36.19 dimensions. Thread make-up is typical for NPT. A dash means that there is no figure.',
         ],
         table: {
           head: ['Size', 'Outside diameter', 'Thread make-up'],
@@ -35,8 +35,9 @@ export const pipeSizes: Article = {
           ]),
         },
       },
-      walls('Lighter walls', SCHEDULES.slice(0, 3)),
-      walls('Heavier walls', SCHEDULES.slice(3)),
+      walls('Lighter walls', ['10', 'STD', '40']),
+      walls('Heavier walls', ['XS', '80', '160', 'XXS']),
+      walls('Stainless walls', ['10S', '40S', '80S']),
     ];
   },
 };

@@ -1,31 +1,27 @@
-import { answerOf, cutLength, formatLength, writeEquation, type Display } from '../calc';
 import {
-  checkRule,
-  describeTakeout,
-  FAMILY,
-  fittingName,
-  fittingsOf,
-  sizeName,
-  SIZES,
-  sizesOf,
-  tableEnd,
-  tableTakeout,
-  TAKEOUT_RULES,
-  type Family,
-  type FittingCode,
-} from '../catalog';
+  answerOf,
+  cutLength,
+  formatLength,
+  MM_PER_INCH,
+  roundAsShown,
+  writeEquation,
+  type Display,
+} from '../calc';
+import { checkRule, FITTING, sizeName, SIZES, tableTakeout, TAKEOUT_RULES } from '../catalog';
 import { drawCut } from '../drawing';
-import type { Article, Cell, Passage } from './types';
+import type { Article, Cell } from './types';
 
 export const takeoutExplainer: Article = {
   title: 'What is takeout?',
   summary: 'Why the pipe is shorter than the travel',
   passages(display) {
-    const elbow = tableEnd({ family: 'butt-weld', size: '2' }, 'LR90', {
-      rootGap: 0,
-      socketGap: 0,
-    });
-    const cut = answerOf(cutLength(24, elbow, elbow));
+    // Rounded first, so that the figures on the drawing add up.
+    const takeout = roundAsShown(
+      tableTakeout({ family: 'butt-weld', size: '2' }, 'LR90') ?? 0,
+      display,
+    );
+    const travel = display.lengths === 'mm' ? 600 / MM_PER_INCH : 24;
+    const cut = answerOf(cutLength(travel, { takeout, gap: 0 }, { takeout, gap: 0 }));
     return [
       {
         heading: 'The fitting uses up some length',
@@ -51,13 +47,14 @@ export const takeoutExplainer: Article = {
           'Butt-weld: from the center to the beveled face. Each weld’s root gap comes off as well.',
           'Socket-weld: from the center to the bottom of the socket. The pipe is pulled back before welding, and that gap comes off as well.',
           'Threaded: from the center to the face, less the make-up, which is how far the pipe screws in.',
-          'PVC: from the center to the bottom of the socket.',
+          'Grooved: from the center to the end. Any gap inside the coupling comes off as well.',
+          'Copper and PVC: from the center to the bottom of the socket.',
         ],
       },
       {
         heading: 'When in doubt, measure',
         paragraphs: [
-          'Copper, press, grooved and no-hub fittings and valves differ from maker to maker. Measure the one in your hand and keep it in My fittings.',
+          'A takeout marked “typical” can differ by maker, and none is listed for press or no-hub fittings, olets, or threaded and socket valves. Measure the one in your hand and keep it in My fittings.',
         ],
       },
     ];
@@ -74,14 +71,24 @@ export const buttWeldRules: Article = {
   title: 'Butt-weld elbows',
   summary: 'The three takeout rules, and where they miss',
   passages: (display) => [
-    { heading: 'The rules of thumb', paragraphs: TAKEOUT_RULES.map(({ note }) => note) },
+    {
+      heading: 'The rules of thumb',
+      paragraphs: [
+        ...TAKEOUT_RULES.map(({ note }) => note),
+        ...(display.lengths === 'mm'
+          ? [
+              'They go by the inch size, and not by the DN. DN50 is 2″, so its long-radius 90 takes out 3″, which is 76 mm.',
+            ]
+          : []),
+      ],
+    },
     {
       heading: 'Takeout by size',
       paragraphs: [
         'Center to end, ASME B16.9 dimensions. Where a rule misses the real elbow, the figure is red and the rule’s answer is under it. Soapstone always uses the real one.',
       ],
       table: {
-        head: ['Size', ...TAKEOUT_RULES.map(({ elbow }) => fittingName(elbow))],
+        head: ['Size', ...TAKEOUT_RULES.map(({ elbow }) => FITTING[elbow].name)],
         rows: SIZES.map((size) => [
           sizeName(size, display),
           ...TAKEOUT_RULES.map((rule) => ruleCell(checkRule(rule, size), display)),
@@ -90,33 +97,3 @@ export const buttWeldRules: Article = {
     },
   ],
 };
-
-/** Butt-weld has too many fittings for one table on a phone. */
-const BUTT_WELD_TABLES: [string, FittingCode[]][] = [
-  ['Elbows', ['LR90', 'SR90', 'LR45']],
-  ['Older elbows, still sold', ['LR90-older', 'LR45-older']],
-  ['Tees', ['TEE']],
-  ['Reducers', ['REDUCER']],
-  ['Weld-neck flanges', ['WN150', 'WN300']],
-];
-
-export function takeoutTables(family: Family, display: Display): Passage[] {
-  const tables: typeof BUTT_WELD_TABLES =
-    family === 'butt-weld' ? BUTT_WELD_TABLES : [[FAMILY[family].label, fittingsOf(family)]];
-  return tables.map(([heading, codes]) => ({
-    heading,
-    paragraphs: [...new Set(codes.map((code) => describeTakeout({ family }, code, display)))],
-    table: {
-      head: ['Size', ...codes.map(fittingName)],
-      rows: sizesOf(family).flatMap((size) => {
-        const takeouts = codes.map((code) => tableTakeout({ family, size }, code));
-        const cells = takeouts.map((takeout) =>
-          takeout === null ? '—' : formatLength(takeout, display),
-        );
-        return takeouts.some((takeout) => takeout !== null)
-          ? [[sizeName(size, display), ...cells]]
-          : [];
-      }),
-    },
-  }));
-}

@@ -9,11 +9,18 @@ export interface TableData {
   rows: Cell[][];
 }
 
-/** One section of a page: its paragraphs, then its drawing or table. */
+export interface Fact {
+  name: string;
+  figure: string;
+}
+
+/** One section of a page: its facts and paragraphs, then its drawing or table. */
 export interface Passage {
   heading: string;
   paragraphs?: string[];
+  facts?: Fact[];
   draw?: Draw;
+  drawHeight?: number;
   table?: Omit<TableData, 'title'>;
 }
 

@@ -12,7 +12,7 @@ import {
   type Result,
   type Saddle,
 } from '../calc';
-import { scheduleName, sizeName, steelPipe, type Pipe } from '../catalog';
+import { diameterOf, FAMILY, scheduleName, sizeName, steelPipe, type Pipe } from '../catalog';
 import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 import { outsideDiameter, type Wrap } from './wrap';
@@ -26,27 +26,35 @@ export interface Branch extends Saddle {
   laidOutOn: BranchState['laidOutOn'];
 }
 
+/** A branch is the same kind of pipe as its header. It is 0 where none is listed. */
+const odOf = (size: string, header: Pipe | null) =>
+  diameterOf({ family: header?.family ?? 'butt-weld', size }) ?? 0;
+
 /** The wall that comes off the branch's diameter: null until measured, undefined where none is listed. */
-function wallOf({ branchSize, schedule, laidOutOn, inputs }: BranchState) {
+function wallOf({ branchSize, schedule, laidOutOn, inputs }: BranchState, header: Pipe | null) {
   if (laidOutOn === 'outside') return 0;
   if (schedule === 'measured' || !branchSize) return inputs.wall;
-  return steelPipe(branchSize).walls[schedule];
+  return !header || FAMILY[header.family].pipe === 'steel'
+    ? steelPipe(branchSize).walls[schedule]
+    : undefined;
 }
 
 /** What is wrong with each input, so that the screen can say it beside that input. */
 export function branchFaults(state: BranchState, header: Pipe | null) {
   const { branchSize } = state;
-  const branchOd = branchSize ? steelPipe(branchSize).od : 0;
-  const wall = wallOf(state);
+  const branchOd = branchSize ? odOf(branchSize, header) : 0;
+  const wall = wallOf(state, header);
   const angleDeg = answerOf(chosenAngle(state));
-  const tooLarge = header && branchOd > steelPipe(header.size).od;
+  const tooLarge = header && branchOd > odOf(header.size, header);
   return {
     header: reasonOf(outsideDiameter(header)),
     branch: tooLarge
       ? 'The branch is larger than its header'
-      : wall === undefined
-        ? 'That schedule has no wall listed in this size. Pick another, or measure it'
-        : undefined,
+      : branchSize && !branchOd
+        ? 'No diameter is listed for a branch of that size'
+        : wall === undefined
+          ? 'That schedule has no wall listed in this pipe. Pick another, or measure it'
+          : undefined,
     wall:
       wall && branchSize && wall >= branchOd / 2
         ? 'Wall must be less than half the branch’s diameter'
@@ -60,12 +68,12 @@ export function solveBranch(state: BranchState, header: Pipe | null): Result<Bra
   const fault = Object.values(branchFaults(state, header)).find(Boolean);
   if (fault) return invalid(fault);
   const { branchSize, laidOutOn } = state;
-  const wall = wallOf(state) ?? null;
+  const wall = wallOf(state, header) ?? null;
   const angleDeg = answerOf(chosenAngle(state));
   if (!header || !branchSize || wall === null || !angleDeg) return incomplete;
 
-  const branchOd = steelPipe(branchSize).od;
-  const headerOd = steelPipe(header.size).od;
+  const branchOd = odOf(branchSize, header);
+  const headerOd = odOf(header.size, header);
   return ok({
     headerSize: header.size,
     headerOd,

@@ -1,4 +1,15 @@
-import { andThen, offsetAtAngle, offsetInRun, trueOffset, type Offset, type Result } from '../calc';
+import {
+  andThen,
+  answerOf,
+  nearestStockAngle,
+  offsetAtAngle,
+  offsetInRun,
+  roundAsShown,
+  trueOffset,
+  type Display,
+  type Offset,
+  type Result,
+} from '../calc';
 import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 
@@ -15,4 +26,17 @@ function offsetOf(state: CalculatorStates[OffsetTab]): number | null {
 export function solveOffset(state: CalculatorStates[OffsetTab]): Result<Offset> {
   if (state.angleMode === 'run') return offsetInRun(offsetOf(state), state.inputs.run);
   return andThen(chosenAngle(state), (angleDeg) => offsetAtAngle(offsetOf(state), angleDeg));
+}
+
+/** An angle worked out from lengths takes the stock fitting that is within 0.5°, or whose run shows the same. */
+export function fittingAngle(
+  { angleDeg, offset, run }: Omit<Offset, 'travel'>,
+  display: Display,
+): number {
+  const stock = nearestStockAngle(angleDeg);
+  const stockRun = answerOf(offsetAtAngle(offset, stock))?.run ?? NaN;
+  const isClose =
+    Math.abs(stock - angleDeg) <= 0.5 ||
+    roundAsShown(stockRun, display) === roundAsShown(run, display);
+  return isClose ? stock : angleDeg;
 }

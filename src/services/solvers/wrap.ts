@@ -1,5 +1,5 @@
 import { formatShort, incomplete, invalid, ok, type Display, type Result } from '../calc';
-import { FAMILY, steelPipe, type Pipe } from '../catalog';
+import { diameterOf, FAMILY, type Pipe } from '../catalog';
 
 /**
  * A shaped cut, laid out round the outside of a pipe. Station 0 is the kept piece's shortest point
@@ -53,8 +53,8 @@ export const wrapSteps = ({ howToCut }: Wrap) => [
 
 export function outsideDiameter(pipe: Pipe | null): Result<number> {
   if (!pipe) return incomplete;
-  const { steel, name } = FAMILY[pipe.family];
-  return steel
-    ? ok(steelPipe(pipe.size).od)
-    : invalid(`No diameter is listed for ${name}. Choose a steel pipe`);
+  const od = diameterOf(pipe);
+  return od
+    ? ok(od)
+    : invalid(`No diameter is listed for ${FAMILY[pipe.family].name} in this size`);
 }

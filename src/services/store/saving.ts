@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../device/types';
 import {
   decode,
   encode,
+  finishMigrations,
   formatOf,
   FRESH_RECORDS,
   isKept,
@@ -134,7 +135,7 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
     /** Reads all that the first screen can need. Recent waits until it is wanted. */
     async load() {
       await read(...RECORD_NAMES.filter((record) => record !== 'recent'));
-      setState({ loaded: true });
+      put({ ...finishMigrations(getState()), loaded: true });
       flush();
       setAside.findAll().catch(() => {});
     },

@@ -1,5 +1,5 @@
 import { answerOf, incomplete, isUnchanged, readDraft, type Result } from '../calc';
-import type { PipeSetup } from '../catalog';
+import type { PipeSetup, Setting } from '../catalog';
 import {
   freshCalculator,
   type CalculatorName,
@@ -45,6 +45,11 @@ const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
 
 /** The pipe that the calculators share, or null until the user has picked a size. */
 export const pipeOf = (state: AppState) => setupOf(state.pipe);
+
+export const settingOf = ({ pipe, fittings }: AppState): Setting => ({
+  pipe,
+  saved: fittings.items,
+});
 
 export const scaleOf = (state: AppState, field: Field) =>
   field.scale(state.entry ? { ...state, settings: state.entry.settings } : state);

@@ -9,6 +9,7 @@ export const TYPE = {
   label: { fontFamily: FONT.bold, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: FONT.semiBold, fontSize: 16, lineHeight: 23 },
   tag: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 18 },
+  chip: { fontFamily: FONT.bold, fontSize: 13, lineHeight: 15 },
   small: { fontFamily: FONT.semiBold, fontSize: 13, lineHeight: 16 },
 };
 

@@ -3,7 +3,7 @@ import { Row } from '../../../components/controls/Row';
 import { NinetyChoices } from '../../../components/pipe/NinetyChoices';
 import { PipeButton } from '../../../components/pipe/PipeButton';
 import { LengthCard } from '../../../components/results/LengthCard';
-import { useAppState } from '../../../contexts/StoreContext';
+import { useAppState, useAppStore } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { ELBOW } from '../../../services/calculators';
@@ -22,6 +22,7 @@ function announcement(state: AppState) {
 
 export function ElbowMode() {
   const { choices, edit } = useCalculator('elbow');
+  const store = useAppStore();
   const pipe = usePipe();
   const wrongPipe = useAppState((state) => ELBOW.worked(state).wrongPipe);
 
@@ -30,7 +31,7 @@ export function ElbowMode() {
       {wrongPipe ? <Message reason={wrongPipe} /> : null}
       <Row wrap>
         <PipeButton detail={pipe ? undefined : 'to mark its elbow'} />
-        {pipe && !wrongPipe && <NinetyChoices pipe={pipe} />}
+        {pipe && !wrongPipe && <NinetyChoices pipe={pipe} onChange={store.choosePipe} />}
       </Row>
     </>
   );

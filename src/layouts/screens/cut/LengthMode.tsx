@@ -1,18 +1,20 @@
 import { useState } from 'react';
 
-import { Message } from '../../../components/content/Message';
 import { Button } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { TravelLink } from '../../../components/offsets/TravelLink';
-import { EndSheet } from '../../../components/pipe/EndSheet';
+import { EndSheet } from '../../../components/picker/EndSheet';
+import { PipeButton } from '../../../components/pipe/PipeButton';
 import { CutCard } from '../../../components/results/CutCard';
 import { Equation } from '../../../components/results/Equation';
-import { useAppState, useAppStore } from '../../../contexts/StoreContext';
-import { usePipe } from '../../../hooks/usePipe';
+import { MathButton } from '../../../components/results/MathButton';
+import { useAppState, useAppStates, useAppStore } from '../../../contexts/StoreContext';
 import { answerOf, writeEquation } from '../../../services/calc';
 import { CUT } from '../../../services/calculators';
+import type { Part } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
+import type { PipeChoice } from '../../../services/records';
 import { fillEnd, SIDES, type Side } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -20,29 +22,49 @@ import type { ControlRow } from '../../calculator/ControlsPane';
 import { CutModes } from './CutModes';
 
 function draw(state: AppState) {
-  const { cut, fittings } = CUT.worked(state);
-  return drawCut(answerOf(cut), fittings, state.settings);
+  const { cut, ends } = CUT.worked(state);
+  return drawCut(
+    answerOf(cut),
+    ends.map((end) => end?.parts),
+    state.settings,
+  );
 }
 
-function Notes() {
-  const mismatch = useAppState((state) => CUT.worked(state).mismatch);
+function CutEquation() {
   const equation = useAppState((state) => {
     const cut = answerOf(CUT.worked(state).cut);
     return cut && writeEquation(cut, state.settings);
   });
+  return equation && <Equation text={equation} />;
+}
+
+function CalcSheet({ side, onClose }: { side: Side; onClose(): void }) {
+  const store = useAppStore();
+  const current = useAppStates(({ cut, pipe }) => ({ parts: cut?.[`end${side}`] ?? null, pipe }));
+  const fill = (sides: readonly Side[]) => (parts: Part[] | null, pipe: PipeChoice) => {
+    if (pipe !== current.pipe) store.choosePipe(pipe);
+    if (parts)
+      for (const each of sides)
+        if (each !== side || parts !== current.parts) store.edit('cut', fillEnd(each, parts));
+  };
   return (
-    <>
-      {equation && <Equation text={equation} />}
-      {mismatch && <Message reason={mismatch} />}
-    </>
+    <EndSheet
+      title={`End ${side}`}
+      current={current}
+      onDone={fill([side])}
+      also={{
+        testID: 'same-both-ends',
+        label: 'Same at both ends',
+        needsParts: true,
+        onPress: fill(SIDES),
+      }}
+      onClose={onClose}
+    />
   );
 }
 
 export function LengthMode() {
-  const store = useAppStore();
-  const pipe = usePipe();
   const [calcSide, setCalcSide] = useState<Side | null>(null);
-  const fitting = useAppState(({ cut }) => (calcSide && cut?.[`end${calcSide}`]?.fitting) ?? null);
 
   const takeoutRow = (side: Side): ControlRow => ({
     key: side,
@@ -63,38 +85,38 @@ export function LengthMode() {
     <>
       <CalculatorLayout
         tab="cut"
-        title="Cut length"
+        title="Cut"
         cardCount={1}
         cards={<CutCard worked={CUT.worked} />}
         noteLines={0.6}
-        notes={<Notes />}
+        notes={<CutEquation />}
         announcement={CUT.announcement}
         draw={draw}
         rows={[
-          { key: 'travel', fields: [CUT.travel] },
           {
-            key: 'links',
+            key: 'pipe',
             node: (
               <Row>
+                <PipeButton />
+                <MathButton worked={CUT.worked} />
+              </Row>
+            ),
+          },
+          {
+            key: 'travel',
+            fields: [CUT.travel],
+            node: (
+              <FieldRow fields={[CUT.travel]}>
                 <TravelLink source="rolling" />
                 <TravelLink source="simple" />
-              </Row>
+              </FieldRow>
             ),
           },
           ...SIDES.map(takeoutRow),
         ]}
         modes={<CutModes />}
       />
-      {calcSide && (
-        <EndSheet
-          side={calcSide}
-          fitting={fitting}
-          onFill={(sides, end) =>
-            sides.forEach((side) => store.edit('cut', fillEnd(side, end, pipe)))
-          }
-          onClose={() => setCalcSide(null)}
-        />
-      )}
+      {calcSide && <CalcSheet side={calcSide} onClose={() => setCalcSide(null)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Passages } from '../../../components/content/Passages';
+import { PassageText } from '../../../components/content/Passages';
 import { Section } from '../../../components/content/Section';
 import { Text } from '../../../components/content/Text';
 import { Button } from '../../../components/controls/Button';
@@ -83,13 +83,9 @@ export function MarksScreen() {
         <Diagram height={156} draw={drawWrapGuide(wrap, stations)} />
         <MarksTable wrap={wrap} stations={stations} />
       </Section>
-      <Passages
-        passages={[
-          {
-            heading: 'How to lay it out',
-            paragraphs: wrapSteps(wrap).map((step, i) => `${i + 1}. ${step}`),
-          },
-        ]}
+      <PassageText
+        heading="How to lay it out"
+        paragraphs={wrapSteps(wrap).map((step, i) => `${i + 1}. ${step}`)}
       />
       {printing.isOpen && (
         <PrintSheet

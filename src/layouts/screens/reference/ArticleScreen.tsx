@@ -5,9 +5,5 @@ import { Page } from '../../Page';
 
 export function ArticleScreen({ article }: { article: Article }) {
   const display = useDisplay();
-  return (
-    <Page title={article.title}>
-      <Passages passages={article.passages(display)} />
-    </Page>
-  );
+  return <Page title={article.title} list={<Passages passages={article.passages(display)} />} />;
 }

@@ -27,9 +27,12 @@ export function ReferenceScreen() {
     <Page inTabs title="Reference">
       {entry('tape', 'Tape math', 'Add, subtract and split lengths', () => openPage('tapeMath'))}
       <Section minor title="Fittings">
+        {entry('size', 'One page a size', 'Diameters, weight, studs, wrench and takeouts', () =>
+          openPage('size'),
+        )}
         {article('takeout')}
         {article('rules')}
-        {entry('tables', 'Takeout tables', 'Welded, threaded and PVC, by size', () =>
+        {entry('tables', 'Takeout tables', 'Every fitting and valve, by size', () =>
           openPage('takeoutTables'),
         )}
         {entry('fittings', 'My fittings', 'The ones you measured yourself', myFittings.open)}

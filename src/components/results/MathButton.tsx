@@ -1,0 +1,66 @@
+import { useAppState } from '../../contexts/StoreContext';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useOpen } from '../../hooks/useOpen';
+import { writeEquation } from '../../services/calc';
+import { describeEnd } from '../../services/catalog';
+import { cutColumn, type WorkedPiece } from '../../services/solvers';
+import type { Select } from '../../services/store';
+import { Facts } from '../content/Facts';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { DoneButton } from '../sheets/DoneButton';
+import { Sheet } from '../sheets/Sheet';
+import { SheetPage } from '../sheets/SheetPage';
+import { Equation } from './Equation';
+
+const TITLE = 'How the cut is figured';
+
+interface Props {
+  worked: Select<WorkedPiece>;
+}
+
+export function MathButton({ worked }: Props) {
+  const math = useOpen();
+  const hasCut = useAppState((state) => worked(state).cut.status === 'ok');
+  return (
+    <>
+      <Button
+        testID="show-equation"
+        variant="tag"
+        text="Math"
+        label="Math for the cut length"
+        disabled={!hasCut}
+        onPress={math.open}
+      />
+      {math.isOpen && <MathSheet worked={worked} onClose={math.close} />}
+    </>
+  );
+}
+
+function MathSheet({ worked, onClose }: Props & { onClose(): void }) {
+  const display = useDisplay();
+  const { cut, ends } = useAppState(worked);
+  if (cut.status !== 'ok') return null;
+  const isShort = ends.every((end) => !end || end.parts.length < 2);
+  const sources = new Set(
+    ends.flatMap((end) => (end?.parts.length ? describeEnd(end, display) : [])),
+  );
+  return (
+    <Sheet label={TITLE} onClose={onClose}>
+      <SheetPage title={TITLE} buttons={<DoneButton onPress={onClose} />}>
+        {isShort && <Equation text={writeEquation(cut.value, display)} />}
+        <Facts
+          totaled
+          testID="math-column"
+          title="The cut, part by part"
+          facts={cutColumn(cut.value, ends, display)}
+        />
+        {[...sources].map((source) => (
+          <Text key={source} variant="small" tone="muted">
+            {source}
+          </Text>
+        ))}
+      </SheetPage>
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+
+import { useAppState } from '../contexts/StoreContext';
+import {
+  canAddPart,
+  fitEnd,
+  groupOf,
+  partsOf,
+  partsOffered,
+  withRating,
+  type Group,
+  type Part,
+  type Rating,
+} from '../services/catalog';
+import type { PipeChoice } from '../services/records';
+
+export interface EndChoice {
+  /** Null until something is picked. An open end has no parts. */
+  parts: Part[] | null;
+  pipe: PipeChoice;
+}
+
+interface Draft extends EndChoice {
+  /** The next pick goes after the last part, and not in its place. */
+  adding: boolean;
+  /** The group that the user opened. Until then it follows the part. */
+  group: Group | null;
+  /** The kinds and sizes of pipe are showing, in place of the stack. */
+  unfolded: boolean;
+  /** The gasket's thickness is showing, in place of the part's options. */
+  onGasket: boolean;
+}
+
+/** An elbow is picked in one tap. Any other part has more to show than an unfolded pipe leaves room for. */
+const needsRoom = (part?: Part) => part !== undefined && groupOf(part) !== 'elbow';
+
+/** An end while it is being picked, and what can go on it next. */
+export function useEndDraft(current: EndChoice) {
+  const saved = useAppState((state) => state.fittings.items);
+  const [draft, setDraft] = useState<Draft>({
+    ...current,
+    adding: false,
+    group: null,
+    unfolded: !current.pipe.size,
+    onGasket: false,
+  });
+  const change = (patch: Partial<Draft>) => setDraft((now) => ({ ...now, ...patch }));
+
+  const { pipe, adding, unfolded } = draft;
+  const setting = { pipe, saved };
+  const parts = draft.parts ?? [];
+  const before = adding ? parts : parts.slice(0, -1);
+  const part = adding ? undefined : parts.at(-1);
+  const offered = partsOffered(before, setting);
+  const open = new Set<Group>([...offered.map(groupOf), 'other']);
+  const wanted = [
+    draft.group,
+    part && groupOf(part),
+    draft.parts?.length === 0 && 'other',
+    'valve',
+    ...open,
+  ] as const;
+
+  return {
+    ...draft,
+    setting,
+    before,
+    part,
+    offered,
+    end: fitEnd(parts, setting),
+    /** The groups that this kind of pipe has, and those with a part that can join here. */
+    groups: { all: new Set<Group>([...partsOf(pipe.family).map(groupOf), 'other']), open },
+    group: wanted.find((group): group is Group => Boolean(group && open.has(group))) ?? 'other',
+    canAdd: !adding && canAddPart(parts, setting),
+
+    showGroup: (group: Group) => change({ group, onGasket: false }),
+    showGasket: () => change({ onGasket: !draft.onGasket }),
+    toggleFold: () => change({ unfolded: !unfolded }),
+    addPart: () => change({ adding: true, group: null, unfolded: false, onGasket: false }),
+    rate: (rating: Rating) => change({ parts: withRating(parts, rating) }),
+    leaveOpen: () => change({ parts: [], adding: false }),
+
+    pick: (next: Part) =>
+      change({
+        parts: [...before, next],
+        adding: false,
+        onGasket: next.kind === 'gasket',
+        unfolded: unfolded && !(needsRoom(next) && (pipe.size || next.kind !== 'fitting')),
+      }),
+
+    /** Takes a part out, and with it any after it that no longer join. */
+    remove(index: number) {
+      const rest = parts.filter((_, i) => i !== index);
+      const kept = rest.slice(0, fitEnd(rest, setting).fault?.index);
+      change({
+        parts: kept,
+        adding: kept.length > 0 && canAddPart(kept, setting),
+        onGasket: false,
+      });
+    },
+
+    changePipe: (patch: Partial<PipeChoice>) =>
+      setDraft((now) => ({
+        ...now,
+        pipe: { ...now.pipe, ...patch },
+        unfolded: now.unfolded && !(!now.pipe.size && patch.size && needsRoom(part)),
+      })),
+  };
+}
+
+export type EndDraft = ReturnType<typeof useEndDraft>;

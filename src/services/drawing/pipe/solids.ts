@@ -1,0 +1,177 @@
+import { along, angleBetween, dot, radians, unit, type Vector } from '../../calc';
+import type { Tone } from '../../theme';
+import { move, sample, type Point } from '../geometry';
+import type { Stroke } from '../types';
+
+/** Base, shade and highlight. */
+const MATERIALS = {
+  steel: ['steel', 'steelShade', 'steelLight'],
+  cut: ['cut', 'cutShade', 'cutLight'],
+  pale: ['cutPale', 'paleShade', 'cutLight'],
+  weld: ['weld'],
+  gasket: ['gasket'],
+} satisfies Record<string, Tone[]>;
+
+export type Material = keyof typeof MATERIALS;
+
+/** Something round, ready to paint. Its vectors were x and y on the screen, and z toward the viewer. */
+export interface Solid {
+  depth: number;
+  strokes: Stroke[];
+}
+
+/** A cross-section. */
+interface Ring {
+  at: Vector;
+  axis: Vector;
+  radius: number;
+}
+
+/** Toward the light, which is above and to the left. */
+const LIGHT: Point = [-0.9, -1.3];
+
+export const flat = ([x, y]: Vector): Point => [x, y];
+
+function headingOf([x, y]: Vector): Point {
+  const length = Math.hypot(x, y);
+  return length > 1e-6 ? [x / length, y / length] : [1, 0];
+}
+
+/** The point at `angle` round a ring, 0 being its left edge. It is an ellipse as far as the axis tilts. */
+export function onRing({ at, axis, radius }: Ring, angle: number): Point {
+  const [x, y] = headingOf(axis);
+  const across = move(flat(at), [y, -x], radius * Math.cos(angle));
+  return move(across, [x, y], radius * Math.abs(axis[2]) * Math.sin(angle));
+}
+
+const halfRing = (ring: Ring, from: number) =>
+  sample(Math.abs(ring.axis[2]) > 0.02 ? 8 : 1, (share) => onRing(ring, from + share * Math.PI));
+
+/** The line that runs along a body, `across` from −1 to 1, less any part that a tight bend folds under. */
+function seam(rings: Ring[], across: (lit: number) => number): Point[] {
+  return rings.flatMap(({ at, axis, radius }, i) => {
+    const [x, y] = headingOf(axis);
+    const offset = radius * across(Math.max(-1, Math.min(1, y * LIGHT[0] - x * LIGHT[1])));
+    const point = move(flat(at), [y, -x], offset);
+    const inside = (ring: Ring) =>
+      ring.axis !== axis &&
+      Math.hypot(ring.at[0] - point[0], ring.at[1] - point[1]) < Math.abs(offset) - 0.15;
+    if (i > 0 && i < rings.length - 1) return rings.some(inside) ? [] : [point];
+    // At an end it stops on the visible half of the rim.
+    return [move(point, [x, y], -axis[2] * Math.sqrt(Math.max(0, radius ** 2 - offset ** 2)))];
+  });
+}
+
+const filled = (points: Point[], fill: Tone, width = 0): Stroke => ({
+  points,
+  fill,
+  width,
+  tone: 'edge',
+});
+
+function body(rings: Ring[], material: Material, depth: number, face?: Tone): Solid {
+  const [first, last] = [rings[0], rings.at(-1)];
+  if (!first || !last) return { depth, strokes: [] };
+  const [base = 'steel', shade, light]: Tone[] = MATERIALS[material];
+  const widest = Math.max(...rings.map(({ radius }) => radius));
+  const edge = Math.min(1.4, 0.5 + widest / 12);
+  const side = (across: number) => seam(rings, () => across).slice(1, -1);
+  const band = (
+    tone: Tone | undefined,
+    from: (lit: number) => number,
+    to: (lit: number) => number,
+  ) =>
+    tone && widest > 3 ? [filled([...seam(rings, from), ...seam(rings, to).reverse()], tone)] : [];
+  const faces = [first.axis[2] < -0.02 && first, last.axis[2] > 0.02 && last].filter(
+    (ring) => ring !== false,
+  );
+  return {
+    depth,
+    strokes: [
+      filled(
+        [...halfRing(first, Math.PI), ...side(1), ...halfRing(last, 0), ...side(-1).reverse()],
+        base,
+        edge,
+      ),
+      ...band(
+        shade,
+        (lit) => -lit * 0.45,
+        (lit) => -lit * (1 - edge / 2 / widest),
+      ),
+      ...band(
+        light,
+        (lit) => lit * 0.45 - 0.16,
+        (lit) => lit * 0.45 + 0.16,
+      ),
+      ...faces.map((ring) =>
+        filled([...halfRing(ring, 0), ...halfRing(ring, Math.PI)], face ?? light ?? base, edge),
+      ),
+    ],
+  };
+}
+
+/** A straight body, whose `profile` is its radius at each distance along it. */
+export function lathe(
+  from: Vector,
+  axis: Vector,
+  profile: Point[],
+  material: Material = 'steel',
+  face?: Tone,
+): Solid {
+  const rings = profile.map(([distance, radius]) => ({
+    at: along(from, axis, distance),
+    axis,
+    radius,
+  }));
+  const middle = ((profile[0]?.[0] ?? 0) + (profile.at(-1)?.[0] ?? 0)) / 2;
+  return body(rings, material, from[2] + axis[2] * middle, face);
+}
+
+/** Straight pipe, with its bore showing at an end that faces the viewer. */
+export const tube = (
+  from: Vector,
+  axis: Vector,
+  length: number,
+  radius: number,
+  material?: Material,
+) =>
+  lathe(
+    from,
+    axis,
+    [
+      [0, radius],
+      [Math.max(length, 0), radius],
+    ],
+    material,
+    'bore',
+  );
+
+/** A bend from one direction to another, which starts and ends `reach` from its corner. */
+export function bend(
+  corner: Vector,
+  from: Vector,
+  to: Vector,
+  reach: number,
+  radius: number,
+  material: Material = 'steel',
+): Solid {
+  const turn = Math.max(0.001, radians(angleBetween(from, to)));
+  const inward = unit(along(to, from, -dot(to, from)));
+  const bendRadius = reach / Math.tan(turn / 2);
+  const rings = sample(Math.ceil(turn * 6) + 1, (share) => {
+    const [sin, cos] = [Math.sin(turn * share), Math.cos(turn * share)];
+    return {
+      at: along(along(corner, from, bendRadius * sin - reach), inward, bendRadius * (1 - cos)),
+      axis: along(along([0, 0, 0], from, cos), inward, sin),
+      radius,
+    };
+  });
+  return body(rings, material, corner[2]);
+}
+
+/** Far things first. Those level with each other keep their order. */
+export const paint = (solids: Solid[]): Stroke[] =>
+  solids
+    .map((solid, i) => ({ ...solid, depth: solid.depth + i * 1e-6 }))
+    .sort((a, b) => a.depth - b.depth)
+    .flatMap(({ strokes }) => strokes);
