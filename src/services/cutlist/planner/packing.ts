@@ -1,25 +1,5 @@
-/** Sticks being packed. Sizes are whole numbers that include one kerf each, as the capacity does. */
-export interface Packing {
-  capacity: number;
-  /** Steps of search spent so far. */
-  work: number;
-}
-
-export interface Item {
-  index: number;
-  size: number;
-}
-
-export interface Stick {
-  items: Item[];
-  load: number;
-}
-
-export function stickOf(items: Item[]): Stick {
-  let load = 0;
-  for (const item of items) load += item.size;
-  return { items, load };
-}
+import type { Budget } from './budget';
+import { stickOf, type Item, type Stick } from './sticks';
 
 /** Of a larger pool only this many pieces are moved at once, which bounds the work on one pair. */
 const MOST_MOVED = 10;
@@ -28,11 +8,16 @@ const MOST_MOVED = 10;
 const loads = new Float64Array(2 ** MOST_MOVED);
 
 /**
- * Fills `fuller` as full as it will go from `pool`, which is its own pieces and those of one other
- * stick. That moves their slack to the other stick, emptying it where it can. Among equal fillings
+ * Fills `fuller` as full as it will go from `pool`, which is its own pieces and those of
+ * `other`. That moves their slack to the other stick, emptying it where it can. Among equal fillings
  * the order of the pool decides. Gives null where the best is the filling that it has.
  */
-export function refill(packing: Packing, fuller: Stick, pool: Item[]): [Stick, Stick] | null {
+export function refill(
+  { meter }: Budget,
+  fuller: Stick,
+  other: Stick,
+  pool: Item[],
+): [Stick, Stick] | null {
   const moved = Math.min(pool.length, MOST_MOVED);
   let present = 0;
   for (let at = 0; at < moved; at++) {
@@ -42,9 +27,9 @@ export function refill(packing: Packing, fuller: Stick, pool: Item[]): [Stick, S
     for (let subset = 0; subset < bit; subset++)
       loads[bit + subset] = (loads[subset] ?? 0) + item.size;
   }
-  packing.work += (1 << moved) + 8 * pool.length;
+  meter.steps += 1 << moved;
 
-  const room = packing.capacity - fuller.load + (loads[present] ?? 0);
+  const room = fuller.room + (loads[present] ?? 0);
   let best = 0;
   let bestLoad = 0;
   for (let subset = 1; subset < 1 << moved; subset++) {
@@ -58,5 +43,18 @@ export function refill(packing: Packing, fuller: Stick, pool: Item[]): [Stick, S
 
   const stays = (item: Item, at: number) =>
     at < moved ? (best >> at) & 1 : fuller.items.includes(item);
-  return [stickOf(pool.filter(stays)), stickOf(pool.filter((item, at) => !stays(item, at)))];
+  return [
+    stickOf(fuller.source, pool.filter(stays)),
+    stickOf(
+      other.source,
+      pool.filter((item, at) => !stays(item, at)),
+    ),
+  ];
 }
+
+/** The way out of a dead end: a chance split that leaves both sticks with some slack. */
+export const loosen: typeof refill = (_, fuller, other, pool) => {
+  const a = stickOf(fuller.source, pool.slice(0, fuller.items.length));
+  const b = stickOf(other.source, pool.slice(fuller.items.length));
+  return Math.min(a.room, b.room) > Math.min(fuller.room, other.room) ? [a, b] : null;
+};

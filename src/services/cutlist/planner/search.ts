@@ -1,93 +1,94 @@
-import { refill, stickOf, type Item, type Packing, type Stick } from './packing';
+import { isDue, isSpent, type Budget } from './budget';
+import { loosen, refill } from './packing';
 import { seededRandom, shuffle, type Random } from './random';
-
-/** Pairs tried between chances for the caller to do something else. */
-const SLICE = 32;
+import type { Stick } from './sticks';
+import type { Source } from './stock';
 
 /** Fruitless tries, for each stick, after which the search is at a dead end. */
 const PATIENCE = 8;
 
-interface Search extends Packing {
+const STEPS_A_PAIR = 24;
+const STEPS_A_PIECE = 12;
+
+interface Search {
   sticks: Stick[];
+  /** Whether emptying a stick of this source saves anything. The others are filled first. */
+  saves: (source: Source) => boolean;
+  budget: Budget;
   random: Random;
   /** Tries since any stick's load last changed. */
   stale: number;
 }
 
-const begin = (sticks: Stick[], capacity: number): Search => ({
+const begin = (sticks: Stick[], saves: Search['saves'], budget: Budget): Search => ({
   sticks: [...sticks],
-  capacity,
+  saves,
+  budget,
   random: seededRandom(),
-  work: 0,
   stale: 0,
 });
 
-/** The way out of a dead end: a chance split that leaves both sticks with some slack. */
-function loosen(packing: Packing, fuller: Stick, pool: Item[]): [Stick, Stick] | null {
-  packing.work += 8 * pool.length;
-  const a = stickOf(pool.slice(0, fuller.items.length));
-  const b = stickOf(pool.slice(fuller.items.length));
-  return Math.max(a.load, b.load) < fuller.load ? [a, b] : null;
+function fillsFirst({ saves }: Search, a: Stick, b: Stick): boolean {
+  if (a.source === b.source || (saves(a.source) && saves(b.source))) return a.room < b.room;
+  return saves(b.source) || (!saves(a.source) && a.source.capacity < b.source.capacity);
 }
 
 /** Deals two sticks' pieces out anew: the emptiest of a few sticks, and any other. */
 function tryPair(search: Search, deal: typeof refill) {
-  const { sticks, random } = search;
-  search.work++;
+  const { sticks, random, budget } = search;
+  budget.meter.steps += STEPS_A_PAIR;
   search.stale++;
   let i = random(sticks.length);
   for (let draws = 0; draws < 3; draws++) {
     const rival = random(sticks.length);
-    if ((sticks[rival] as Stick).load < (sticks[i] as Stick).load) i = rival;
+    if ((sticks[rival] as Stick).room > (sticks[i] as Stick).room) i = rival;
   }
   const j = random(sticks.length);
   const a = sticks[i] as Stick;
   const b = sticks[j] as Stick;
-  if (a === b || a.load === search.capacity) return;
+  if (a === b || (a.room === 0 && a.source === b.source)) return;
 
-  const fuller = a.load > b.load ? a : b;
-  const pair = deal(search, fuller, shuffle(a.items.concat(b.items), random));
+  const fuller = fillsFirst(search, a, b) ? a : b;
+  const pool = shuffle(a.items.concat(b.items), random);
+  budget.meter.steps += STEPS_A_PIECE * pool.length;
+  const pair = deal(budget, fuller, fuller === a ? b : a, pool);
   if (!pair) return;
   sticks[i] = pair[0];
   sticks[j] = pair[1];
-  if (pair[0].load !== fuller.load) search.stale = 0;
-  if (pair[1].load === 0) sticks.splice(j, 1);
+  if (pair[0].room !== fuller.room) search.stale = 0;
+  if (pair[1].items.length === 0 && search.saves(pair[1].source)) sticks.splice(j, 1);
 }
 
-/** Whether every pair has probably been tried `times` times without a change. */
-const settled = ({ stale, sticks }: Search, times: number) =>
-  stale > times * (sticks.length + 8) ** 2;
+/** Whether there is work left, and some pair has probably not had `times` fruitless tries. */
+const goesOn = ({ stale, sticks, budget }: Search, times: number) =>
+  !isSpent(budget) && stale <= times * (sticks.length + 8) ** 2;
 
-/** Repacks pairs of sticks until only `goal` are left or the work runs out. */
-export function* dropSticks(
+/** Repacks pairs of sticks until only `goal` of `longest` are left or the work runs out. */
+export function* emptySticks(
   start: Stick[],
-  capacity: number,
+  longest: Source,
   goal: number,
-  maxWork: number,
+  budget: Budget,
 ): Generator<void, Stick[]> {
-  const search = begin(start, capacity);
+  const search = begin(start, (source) => source === longest, budget);
+  const others = start.filter(({ source }) => source !== longest).length;
   let fewest = start;
-  for (
-    let tries = 0;
-    fewest.length > goal && search.work < maxWork && !settled(search, 4);
-    tries++
-  ) {
-    if (tries % SLICE === 0) yield;
+  while (fewest.length > others + goal && goesOn(search, 4)) {
+    if (isDue(budget)) yield;
     tryPair(search, search.stale > PATIENCE * fewest.length ? loosen : refill);
     if (search.sticks.length < fewest.length) fewest = [...search.sticks];
   }
   return fewest;
 }
 
-/** Gathers the slack into as few sticks as it can, so that what is left over is long enough to use. */
-export function* gatherLeftovers(
-  start: Stick[],
-  capacity: number,
-  maxWork: number,
-): Generator<void, Stick[]> {
-  const search = begin(start, capacity);
-  for (let tries = 0; search.work < maxWork && !settled(search, 1); tries++) {
-    if (tries % SLICE === 0) yield;
+/**
+ * Fills the drops, short ones first, and gathers the slack into as few sticks as it can, so that
+ * what is left over is long enough to use.
+ */
+export function* gatherLeftovers(start: Stick[], budget: Budget): Generator<void, Stick[]> {
+  const search = begin(start, ({ drop }) => !drop, budget);
+  while (goesOn(search, 1)) {
+    if (isDue(budget)) yield;
     tryPair(search, refill);
   }
   return search.sticks;
