@@ -1,54 +1,119 @@
 import { useAppStore } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { formatLength, ok, reasonOf } from '../services/calc';
+import { countOf, formatLength, ok, reasonOf } from '../services/calc';
+import { isolated, type Pipe } from '../services/catalog';
 import {
-  deletePiece,
+  addPieces,
+  clearCut,
+  countPieces,
+  deletePieces,
+  firstStock,
+  movePieces,
   pipeTitle,
-  restorePiece,
   savePiece,
-  tickPiece,
+  setStock,
+  tick,
+  withoutLeftovers,
   type CutList,
   type Piece,
   type PieceDraft,
-  type PieceFacts,
+  type Stock,
 } from '../services/cutlist';
-import { useDisplay } from './useDisplay';
+import type { ListName } from '../services/records';
+import { changeList, listOf, listTitle, openListName } from '../services/store';
 
-/** The ways to change the cut list. It does not subscribe to the list itself. */
+const numbersOf = (pieces: Piece[]) => new Set(pieces.map(({ number }) => number));
+
+const named = (pieces: Piece[]) =>
+  pieces.length === 1 ? `#${pieces[0]?.number}` : countOf(countPieces(pieces), 'piece');
+
+/** The ways to change the open list. It subscribes to nothing. */
 export function useCutList() {
   const store = useAppStore();
-  const display = useDisplay();
   const showToast = useShowToast();
-  const current = () => store.state.getState().cutlist;
-  const change = (next: (list: CutList) => CutList) =>
-    store.changeKept('cutlist', (list) => ok(next(list)));
-  const save = (draft: PieceDraft) => store.changeKept('cutlist', (list) => savePiece(list, draft));
+  const first = () => firstStock(store.shown().settings);
+  const edit = (change: (list: CutList) => CutList, name = openListName(store.shown())) =>
+    changeList(store, name, (list) => ok(change(list)));
+  const save = (draft: PieceDraft) =>
+    changeList(store, openListName(store.shown()), (list) => savePiece(list, draft));
+
+  /** Makes a change, and gives the way to undo it: wholly if no piece has changed since, or else by `reverse`. */
+  function reversibly(
+    change: (list: CutList) => CutList,
+    reverse?: (list: CutList) => CutList,
+    name = openListName(store.shown()),
+  ) {
+    const before = listOf(store.shown(), name);
+    edit(change, name);
+    const { pieces } = listOf(store.shown(), name);
+    return () => {
+      const back = listOf(store.shown(), name).pieces === pieces ? () => before : reverse;
+      const refusal = back
+        ? reasonOf(edit(back, name))
+        : 'The list has changed since, so that stays';
+      if (refusal) showToast({ text: refusal });
+    };
+  }
+
+  const takeOut = (pieces: Piece[]) =>
+    reversibly(
+      (list) => deletePieces(list, numbersOf(pieces)),
+      (list) => addPieces(list, pieces),
+    );
 
   return {
-    change,
     save,
-    tick: (piece: Piece, cut: boolean, copy?: number) =>
-      change((list) => tickPiece(list, piece, cut, copy)),
+    clearCut: () => edit(clearCut),
 
-    add(facts: PieceFacts) {
-      const added = `Added #${current().nextNumber}: ${formatLength(facts.length, display)} · ${pipeTitle(facts.pipe, display)}`;
-      showToast({ text: reasonOf(save({ ...facts, name: '', quantity: 1 })) ?? added });
+    /** Saves a new piece, and says what went where. */
+    add(draft: PieceDraft) {
+      const state = store.shown();
+      const result = save(draft);
+      const to = listTitle(state) && ` to ${isolated(listTitle(state))}`;
+      const what = `${formatLength(draft.length ?? 0, state.settings)} · ${pipeTitle(draft.pipe, state.settings)}`;
+      if (result.status === 'ok')
+        showToast({ text: `Added #${listOf(state).nextNumber}${to}: ${what}` });
+      return result;
     },
 
-    remove(piece: Piece) {
-      const before = current();
-      change((list) => deletePiece(list, piece));
-      const after = current();
-      const undo = () => {
-        // With nothing changed since, the stick plan comes back as it was too.
-        const refusal = reasonOf(
-          store.changeKept('cutlist', (list) =>
-            list.pieces === after.pieces ? ok(before) : restorePiece(list, piece),
-          ),
-        );
-        if (refusal) showToast({ text: refusal });
-      };
-      showToast({ text: `Deleted #${piece.number}`, undo });
+    tick(number: number, sawn: boolean, copy?: number) {
+      const to = (state: boolean) => (list: CutList) => tick(list, number, state, first(), copy);
+      showToast({
+        text: `#${number} ${sawn ? 'cut' : 'is to cut again'}`,
+        undo: reversibly(to(sawn), to(!sawn)),
+      });
     },
+
+    remove: (pieces: Piece[]) =>
+      showToast({ text: `Deleted ${named(pieces)}`, undo: takeOut(pieces) }),
+
+    moveToPipe: (pieces: Piece[], pipe: Pipe) =>
+      showToast({
+        text: `Moved ${named(pieces)} to ${pipeTitle(pipe, store.shown().settings)}`,
+        undo: reversibly((list) => movePieces(list, numbersOf(pieces), pipe)),
+      }),
+
+    moveToList(pieces: Piece[], target: ListName) {
+      const putBack = takeOut(pieces);
+      const takeBack = reversibly((list) => addPieces(list, pieces), undefined, target);
+      showToast({
+        text: `Moved ${named(pieces)} to ${listTitle(store.shown(), target)}`,
+        undo() {
+          takeBack();
+          putBack();
+        },
+      });
+    },
+
+    setStock(key: string, stock: Stock, pickedStick: boolean) {
+      edit((list) => setStock(list, key, stock, first()));
+      if (pickedStick) store.changeSettings({ lastStick: stock.stick });
+    },
+
+    giveUpLeftovers: (key: string) =>
+      showToast({
+        text: 'Planned on new sticks',
+        undo: reversibly((list) => withoutLeftovers(list, key)),
+      }),
   };
 }

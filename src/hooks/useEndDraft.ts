@@ -11,6 +11,7 @@ import {
   type Group,
   type Part,
   type Rating,
+  type Setting,
 } from '../services/catalog';
 import type { PipeChoice } from '../services/records';
 
@@ -34,6 +35,11 @@ interface Draft extends EndChoice {
 /** An elbow is picked in one tap. Any other part has more to show than an unfolded pipe leaves room for. */
 const needsRoom = (part?: Part) => part !== undefined && groupOf(part) !== 'elbow';
 
+const placeAfter = (before: Part[], setting: Setting) => ({
+  before,
+  offered: partsOffered(before, setting),
+});
+
 /** An end while it is being picked, and what can go on it next. */
 export function useEndDraft(current: EndChoice) {
   const saved = useAppState((state) => state.fittings.items);
@@ -49,10 +55,19 @@ export function useEndDraft(current: EndChoice) {
   const { pipe, adding, unfolded } = draft;
   const setting = { pipe, saved };
   const parts = draft.parts ?? [];
-  const before = adding ? parts : parts.slice(0, -1);
   const part = adding ? undefined : parts.at(-1);
-  const offered = partsOffered(before, setting);
-  const open = new Set<Group>([...offered.map(groupOf), 'other']);
+  // A pick replaces the last part, or as many more as it takes for its kind to join.
+  const last = placeAfter(adding ? parts : parts.slice(0, -1), setting);
+  const places = [
+    last,
+    ...(adding ? [] : last.before.map((_, i) => placeAfter(parts.slice(0, i), setting)).reverse()),
+  ];
+  const { before, offered } =
+    places.find(
+      (place) =>
+        draft.group === 'other' || place.offered.some((each) => groupOf(each) === draft.group),
+    ) ?? last;
+  const open = new Set<Group>([...places.flatMap((place) => place.offered.map(groupOf)), 'other']);
   const wanted = [
     draft.group,
     part && groupOf(part),
@@ -93,7 +108,7 @@ export function useEndDraft(current: EndChoice) {
       const rest = parts.filter((_, i) => i !== index);
       const kept = rest.slice(0, fitEnd(rest, setting).fault?.index);
       change({
-        parts: kept,
+        parts: kept.length > 0 ? kept : null,
         adding: kept.length > 0 && canAddPart(kept, setting),
         onGasket: false,
       });

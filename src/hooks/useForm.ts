@@ -20,6 +20,13 @@ export function useForm<Draft extends object, Saved>(
       setRefusal(undefined);
       setChanges((before) => ({ ...before, ...patch }));
     },
+    /** Saves, and starts a new form in its place. Gives whether it did. */
+    saveAndClear(patch: Partial<Draft>) {
+      const refused = reasonOf(save({ ...draft, ...patch }));
+      setRefusal(refused);
+      setChanges(refused ? { ...changes, ...patch } : undefined);
+      return !refused;
+    },
     page: {
       changed: changes !== undefined,
       refusal,

@@ -21,8 +21,14 @@ export function useKeyPress() {
     else showToast({ text: reasonOf(od) ?? 'Choose your pipe first, for its ½ OD' });
   };
 
+  const pasteIntoField = () => {
+    const asked = store.shown().entry;
+    // The system may take its time to answer, and the user may have moved on.
+    void paste((text) => store.shown().entry === asked && keypad.paste(text));
+  };
+
   return (key: string) => {
-    if (key === 'paste') void paste();
+    if (key === 'paste') pasteIntoField();
     else if (key === 'half-od') enterHalfDiameter();
     else keypad.press(key);
     tap('light');

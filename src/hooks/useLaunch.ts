@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Device } from '../services/device/types';
 import { watchAnswers } from '../services/recent';
-import type { AppStore } from '../services/store';
+import { listOf, type AppStore } from '../services/store';
 import { FONT } from '../services/theme';
 
 /** Ties the store to the device, and tells when fonts and saved numbers are in. */
@@ -17,8 +17,10 @@ export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boole
   });
   const loaded = useStore(store.state, (state) => state.loaded);
   const keepAwake = useStore(store.state, (state) => state.settings.keepAwake);
-  const hasWork = useStore(store.state, ({ fittings, cutlist, recent }) =>
-    [fittings.items, cutlist.pieces, recent.items].some(({ length }) => length > 0),
+  const hasWork = useStore(store.state, (state) =>
+    [state.fittings.items, listOf(state).pieces, state.recent.items].some(
+      ({ length }) => length > 0,
+    ),
   );
   const ready = loaded && (fontsLoaded || fontError !== null);
 

@@ -1,16 +1,19 @@
 import { useEffect } from 'react';
 
-import { useAppState } from '../contexts/StoreContext';
+import { useAppStates } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { KEPT_TITLE, type KeptName } from '../services/records';
+import { isKept, keptTitle } from '../services/records';
 
-/** Says at once, on whatever screen, that a change to a kept record has not reached storage. */
-export function useSaveWarning(record: KeptName) {
+/** Says at once, on whatever screen, that a change which the user made has not reached storage. */
+export function useSaveWarning() {
   const showToast = useShowToast();
-  const unsaved = useAppState((state) =>
-    state.trouble[record] === 'unsaved' ? state[record] : null,
-  );
+  const { record, value } = useAppStates((state) => {
+    const unsaved = Object.keys(state.trouble)
+      .filter(isKept)
+      .find((name) => state.trouble[name] === 'unsaved' && name !== 'recent');
+    return { record: unsaved, value: unsaved && state[unsaved] };
+  });
   useEffect(() => {
-    if (unsaved) showToast({ text: `${KEPT_TITLE[record]} couldn't be saved` });
-  }, [unsaved, record, showToast]);
+    if (record) showToast({ text: `${keptTitle(record)} couldn't be saved` });
+  }, [record, value, showToast]);
 }

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../components/content/Icon';
 import { Text } from '../components/content/Text';
 import { Button, CONTROL_SCALE } from '../components/controls/Button';
+import { Touchable, type TouchableProps } from '../components/controls/Touchable';
 import { ListButton } from '../components/cutlist/ListButton';
 import { useKeypad } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
@@ -12,18 +14,32 @@ import { useBack } from '../hooks/useBack';
 import { SIZE, SPACE } from '../services/theme';
 import { useOpenPage } from './navigation/routes';
 
-function Title({ text, buttons }: { text: string; buttons: number }) {
+/** Makes a title the button that opens a choice of what the screen shows. */
+export type Menu = Pick<TouchableProps, 'testID' | 'hint' | 'onPress'>;
+
+function Title({ text, buttons, menu }: { text: string; buttons: number; menu?: Menu }) {
   const { innerWidth } = useMetrics();
+  const look = {
+    variant: 'title',
+    maxScale: CONTROL_SCALE,
+    fit: innerWidth - buttons * 60,
+  } as const;
+  if (!menu) {
+    return (
+      <Text {...look} role="heading" style={styles.title}>
+        {text}
+      </Text>
+    );
+  }
   return (
-    <Text
-      role="heading"
-      variant="title"
-      maxScale={CONTROL_SCALE}
-      fit={innerWidth - buttons * 60}
-      style={styles.title}
-    >
-      {text}
-    </Text>
+    <View role="heading" style={styles.title}>
+      <Touchable {...menu} label={text} style={styles.menu}>
+        <Text {...look} numberOfLines={1} style={styles.name}>
+          {text}
+        </Text>
+        <Icon name="expand" size={20} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -58,7 +74,11 @@ export function TabHeader({
 }
 
 /** The header of a page that lies over the tabs. */
-export function PageHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+export function PageHeader({
+  title,
+  menu,
+  children,
+}: PropsWithChildren<{ title: string; menu?: Menu }>) {
   const navigation = useNavigation();
   const keypad = useKeypad();
   const showToast = useShowToast();
@@ -72,7 +92,7 @@ export function PageHeader({ title, children }: PropsWithChildren<{ title: strin
   return (
     <View style={styles.header}>
       <Button testID="back" kind="quiet" icon="back" label="Back" onPress={leave} />
-      <Title text={title} buttons={children ? 4 : 1} />
+      <Title text={title} menu={menu} buttons={children ? 4 : 1} />
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -81,6 +101,8 @@ export function PageHeader({ title, children }: PropsWithChildren<{ title: strin
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.header },
   actions: { flexDirection: 'row', gap: SPACE.sm },
+  menu: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  name: { flexShrink: 1 },
   hidden: { display: 'none' },
   title: { flex: 1, paddingLeft: SPACE.xs },
 });

@@ -5,11 +5,12 @@ import { SCROLLING } from '../components/content/scrolling';
 import { Toast } from '../components/content/Toast';
 import { useMetrics } from '../contexts/MetricsContext';
 import { SPACE } from '../services/theme';
-import { PageHeader, TabHeader } from './Header';
+import { PageHeader, TabHeader, type Menu } from './Header';
 import { Screen } from './Screen';
 
 interface Props {
   title: string;
+  menu?: Menu;
   inTabs?: boolean;
   /** Buttons for the header. */
   actions?: ReactNode;
@@ -22,6 +23,7 @@ interface Props {
 /** A screen to read or scroll through, in one column. */
 export function Page({
   title,
+  menu,
   inTabs,
   actions,
   list,
@@ -31,7 +33,13 @@ export function Page({
   const { columnWidth, gap } = useMetrics();
   return (
     <Screen inTabs={inTabs}>
-      {inTabs ? <TabHeader title={title} /> : <PageHeader title={title}>{actions}</PageHeader>}
+      {inTabs ? (
+        <TabHeader title={title} />
+      ) : (
+        <PageHeader title={title} menu={menu}>
+          {actions}
+        </PageHeader>
+      )}
       <View style={[styles.column, { width: columnWidth, gap }]}>
         {list ?? (
           <ScrollView {...SCROLLING} tabIndex={0} contentContainerStyle={styles.body}>

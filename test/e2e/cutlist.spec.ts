@@ -26,11 +26,12 @@ test('three offsets are added, survive a relaunch, are planned, ticked off and c
   expect(await planOrder(page)).toEqual(['cut-2-1', 'cut-1-1', 'cut-3-1']);
   await app.tap('cut-2-1');
   await app.open();
-  await app.tap('open-list', 'view-plan');
+  await app.tap('open-list');
   await expect(app.get('cut-2-1')).toBeChecked();
+  await expect(app.get('plan-headline')).toHaveText('Pull 1 stick, fewest possible');
   expect(await planOrder(page)).toEqual(['cut-2-1', 'cut-1-1', 'cut-3-1']);
 
-  await app.tap('copy-list');
+  await app.tap('view-pieces', 'copy-list');
   await expect(app.get('toast')).toHaveText('Copied the cut list');
   expect((await clipboardOf(page)).split('\n')).toEqual([
     'Cut list: 3 pieces, 2 to cut',
@@ -58,7 +59,7 @@ test('a piece is typed in, given a quantity, deleted, brought back and cleared',
   await expect(app.get('message')).toHaveText('#1 Riser, 246″ × 2, is longer than the stick');
   await app.tap('stock', 'stick-21', 'sheet-done');
   await expect(app.get('plan-headline')).toHaveText('Pull 2 sticks, fewest possible');
-  await app.tap('view-pieces', 'piece-1', 'clear-cut', 'confirm');
+  await app.tap('view-pieces', 'piece-1', 'piece-1', 'clear-cut', 'confirm');
   await expect(page.getByText('Nothing to cut yet')).toBeVisible();
 });
 

@@ -47,7 +47,7 @@ test('on iOS a refused paste is not an empty clipboard', async () => {
 // PrintOptions.swift reads `margins`, in points, by side.
 test('a page’s margins go to the printer beside its CSS', async () => {
   printAsync.mockResolvedValue();
-  await printer.print(cutListDocument([], 'a4', INCHES));
+  await printer.print(cutListDocument('', [], 'a4', INCHES));
   expect(printAsync).toHaveBeenLastCalledWith({
     html: expect.stringContaining('margin: 0.6in'),
     width: 595,

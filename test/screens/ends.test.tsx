@@ -33,6 +33,23 @@ test('a nudged takeout keeps its gap, and a typed one has none', async () => {
   expect(get('equation')).toHaveTextContent('24 − 3 − 3 − 1/8 = 17-7/8″');
 });
 
+test('a nudged end keeps its point, and does not pass for another pipe’s', async () => {
+  await onCut('2');
+  await tap('calc-A', 'group-flange', 'fitting-WN150', 'same-both-ends');
+  await tap('field-takeoutA', 'key-plus', 'key-done');
+  expect(get('field-travel')).toHaveTextContent(/face to face/);
+  await tap('pipe', 'size-6', 'sheet-done');
+  expect(result('cut')).toHaveTextContent('—');
+  expect(screen.getByText('Adjusted 2″ WN 150 was for another pipe')).toBeVisible();
+});
+
+test('an elbow picked for an end that has a stack takes the whole stack’s place', async () => {
+  await onCut('2');
+  await tap('calc-A', 'group-flange', 'fitting-WN150', 'add-part', 'valve-gate', 'sheet-done');
+  await tap('calc-A', 'group-elbow', 'fitting-LR90', 'same-both-ends');
+  expect(result('cut')).toHaveTextContent('17-3/4″');
+});
+
 test('an end follows an edit to My fittings, and never takes up another in a deleted one’s place', async () => {
   await onCut(
     '2',
@@ -109,6 +126,8 @@ test('a gasket can be added last and changed, and goes with the flange that it w
   await tap('group-flange', 'fitting-GASKET', 'gasket-1/16', 'sheet-done');
   expect(result('cut')).toHaveTextContent('21-5/16″');
   await tap('calc-B', 'remove-part-1', 'sheet-done');
+  expect(get('message')).toHaveTextContent(/Pick a fitting, or Open end/);
+  await tap('group-other', 'fitting-open', 'sheet-done');
   expect(result('cut')).toHaveTextContent('24″');
 });
 

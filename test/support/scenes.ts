@@ -109,7 +109,18 @@ export const TOURS = {
   ],
   list: [
     crowded('rolling'),
-    { pieces: 'open-list', piece: 'edit-piece-1', plan: 'cancel view-plan', stock: 'stock' },
+    {
+      pieces: 'open-list',
+      piece: 'edit-piece-1',
+      spec: 'piece-pipe pipe-spec',
+      selecting: 'sheet-done cancel select piece-1',
+      lists: 'select-done open-lists',
+      'list name': 'new-list',
+      plan: 'cancel lists-back view-plan',
+      pasted: 'copy-list paste-list',
+      stock: 'cancel stock',
+      drop: 'add-drop key-9 key-next',
+    },
   ],
   recent: [
     { ...crowded('rolling'), ...cutList(2, (i) => ({ name: LONG_NAME, length: i ? 30 : -1 })) },

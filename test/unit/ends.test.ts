@@ -117,7 +117,7 @@ test.each([
   ['LR90 WN150', FOUR, 'does not join'],
   ['TEE 90', on('copper', '1'), 'does not join'],
   ['REDUCER', FOUR, 'other size'],
-  ['REDUCER::4', FOUR, 'No Reducer is listed'],
+  ['REDUCER::4', FOUR, 'other size'],
   ['SLIP-ON', FOUR, 'setback'],
   ['LR90', on('pvc-dwv', '4'), 'No LR 90 is listed for 4″ PVC DWV'],
   ['TEE:branch', on('copper', '2'), 'No Tee, branch is listed'],

@@ -2,6 +2,7 @@ import { ok } from '../../src/services/calc';
 import { nameSetAside } from '../../src/services/records';
 import { createAppStore } from '../../src/services/store';
 import { allow, fakeStorage, refuse, stall } from '../fakes/storage';
+import { listOf } from '../support/lists';
 import { cutList, fittings, tab } from '../support/records';
 
 jest.useFakeTimers();
@@ -200,7 +201,7 @@ const mine = (count) => ({
 
 describe.each([
   ['fittings', mine(2), mine(3), { items: 7 }],
-  ['cutlist', cutList(2).cutlist, cutList(3).cutlist, { pieces: null }],
+  ['cutlist', listOf({}, {}), listOf({}, {}, {}), { pieces: null }],
 ])('the %s record', (key, saved, grown, impossible) => {
   const good = JSON.stringify({ version: 1, ...saved });
   const grow = (store) => store.changeKept(key, () => ok(grown));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
-import { KEPT_TITLE, type KeptName } from '../../services/records';
+import { keptTitle, type KeptName } from '../../services/records';
 import type { Trouble } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
@@ -36,7 +36,7 @@ function Fault({ record }: { record: KeptName }) {
   return (
     <Panel testID={`trouble-${record}`}>
       <Message
-        reason={`${KEPT_TITLE[record]} couldn't be ${trouble === 'unsaved' ? 'saved' : 'loaded'}`}
+        reason={`${keptTitle(record)} couldn't be ${trouble === 'unsaved' ? 'saved' : 'loaded'}`}
         hint={stuck ? "The saved copy couldn't be set aside, so it stays as it is." : HINT[trouble]}
       />
       <Row wrap>

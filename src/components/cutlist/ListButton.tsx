@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
 import { countUncut } from '../../services/cutlist';
+import { listOf, openListName } from '../../services/store';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
@@ -10,8 +11,8 @@ import { Touchable } from '../controls/Touchable';
 /** Opens the cut list, and shows how many pieces are still to cut. */
 export function ListButton({ onPress }: { onPress(): void }) {
   const styles = useStyles();
-  const count = countUncut(useAppState((state) => state.cutlist.pieces));
-  const troubled = useAppState((state) => state.trouble.cutlist !== undefined);
+  const count = countUncut(useAppState((state) => listOf(state).pieces));
+  const troubled = useAppState((state) => state.trouble[openListName(state)] !== undefined);
   return (
     <Touchable
       testID="open-list"

@@ -4,8 +4,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import {
-  groupByPipe,
-  isCut,
+  endsInUnits,
   listSummary,
   pieceAmount,
   pieceProgress,
@@ -14,15 +13,35 @@ import {
   type Piece,
   type PipeGroup,
 } from '../../services/cutlist';
+import { groupsOf } from '../../services/store';
 import { LongList } from '../content/LongList';
 import { Button } from '../controls/Button';
+import { CheckRow } from '../controls/CheckRow';
 import { Row } from '../controls/Row';
 import { GroupHeading } from './GroupHeading';
 import { TickRow } from './TickRow';
 
-export function PieceList({ onEdit }: { onEdit(piece: Piece): void }) {
+interface Props {
+  onEdit(piece: Piece): void;
+  /** While pieces are being selected, their numbers. A tap then selects, and ticks nothing. */
+  selected: ReadonlySet<number> | null;
+  onSelect(pieces: Piece[], selected: boolean): void;
+}
+
+export function PieceList({ onEdit, selected, onSelect }: Props) {
   const display = useDisplay();
-  const groups = groupByPipe(useAppState((state) => state.cutlist));
+  const groups = useAppState(groupsOf);
+  const heading = ({ pipe, pieces }: PipeGroup) =>
+    selected ? (
+      <CheckRow
+        testID={`select-pipe-${pieces[0]?.number}`}
+        label={`All of ${pipeTitle(pipe, display)}`}
+        checked={pieces.every(({ number }) => selected.has(number))}
+        onChange={(checked) => onSelect(pieces, checked)}
+      />
+    ) : (
+      <GroupHeading title={pipeTitle(pipe, display)} detail={listSummary(pieces)} />
+    );
   return (
     <LongList<PipeGroup | Piece>
       testID="piece-list"
@@ -30,9 +49,14 @@ export function PieceList({ onEdit }: { onEdit(piece: Piece): void }) {
       keyOf={(item) => ('key' in item ? item.key : String(item.number))}
       render={(item) =>
         'key' in item ? (
-          <GroupHeading title={pipeTitle(item.pipe, display)} detail={listSummary(item.pieces)} />
+          heading(item)
         ) : (
-          <PieceRow piece={item} onEdit={onEdit} />
+          <PieceRow
+            piece={item}
+            selected={selected?.has(item.number)}
+            onEdit={onEdit}
+            onSelect={onSelect}
+          />
         )
       }
     />
@@ -41,31 +65,35 @@ export function PieceList({ onEdit }: { onEdit(piece: Piece): void }) {
 
 const PieceRow = memo(function PieceRow({
   piece,
+  selected,
   onEdit,
-}: {
-  piece: Piece;
-  onEdit(piece: Piece): void;
-}) {
+  onSelect,
+}: Omit<Props, 'selected'> & { piece: Piece; selected?: boolean }) {
   const display = useDisplay();
   const { tick } = useCutList();
-  const ticked = piece.copies.every(isCut);
-  const detail = [!ticked && pieceProgress(piece), piece.ends].filter(Boolean).join('\n');
+  const done = piece.cut === piece.quantity;
+  const selecting = selected !== undefined;
   return (
     <Row>
       <TickRow
         testID={`piece-${piece.number}`}
         title={pieceTitle(piece)}
         amount={pieceAmount(piece, display)}
-        ticked={ticked}
-        onTick={(cut) => tick(piece, cut)}
-        detail={detail}
+        detail={[!done && pieceProgress(piece), endsInUnits(piece, display)]
+          .filter(Boolean)
+          .join('\n')}
+        done={done}
+        ticked={selected ?? done}
+        onTick={(ticked) => (selecting ? onSelect([piece], ticked) : tick(piece.number, ticked))}
       />
-      <Button
-        testID={`edit-piece-${piece.number}`}
-        icon="edit"
-        label={`Edit piece ${piece.number}`}
-        onPress={() => onEdit(piece)}
-      />
+      {!selecting && (
+        <Button
+          testID={`edit-piece-${piece.number}`}
+          icon="edit"
+          label={`Edit piece ${piece.number}`}
+          onPress={() => onEdit(piece)}
+        />
+      )}
     </Row>
   );
 });

@@ -10,18 +10,19 @@ import {
   pieceTitle,
   pipeTitle,
   planHeadline,
-  replan,
+  pullByLength,
+  stickSource,
+  stickTitle,
   stockName,
   tooLongName,
-  type GroupPlan,
+  unplacedOf,
   type PipeGroup,
-  type PlannedCut,
+  type PlacedCut,
 } from '../../services/cutlist';
 import { LongList } from '../content/LongList';
 import { Message } from '../content/Message';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
-import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { RowButton } from '../controls/RowButton';
 import { GroupHeading } from './GroupHeading';
@@ -29,30 +30,37 @@ import { StickBar } from './StickBar';
 import { TickRow } from './TickRow';
 
 interface Props {
-  onStock(group: PipeGroup): void;
+  onStock(key: string): void;
 }
 
 /** Each pipe's sticks, with the pieces to saw from each. */
 export function PlanList({ onStock }: Props) {
   const display = useDisplay();
-  const plans = useStickPlans();
-
-  const rows = plans?.flatMap((plan) => [
-    <PlanHeading key={plan.key} plan={plan} onStock={onStock} />,
-    ...plan.tooLong.map((piece) => (
-      <Message key={`long ${piece.number}`} reason={tooLongName(piece, display)} />
-    )),
-    ...plan.sticks.flatMap((stick, i) => [
-      <GroupHeading
-        key={`${plan.key} ${i}`}
-        minor
-        title={`Stick ${i + 1}`}
-        detail={leftoverName(stick, display)}
-      />,
-      <StickBar key={`${plan.key} bar ${i}`} stick={stick} stock={plan.stock} />,
-      ...stick.cuts.map((cut) => <CutRow key={`${cut.piece.number}.${cut.copy}`} {...cut} />),
-    ]),
-  ]);
+  const rows = useStickPlans()?.flatMap((group) => {
+    const names = new Map(group.pieces.map(({ number, name }) => [number, name]));
+    return [
+      <PlanHeading key={group.key} group={group} onStock={onStock} />,
+      ...unplacedOf(group).map((piece) => (
+        <Message key={`long ${piece.number}`} reason={tooLongName(piece, display)} />
+      )),
+      ...group.sticks.flatMap((stick) => [
+        <GroupHeading
+          key={`${group.key} ${stick.number}`}
+          minor
+          title={stickTitle(stick)}
+          detail={`${stickSource(stick, display)} · ${leftoverName(stick, display)}`}
+        />,
+        <StickBar key={`${group.key} bar ${stick.number}`} stick={stick} />,
+        ...stick.cuts.flatMap((cut) =>
+          cut.copy === null ? (
+            []
+          ) : (
+            <CutRow key={`${cut.number}.${cut.copy}`} {...cut} name={names.get(cut.number) ?? ''} />
+          ),
+        ),
+      ]),
+    ];
+  });
   const working = (
     <Panel key="working">
       <Text role="status">Planning the sticks…</Text>
@@ -68,51 +76,42 @@ export function PlanList({ onStock }: Props) {
   );
 }
 
-function PlanHeading({ plan, onStock }: Props & { plan: GroupPlan }) {
+function PlanHeading({ group, onStock }: Props & { group: PipeGroup }) {
   const display = useDisplay();
-  const { change } = useCutList();
-  const ticks = plan.sticks.flatMap(({ cuts }) => cuts.map(({ ticked }) => ticked));
   return (
     <>
-      <GroupHeading title={pipeTitle(plan.pipe, display)} detail={listSummary(plan.pieces)} />
+      <GroupHeading title={pipeTitle(group.pipe, display)} detail={listSummary(group.pieces)} />
       <Panel>
-        <Text testID="plan-headline" variant="title">
-          {planHeadline(plan)}
+        <Text testID="plan-headline" variant="heading">
+          {planHeadline(group)}
         </Text>
-        <Row wrap>
-          <RowButton
-            grow
-            testID="stock"
-            icon="expand"
-            title={stockName(plan.stock, display)}
-            onPress={() => onStock(plan)}
-          />
-          {ticks.includes(true) && ticks.includes(false) && (
-            <Button
-              testID="replan"
-              variant="tag"
-              text="Replan"
-              label="Replan the uncut pieces on new sticks"
-              onPress={() => change((list) => replan(list, plan.key))}
-            />
-          )}
-        </Row>
+        {group.stock.otherSticks.length > 0 && (
+          <Text variant="label">{pullByLength(group, display) || ' '}</Text>
+        )}
+        <RowButton
+          testID="stock"
+          icon="expand"
+          title={stockName(group, display)}
+          detail="Sticks, drops, kerf and trim"
+          onPress={() => onStock(group.key)}
+        />
       </Panel>
     </>
   );
 }
 
-function CutRow({ piece, copy, ticked }: PlannedCut) {
+function CutRow({ number, name, copy, length, sawn }: PlacedCut & { name: string }) {
   const display = useDisplay();
   const { tick } = useCutList();
   return (
     <Row>
       <TickRow
-        testID={`cut-${piece.number}-${copy + 1}`}
-        title={pieceTitle(piece)}
-        amount={formatLength(piece.length, display)}
-        ticked={ticked}
-        onTick={(cut) => tick(piece, cut, copy)}
+        testID={`cut-${number}-${copy}`}
+        title={pieceTitle({ number, name })}
+        amount={formatLength(length, display)}
+        done={sawn}
+        ticked={sawn}
+        onTick={(ticked) => tick(number, ticked, copy ?? undefined)}
       />
     </Row>
   );

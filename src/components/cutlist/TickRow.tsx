@@ -12,12 +12,14 @@ interface Props {
   title: string;
   amount: string;
   detail?: string;
+  /** It has been cut, whatever its box is being used for. */
+  done: boolean;
   ticked: boolean;
   onTick(ticked: boolean): void;
 }
 
 /** A length in large type that a tap ticks off. */
-export function TickRow({ testID, title, amount, ticked, onTick, detail }: Props) {
+export function TickRow({ testID, title, amount, done, ticked, onTick, detail }: Props) {
   const styles = useStyles();
   const { columnWidth } = useMetrics();
   return (
@@ -37,9 +39,9 @@ export function TickRow({ testID, title, amount, ticked, onTick, detail }: Props
           </Text>
           <Text
             variant="figure"
-            tone={ticked ? 'muted' : 'ink'}
+            tone={done ? 'muted' : 'ink'}
             fit={columnWidth - 124}
-            style={[styles.amount, ticked && styles.struck]}
+            style={[styles.amount, done && styles.struck]}
           >
             {amount}
           </Text>

@@ -42,6 +42,7 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
 
   const { id } = field;
+  useEffect(() => keypad.refresh(field), [keypad, field]);
   useEffect(() => () => keypad.closeIf((entry) => entry.field.id === id), [keypad, id]);
 
   const begin = (page: KeypadPage) => {

@@ -12,7 +12,7 @@ import { useFieldStyles } from './fieldStyles';
 
 interface Props extends Pick<
   TextInputProps,
-  'value' | 'onChangeText' | 'inputMode' | 'autoFocus' | 'testID'
+  'value' | 'onChangeText' | 'inputMode' | 'autoFocus' | 'maxLength' | 'testID'
 > {
   label: string;
   invalid?: boolean;

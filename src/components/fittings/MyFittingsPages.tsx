@@ -2,20 +2,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppState } from '../../contexts/StoreContext';
+import { useCopy } from '../../hooks/useCopy';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useMyFittings } from '../../hooks/useMyFittings';
+import { usePaste } from '../../hooks/usePaste';
 import { formatLength } from '../../services/calc';
 import { findFittings, type FittingDraft, type MyFitting } from '../../services/catalog';
+import { fittingsAsText } from '../../services/paste';
 import { LongList } from '../content/LongList';
 import { Panel } from '../content/Panel';
 import { Text } from '../content/Text';
 import { TroubleNotice } from '../content/TroubleNotice';
 import { Button } from '../controls/Button';
+import { EditableRow } from '../controls/EditableRow';
 import { Row } from '../controls/Row';
-import { RowButton } from '../controls/RowButton';
 import { TextField } from '../fields/TextField';
 import { SheetPage } from '../sheets/SheetPage';
 import { FittingForm } from './FittingForm';
+import { PasteFittingsPage } from './PasteFittingsPage';
 
 const BLANK: FittingDraft = { name: '', takeout: null, depth: null, joint: 'other' };
 
@@ -50,7 +54,10 @@ export function MyFittingsPages({
   const nothingToPick = onPick !== undefined && saved.length === 0 && !troubled;
   const [editing, setEditing] = useState(nothingToPick ? template : null);
   const [search, setSearch] = useState('');
+  const [pasted, setPasted] = useState<string | null>(null);
+  const [copy, paste] = [useCopy(), usePaste()];
 
+  if (pasted !== null) return <PasteFittingsPage text={pasted} onBack={() => setPasted(null)} />;
   if (editing) {
     const toList = () => setEditing(null);
     const onSaved = editing.id === undefined && onPick ? onPick : toList;
@@ -96,23 +103,15 @@ export function MyFittingsPages({
       keyOf={({ id }) => String(id)}
       header={header}
       render={(item) => (
-        <Row>
-          <RowButton
-            grow
-            look="item"
-            testID={`my-fitting-${item.id}`}
-            title={item.name}
-            icon={item.id === inUse ? 'check' : undefined}
-            detail={`${item.id === inUse ? 'In use · ' : ''}Takeout ${formatLength(item.takeout, display)}${item.joint === 'other' ? '' : ` · ${item.joint}`}`}
-            onPress={() => (onPick ?? setEditing)(item)}
-          />
-          <Button
-            testID={`edit-fitting-${item.id}`}
-            icon="edit"
-            label={`Edit ${item.name}`}
-            onPress={() => setEditing(item)}
-          />
-        </Row>
+        <EditableRow
+          testID={`my-fitting-${item.id}`}
+          editID={`edit-fitting-${item.id}`}
+          title={item.name}
+          inUse={item.id === inUse}
+          detail={`${item.id === inUse ? 'In use · ' : ''}Takeout ${formatLength(item.takeout, display)}${item.joint === 'other' ? '' : ` · ${item.joint}`}`}
+          onPress={() => (onPick ?? setEditing)(item)}
+          onEdit={() => setEditing(item)}
+        />
       )}
     />
   );
@@ -121,8 +120,21 @@ export function MyFittingsPages({
     <SheetPage
       title="My fittings"
       actions={
-        inUse !== undefined &&
-        onUnassign && <Button testID="unassign" label="Unassign" onPress={onUnassign} />
+        inUse !== undefined && onUnassign ? (
+          <Button testID="unassign" label="Unassign" onPress={onUnassign} />
+        ) : (
+          <>
+            {saved.length > 0 && (
+              <Button
+                silent
+                testID="copy-fittings"
+                label="Copy"
+                onPress={() => copy(fittingsAsText(saved, display), 'My fittings')}
+              />
+            )}
+            <Button testID="paste-fittings" label="Paste" onPress={() => paste(setPasted)} />
+          </>
+        )
       }
       list={list}
       buttons={

@@ -54,7 +54,9 @@ export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onCl
 
   const missing =
     (!pipe.size && current.pipe.size ? 'Pick a pipe size' : undefined) ??
-    (parts ? (faultOf(end, display) ?? refuse?.(parts)) : undefined);
+    (parts
+      ? (faultOf(end, display) ?? refuse?.(parts))
+      : current.parts && 'Pick a fitting, or Open end under Other');
   const finish = (act: Props['onDone']) => {
     if (missing) return setRefused(true);
     if (!parts) showToast({ text: `No fitting was picked for ${title}` });

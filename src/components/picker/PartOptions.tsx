@@ -66,7 +66,7 @@ export function PartOptions({ draft }: { draft: EndDraft }) {
     return (
       <PresetField
         id="gasket"
-        label="Gasket thickness"
+        label="Thickness of every gasket"
         kind="gap"
         presets={gapChoices('gasket', usual, display)}
         value={draft.pipe.gasket}

@@ -33,7 +33,8 @@ export function PipeChoices({ value: { family, size }, onChange, untitled }: Pro
 
   const chooseFamily = (next: Family | 'more') => {
     if (next === 'more') return setShowAll(true);
-    onChange({ family: next, size: size && sizesOf(next).includes(size) ? size : null });
+    const anew = next !== family && { schedule: undefined, material: undefined };
+    onChange({ ...anew, family: next, size: size && sizesOf(next).includes(size) ? size : null });
   };
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { FAMILY, ninetiesOf, type Family, type PipePick } from '../../services/catalog';
 import type { PipeChoice } from '../../services/records';
@@ -9,6 +9,7 @@ import { SheetPage } from '../sheets/SheetPage';
 import { GapChoices } from './GapChoices';
 import { NinetyChoices } from './NinetyChoices';
 import { PipeChoices } from './PipeChoices';
+import { SpecChoices } from './SpecChoices';
 
 interface Props {
   value: PipeChoice;
@@ -21,22 +22,15 @@ interface Props {
 }
 
 /** Picks a pipe and its gap. A pick applies as soon as it makes a whole pipe, and not before. */
-export function PipePage({
-  value,
-  onChange,
-  shared,
-  summary,
-  buttons,
-  onDone,
-  children,
-}: PropsWithChildren<Props>) {
+export function PipePage({ value, onChange, shared, summary, buttons, onDone }: Props) {
   const [sizeless, setSizeless] = useState<Family | null>(null);
   const [refused, setRefused] = useState(false);
   const choice = sizeless ? { ...value, family: sizeless, size: null } : value;
   const pipe = choice.size === null ? null : { ...choice, size: choice.size };
   const pick = (next: PipePick) => {
     setSizeless(next.size ? null : next.family);
-    if (next.size) onChange(next);
+    if (next.size)
+      onChange(sizeless ? { schedule: undefined, material: undefined, ...next } : next);
   };
   return (
     <SheetPage
@@ -66,7 +60,7 @@ export function PipePage({
           <NinetyChoices pipe={pipe} onChange={onChange} />
         </Section>
       )}
-      {children}
+      {pipe && <SpecChoices value={pipe} onChange={onChange} />}
     </SheetPage>
   );
 }

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAppStates, useAppStore } from '../../contexts/StoreContext';
+import { useShowToast } from '../../contexts/ToastContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { useCutList } from '../../hooks/useCutList';
-import { answerOf, formatLength } from '../../services/calc';
+import { answerOf, formatLength, reasonOf } from '../../services/calc';
 import { pieceFrom, type WorkedPiece } from '../../services/solvers';
 import type { AppState, Select } from '../../services/store';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
@@ -19,6 +20,7 @@ export function CutCard({ worked }: { worked: Select<WorkedPiece> }) {
   const size = useCardSize();
   const store = useAppStore();
   const { add } = useCutList();
+  const showToast = useShowToast();
   const beside = size.width - SIZE.target - SPACE.xs;
   const length = (state: AppState) => answerOf(worked(state).cut)?.length;
   const { reason, hint, hasCut, tooLong } = useAppStates((state) => {
@@ -36,7 +38,9 @@ export function CutCard({ worked }: { worked: Select<WorkedPiece> }) {
   const addToList = () => {
     const state = store.shown();
     const cut = answerOf(worked(state).cut);
-    if (cut) add(pieceFrom(cut, worked(state), state.settings));
+    const piece = cut && pieceFrom(cut, worked(state), state.settings);
+    const refusal = piece && reasonOf(add({ ...piece, name: '', quantity: 1 }));
+    if (refusal) showToast({ text: refusal });
   };
   return (
     <View style={[styles.row, { width: size.width }]}>

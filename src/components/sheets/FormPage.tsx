@@ -15,8 +15,10 @@ interface FormLength {
   id: string;
   label: string;
   inches: number | null;
+  source?: string;
   placeholder?: string;
   onChange(inches: number | null): void;
+  onNext?(inches: number | null): boolean;
 }
 
 interface Props {
@@ -50,17 +52,21 @@ export function FormPage({
   useEffect(() => guard?.(onDismiss), [guard, onDismiss]);
 
   const [inFeet, setInFeet] = useState<Record<string, boolean>>({});
-  const fields = lengths.map(({ id, label, inches, placeholder, onChange }): Field => ({
-    id,
-    label,
-    scale: ({ settings }) => lengthScale(settings),
-    placeholder: () => placeholder,
-    read: () => (inches === null ? null : { value: inches, feet: inFeet[id] ?? false }),
-    onEntered(measure) {
-      setInFeet((before) => ({ ...before, [id]: measure?.feet ?? false }));
-      onChange(measure?.value ?? null);
-    },
-  }));
+  const fields = lengths.map(
+    ({ id, label, inches, source, placeholder, onChange, onNext }): Field => ({
+      id,
+      label,
+      scale: ({ settings }) => lengthScale(settings),
+      source: () => source,
+      placeholder: () => placeholder,
+      onNext: onNext && ((measure) => onNext(measure?.value ?? null)),
+      read: () => (inches === null ? null : { value: inches, feet: inFeet[id] ?? false }),
+      onEntered(measure) {
+        setInFeet((before) => ({ ...before, [id]: measure?.feet ?? false }));
+        onChange(measure?.value ?? null);
+      },
+    }),
+  );
 
   if (asking) {
     return (

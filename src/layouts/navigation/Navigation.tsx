@@ -27,8 +27,7 @@ export function Navigation() {
   const dark = useScheme() === 'dark';
   const { background } = useColors();
   const reducedMotion = useReducedMotion();
-  useSaveWarning('cutlist');
-  useSaveWarning('fittings');
+  useSaveWarning();
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer

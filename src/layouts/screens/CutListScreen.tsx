@@ -7,109 +7,130 @@ import { TroubleNotice } from '../../components/content/TroubleNotice';
 import { Button } from '../../components/controls/Button';
 import { Choices } from '../../components/controls/Choices';
 import { Row } from '../../components/controls/Row';
+import { AddPiecesButtons } from '../../components/cutlist/AddPiecesButtons';
+import { HandOnButtons } from '../../components/cutlist/HandOnButtons';
+import { ListsSheet } from '../../components/cutlist/ListsSheet';
 import { PieceList } from '../../components/cutlist/PieceList';
 import { PieceSheet } from '../../components/cutlist/PieceSheet';
 import { PlanList } from '../../components/cutlist/PlanList';
-import { PrintListButton } from '../../components/cutlist/PrintListButton';
+import { SelectionBar } from '../../components/cutlist/SelectionBar';
 import { StockSheet } from '../../components/cutlist/StockSheet';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
-import { useAppState } from '../../contexts/StoreContext';
-import { useCopy } from '../../hooks/useCopy';
+import { useAppState, useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
-import { useDisplay } from '../../hooks/useDisplay';
+import { useOpen } from '../../hooks/useOpen';
 import { countOf } from '../../services/calc';
-import {
-  clearCut,
-  countCopies,
-  isCut,
-  listAsText,
-  type Piece,
-  type PipeGroup,
-} from '../../services/cutlist';
-import { locks } from '../../services/store';
+import { countCut, type Piece } from '../../services/cutlist';
+import { groupsOf, listOf, listTitle, locks, openList, openListName } from '../../services/store';
 import { Page } from '../Page';
 
 const VIEWS = [
-  { value: 'pieces', text: 'Pieces', testID: 'view-pieces' },
-  { value: 'plan', text: 'Stick plan', testID: 'view-plan' },
+  { value: 'pieces' as const, text: 'Pieces', testID: 'view-pieces' },
+  { value: 'plan' as const, text: 'Stick plan', testID: 'view-plan' },
 ];
 
 export function CutListScreen() {
-  const display = useDisplay();
-  const copy = useCopy();
-  const { change } = useCutList();
-  const list = useAppState((state) => state.cutlist);
-  const locked = useAppState((state) => locks(state.trouble.cutlist));
-  const [view, setView] = useState('pieces');
-  const [editing, setEditing] = useState<Piece | 'new' | null>(null);
-  const [stocking, setStocking] = useState<PipeGroup | null>(null);
-  const filled = list.pieces.length > 0 && !locked;
-  const done = countCopies(list.pieces, isCut);
+  const store = useAppStore();
+  const { clearCut } = useCutList();
+  const { name, title, pieces, locked, view } = useAppStates((state) => ({
+    name: openListName(state),
+    title: listTitle(state) || 'Cut list',
+    pieces: listOf(state).pieces,
+    locked: locks(state.trouble[openListName(state)]),
+    view: state.settings.listView,
+  }));
+  const lists = useOpen();
+  const [editing, setEditing] = useState<Piece | null>(null);
+  const [stockKey, setStockKey] = useState<string | null>(null);
+  const [selected, setSelected] = useState<ReadonlySet<number> | null>(null);
+  const stocking = useAppState((state) => groupsOf(state).find(({ key }) => key === stockKey));
+  const filled = pieces.length > 0 && !locked;
+  const done = countCut(pieces);
 
-  const controls = (
+  const select = (some: Piece[], chosen: boolean) =>
+    setSelected((before) => {
+      const after = new Set(before);
+      for (const { number } of some) after[chosen ? 'add' : 'delete'](number);
+      return after;
+    });
+
+  const controls = selected ? (
+    <SelectionBar
+      pieces={pieces.filter(({ number }) => selected.has(number))}
+      onDone={() => setSelected(null)}
+    />
+  ) : (
     <>
-      <TroubleNotice record="cutlist" />
       <Row wrap>
-        <Button
-          grow
-          testID="type-piece"
-          kind={filled ? 'plain' : 'primary'}
-          label="Type a piece"
-          onPress={() => setEditing('new')}
-        />
-        {filled && (
-          <Button
-            grow
-            silent
-            testID="copy-list"
-            label="Copy"
-            onPress={() => copy(listAsText(list, display), 'the cut list')}
-          />
-        )}
-        {filled && <PrintListButton />}
+        <AddPiecesButtons prominent={!filled} />
+        {filled && <HandOnButtons withPlan={view === 'plan'} />}
       </Row>
       {filled && (
-        <Choices look="segments" label="View" choices={VIEWS} value={view} onChange={setView} />
+        <Row>
+          <Choices
+            look="segments"
+            label="View"
+            choices={VIEWS}
+            value={view}
+            onChange={(listView) => store.changeSettings({ listView })}
+            style={{ flex: 1 }}
+          />
+          <Button testID="select" label="Select" onPress={() => setSelected(new Set())} />
+        </Row>
       )}
-      {editing && (
-        <PieceSheet opened={editing === 'new' ? null : editing} onClose={() => setEditing(null)} />
-      )}
-      {stocking && <StockSheet group={stocking} onClose={() => setStocking(null)} />}
     </>
   );
 
   return (
     <Page
-      title="Cut list"
+      title={selected ? `${selected.size} selected` : title}
+      menu={
+        selected
+          ? undefined
+          : { testID: 'open-lists', hint: 'Opens your lists.', onPress: lists.open }
+      }
       actions={
         filled &&
+        !selected &&
         done > 0 && (
           <ConfirmButton
             testID="clear-cut"
             kind="quiet"
             label="Clear cut ones"
             question={`Clear ${countOf(done, 'cut piece')}?`}
-            consequence="The pieces you ticked off go from the list. The uncut ones stay, and are planned on new sticks."
+            consequence="The pieces you ticked off go from the list. The uncut ones stay, and so does what is left of each stick."
             action="Clear"
-            onConfirm={() => change(clearCut)}
+            onConfirm={clearCut}
           />
         )
       }
       list={
-        !filled ? undefined : view === 'plan' ? (
-          <PlanList onStock={setStocking} />
+        !filled ? undefined : view === 'plan' && !selected ? (
+          <PlanList key={name} onStock={setStockKey} />
         ) : (
-          <PieceList onEdit={setEditing} />
+          <PieceList key={name} onEdit={setEditing} selected={selected} onSelect={select} />
         )
       }
-      controls={!locked && controls}
+      controls={
+        <>
+          <TroubleNotice record={name} />
+          {!locked && controls}
+          {editing && <PieceSheet opened={editing} onClose={() => setEditing(null)} />}
+          {stocking && <StockSheet group={stocking} onClose={() => setStockKey(null)} />}
+          {lists.isOpen && (
+            <ListsSheet
+              title="Your lists"
+              onPick={(picked) => openList(store, picked)}
+              onClose={lists.close}
+            />
+          )}
+        </>
+      }
     >
-      {locked ? (
-        <TroubleNotice record="cutlist" />
-      ) : (
+      {!locked && (
         <Panel>
           <Section title="Nothing to cut yet">
-            <Text>Tap + List beside any yellow cut length, or type a piece in below.</Text>
+            <Text>Tap + List beside any yellow cut length, type pieces in, or paste a list.</Text>
             <Text tone="muted">
               At the saw, the stick plan shows how many sticks to pull and what to cut from each.
             </Text>

@@ -1,7 +1,8 @@
 import type { Display } from '../calc';
 import { figureOf } from './dimensions';
 import type { Joint } from './joints';
-import { sizeName, steelPipe } from './sizes';
+import { isolated } from './names';
+import { scheduleName, SCHEDULES, sizeName, steelPipe } from './sizes';
 
 interface FamilyInfo {
   /** As it reads after a size: 2″ butt-weld. */
@@ -103,26 +104,51 @@ export const FAMILY: Record<Family, FamilyInfo> = families;
 export const FAMILIES = Object.keys(families) as Family[];
 export const LISTED_FAMILIES = FAMILIES.filter((family) => FAMILY[family].source);
 
+/** Copper tube goes by type, where other pipe has a schedule. */
+const TUBE_TYPES = ['K', 'L', 'M'] as const;
+export const WALL_NAMES = [...SCHEDULES, ...TUBE_TYPES];
+export const wallNamesOf = (family: Family): readonly (typeof WALL_NAMES)[number][] =>
+  family === 'copper' || family === 'press' ? TUBE_TYPES : SCHEDULES;
+
+export const MAX_MATERIAL = 30;
+
 export interface Pipe {
   family: Family;
   size: string;
+  /** These two change no figure. They only keep pipes that differ off one stick. */
+  schedule?: (typeof WALL_NAMES)[number];
+  material?: string;
 }
 
-export const pipeName = ({ family, size }: Pipe, display: Display) =>
-  `${sizeName(size, display)} ${FAMILY[family].name}`;
+export const pipeName = ({ family, size, schedule, material = '' }: Pipe, display: Display) =>
+  [
+    `${sizeName(size, display)} ${FAMILY[family].name}`,
+    schedule && scheduleName(schedule),
+    isolated(material.trim()),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
-/** Equal for two pipes exactly when they are the same family and size. */
-export const pipeKey = (pipe: Pipe | null) => (pipe ? `${pipe.family}|${pipe.size}` : 'none');
+/** Equal for two pipes exactly when they can share a stick. */
+export const pipeKey = (pipe: Pipe | null) =>
+  pipe
+    ? [pipe.family, pipe.size, pipe.schedule, pipe.material?.trim().toLowerCase()]
+        .join('|')
+        .replace(/\|+$/, '')
+    : 'none';
 
 /** A pipe while it is being picked: no size is ever assumed. */
-export interface PipePick {
-  family: Family;
+export interface PipePick extends Omit<Pipe, 'size'> {
   size: string | null;
 }
 
-/** Family and size alone, for a record that should not keep the gaps too. */
-export const barePipe = (pick: PipePick | null): Pipe | null =>
-  pick?.size ? { family: pick.family, size: pick.size } : null;
+/** The pipe alone, for a record that should not keep the gaps too. */
+export function barePipe(pick: PipePick | null): Pipe | null {
+  if (!pick?.size) return null;
+  const { family, size, schedule } = pick;
+  const material = pick.material?.trim();
+  return { family, size, ...(schedule && { schedule }), ...(material && { material }) };
+}
 
 /** The outside diameter in inches, or null where none is listed. */
 export function diameterOf({ family, size }: Pipe): number | null {

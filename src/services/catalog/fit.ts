@@ -7,7 +7,8 @@ import { FITTING, VALVE, type Shape } from './kinds';
 import type { Fitted, FittingPart, Part, Setting } from './part';
 
 /** What a part still needs before it has figures, or why it can have none. */
-export type Lack = 'size' | 'other-size' | 'setback' | 'length' | 'unlisted' | 'deleted' | 'joint';
+export type Lack =
+  'size' | 'other-size' | 'setback' | 'length' | 'unlisted' | 'deleted' | 'joint' | 'pipe';
 
 const straight = (
   part: Part,
@@ -38,7 +39,7 @@ function fitFitting(
 ): Fitted | Lack {
   const { shape } = FITTING[part.code];
   const welded = FAMILY[pipe.family].joint === 'butt-weld';
-  if (shape === 'reducer' && welded && !part.other) return 'other-size';
+  if (shape === 'reducer' && welded && (part.other ?? pipe.size) === pipe.size) return 'other-size';
   if (shape === 'slip-on' && welded) {
     if (setback === null) return 'setback';
     const flange = straight(
@@ -64,8 +65,11 @@ export function fitPart(part: Part, open: Port, { pipe, saved }: Setting): Fitte
   switch (part.kind) {
     case 'length':
       return part.inches === null ? 'length' : straight(part, 'block', unknown, part.inches);
-    case 'fixed':
-      return toCenter(straight(part, 'block', { ...unknown, depth: part.depth }, part.inches));
+    case 'fixed': {
+      const { on, depth, inches, point = 'center' } = part;
+      if (on && (on.family !== pipe.family || on.size !== size)) return 'pipe';
+      return { ...toCenter(straight(part, 'block', { ...unknown, depth }, inches)), point };
+    }
     case 'gasket':
       return straight(part, 'gasket', { size, rating, joint: 'face' }, pipe.gasket);
     case 'mine': {

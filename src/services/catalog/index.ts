@@ -6,6 +6,7 @@ export * from './flanges';
 export * from './joints';
 export * from './kinds';
 export * from './myFittings';
+export * from './names';
 export * from './offsetFitting';
 export * from './part';
 export * from './rules';

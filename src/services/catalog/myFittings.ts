@@ -1,9 +1,10 @@
 import { invalid, ok, type Result } from '../calc';
-import type { Pipe } from './families';
+import { FAMILIES, type Pipe } from './families';
 import type { OwnJoint } from './joints';
+import { cleanName, isSameName, wordsOf } from './names';
+import { SIZES } from './sizes';
 
 export const MAX_FITTINGS = 500;
-export const MAX_NAME = 60;
 
 /** A fitting that the user measured. */
 export interface MyFitting {
@@ -30,28 +31,14 @@ export type FittingDraft = Pick<MyFitting, 'name' | 'joint' | 'depth'> & {
 
 export const slotOf = ({ family, size }: Pipe, angleDeg: number) => `${family}|${size}|${angleDeg}`;
 
-/** A name on one line, or the reason that it is too long. */
-export function cleanName(text: string): Result<string> {
-  const name = text.replace(/\s+/g, ' ').trim();
-  return name.length <= MAX_NAME
-    ? ok(name)
-    : invalid(`Name must be at most ${MAX_NAME} characters. This one has ${name.length}`);
+/** The pipe and angle of a slot, in a list that is empty if it names none. */
+export function slotParts(slot: string): { pipe: Pipe; angleDeg: number }[] {
+  const [name, size = '', angle] = slot.split('|');
+  const family = FAMILIES.find((each) => each === name);
+  return family && SIZES.includes(size)
+    ? [{ pipe: { family, size }, angleDeg: Number(angle) }]
+    : [];
 }
-
-/** A name's words, however its case, inch marks and fractions were typed. */
-const wordsOf = (name: string) =>
-  name
-    .replace(/(\d)([¼-¾⅛-⅞])/g, '$1-$2')
-    .replace(/["'”“″’′]/g, ' ')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/⁄/g, '/')
-    .replace(/(\d) (\d+\/)/g, '$1-$2')
-    .replace(/(\d) ?in(?:ch)?\b\.?|[°,]/g, '$1 ')
-    .split(' ')
-    .filter(Boolean);
-
-export const isSameName = (a: string, b: string) => wordsOf(a).join(' ') === wordsOf(b).join(' ');
 
 /** The fittings whose names have every word of `search`, those with the very words first. */
 export function findFittings(saved: MyFitting[], search: string): MyFitting[] {

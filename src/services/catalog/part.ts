@@ -1,4 +1,4 @@
-import type { PipePick } from './families';
+import type { Pipe, PipePick } from './families';
 import type { Gaps, Port, Rating } from './joints';
 import type { FittingCode, Shape, ValveCode } from './kinds';
 import type { MyFitting } from './myFittings';
@@ -16,6 +16,21 @@ export interface FittingPart {
   rating?: Rating;
 }
 
+/** A figure that no longer comes from a table, with the gap, socket and point that it had. */
+interface FixedPart {
+  kind: 'fixed';
+  name: string;
+  inches: number;
+  gap: number;
+  depth?: number;
+  shortest?: number;
+  point?: Fitted['point'];
+  /** The one pipe that it holds for, where that is known. */
+  on?: Pipe;
+}
+
+export const POINTS = ['center', 'face', 'far end'] as const;
+
 /** What the user picked. Its figures are looked up whenever it is used, so it follows the pipe. */
 export type Part =
   | FittingPart
@@ -25,8 +40,7 @@ export type Part =
   | { kind: 'length'; inches: number | null }
   /** `name` is for saying which one has gone, once it has. */
   | { kind: 'mine'; id: number; name: string }
-  /** A figure that no longer comes from a table, with the gap and socket that it had. */
-  | { kind: 'fixed'; name: string; inches: number; gap: number; depth?: number; shortest?: number };
+  | FixedPart;
 
 /** What parts are worked out against. */
 export interface Setting {
@@ -41,7 +55,7 @@ export interface Fitted {
   /** Toward the pipe. Its takeout reaches the point that the part is measured to. */
   near: Port & { takeout: number };
   others: Port[];
-  point: 'center' | 'face' | 'far end';
+  point: (typeof POINTS)[number];
   /** What the table's figure measures, and whether that varies. The user's own figures have none. */
   figure?: { dimension: string; typical: boolean };
 }

@@ -38,8 +38,8 @@ export function steelPipe(size: string): SteelPipe {
 export const sizeName = (size: string, { lengths }: Display) =>
   lengths === 'mm' ? `DN${steelPipe(size).dn}` : `${size}″`;
 
-export const scheduleName = (schedule: Schedule) =>
-  /\d/.test(schedule) ? `Sch ${schedule}` : schedule;
+export const scheduleName = (schedule: string) =>
+  /\d/.test(schedule) ? `Sch ${schedule}` : schedule.length === 1 ? `Type ${schedule}` : schedule;
 
 /** `factor` times the number in a size's name, as the trade's rules of thumb use it. */
 export const timesSize = (factor: number, size: string) =>

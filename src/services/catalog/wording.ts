@@ -4,6 +4,7 @@ import { FAMILY, pipeName, type Family } from './families';
 import { portOf, sizesOfPart } from './fittings';
 import { ownJointOf, type Joint } from './joints';
 import { FITTING, fittingName, VALVE } from './kinds';
+import { isolated } from './names';
 import type { Fitted, Part } from './part';
 import { sizeName, steelPipe } from './sizes';
 import { ratingOf } from './stack';
@@ -46,7 +47,7 @@ export function partName(
     case 'length':
       return 'Typed length';
     case 'mine':
-      return `My fitting: ${part.name}`;
+      return `My fitting: ${isolated(part.name)}`;
     case 'fixed':
       return part.name;
   }
@@ -110,6 +111,7 @@ export function faultOf({ fault, family }: End, display: Display): string | unde
     unlisted: `No ${name} is listed for ${size ? pipeName({ family, size }, display) : FAMILY[family].name}`,
     deleted: `${name} is no longer in My fittings`.replace('My fitting: ', ''),
     joint: `${name} does not join what comes before it`,
+    pipe: `${name} was for another pipe`,
   }[lack];
 }
 

@@ -1,132 +1,111 @@
-import { andThen, countOf, invalid, MAX_INCHES, ok, toSixteenths, type Result } from '../calc';
-import { cleanName, pipeKey } from '../catalog';
-import {
-  MAX_PIECES,
-  type CopyState,
-  type CutList,
-  type Piece,
-  type PieceFacts,
-  type Stock,
-} from './types';
+import { andThen, invalid, MAX_INCHES, ok, toSixteenths, type Result } from '../calc';
+import { cleanName, pipeKey, type Pipe } from '../catalog';
+import { settlePlans, withPlan } from './plans';
+import { isStarted, startedDrops } from './sticks';
+import type { CutList, Piece, Stock } from './types';
 
-export const EMPTY_LIST: CutList = { nextNumber: 1, pieces: [], stock: {}, planned: [] };
-
-export const isCut = (copy: CopyState) => copy !== 'uncut';
-
-export const countCopies = (pieces: Piece[], counts: (copy: CopyState) => boolean = () => true) =>
-  pieces.reduce((sum, { copies }) => sum + copies.filter(counts).length, 0);
-
-export const countUncut = (pieces: Piece[]) => countCopies(pieces, (copy) => !isCut(copy));
-
-/** Lets a pipe's plan start over from what is still uncut. */
-export const replan = (list: CutList, key: string): CutList => ({
-  ...list,
-  planned: list.planned.filter((other) => other !== key),
-  pieces: list.pieces.map((piece) =>
-    pipeKey(piece.pipe) === key && piece.copies.includes('ticked')
-      ? { ...piece, copies: piece.copies.map((copy) => (isCut(copy) ? 'cut' : copy)) }
-      : piece,
-  ),
-});
-
-/** Notes that every pipe's plan has been seen, so that ticks no longer change them. */
-export function holdPlans(list: CutList): CutList {
-  const planned = [...new Set(list.pieces.map(({ pipe }) => pipeKey(pipe)))];
-  return planned.every((key) => list.planned.includes(key)) ? list : { ...list, planned };
-}
-
-/** Puts a piece in the list, in place of any with its number. */
-function putPiece(list: CutList, piece: Piece): Result<CutList> {
-  const before = list.pieces.find(({ number }) => number === piece.number);
-  const others = list.pieces.filter((other) => other !== before);
-  const room = MAX_PIECES - countCopies(others);
-  if (piece.copies.length > room) {
-    return invalid(
-      `The cut list holds ${countOf(MAX_PIECES, 'piece')}, and ${room ? `has room for ${countOf(room, 'piece')} here` : 'is full'}`,
-    );
-  }
-  const next = {
-    ...list,
-    nextNumber: Math.max(list.nextNumber, piece.number + 1),
-    pieces: [...others, piece].sort((a, b) => a.number - b.number),
-  };
-  const [from, to] = [pipeKey((before ?? piece).pipe), pipeKey(piece.pipe)];
-  const samePlan =
-    from === to && before?.length === piece.length && before.copies.length === piece.copies.length;
-  return ok(samePlan ? next : replan(replan(next, from), to));
-}
-
-export interface PieceDraft extends Omit<PieceFacts, 'length'> {
+export interface PieceDraft extends Omit<Piece, 'number' | 'length' | 'cut'> {
   /** Absent on a new piece. */
   number?: number;
-  name: string;
   length: number | null;
-  quantity: number;
+  cut?: number;
 }
 
-export function savePiece(
-  list: CutList,
-  { quantity, length, ...draft }: PieceDraft,
-): Result<CutList> {
+export type NewPiece = Omit<Piece, 'number'> & { number?: number };
+
+export function checkPiece({ quantity, length, cut = 0, ...draft }: PieceDraft): Result<NewPiece> {
   if (length === null || toSixteenths(length) === 0)
     return invalid('Enter a length greater than 0');
   if (length > MAX_INCHES) return invalid('A piece must be at most 12,000″ long');
   if (!Number.isInteger(quantity) || quantity < 1)
     return invalid('Quantity must be a whole number, 1 or more');
-
-  const { number = list.nextNumber } = draft;
-  const had = list.pieces.find((piece) => piece.number === number)?.copies ?? [];
-  // A smaller quantity gives up uncut copies first.
-  const kept = quantity < had.length ? had.filter(isCut) : had;
-  const copies = Array.from(
-    { length: Math.min(quantity, MAX_PIECES + 1) },
-    (_, i) => kept[i] ?? 'uncut',
-  );
   return andThen(cleanName(draft.name), (name) =>
-    putPiece(list, { ...draft, number, name, length, copies }),
+    ok({ ...draft, name, length, quantity, cut: Math.min(cut, quantity) }),
   );
 }
 
-export const deletePiece = (list: CutList, { number, pipe }: Piece) =>
-  replan(
-    { ...list, pieces: list.pieces.filter((piece) => piece.number !== number) },
-    pipeKey(pipe),
-  );
-
-/** Undoes a deletion. If its number has since been given out again, the piece takes the next. */
-export const restorePiece = (list: CutList, piece: Piece) =>
-  putPiece(
-    list,
-    list.pieces.some(({ number }) => number === piece.number)
-      ? { ...piece, number: list.nextNumber }
-      : piece,
-  );
-
-/** Ticks off, or puts back, one copy of a piece or all of them. */
-export function tickPiece(
-  list: CutList,
-  { number, pipe }: Piece,
-  cut: boolean,
-  only?: number,
-): CutList {
-  const state: CopyState = !cut ? 'uncut' : list.planned.includes(pipeKey(pipe)) ? 'ticked' : 'cut';
-  const tick = (copy: CopyState, i: number) =>
-    (only ?? i) === i && isCut(copy) !== cut ? state : copy;
-  return {
+const withPieces = (list: CutList, pieces: Piece[]): CutList =>
+  settlePlans({
     ...list,
-    pieces: list.pieces.map((piece) =>
-      piece.number === number ? { ...piece, copies: piece.copies.map(tick) } : piece,
-    ),
+    pieces: [...pieces].sort((a, b) => a.number - b.number),
+    nextNumber: pieces.reduce((next, { number }) => Math.max(next, number + 1), list.nextNumber),
+  });
+
+/** Adds pieces. One that brings a number keeps it, unless the list has one of that number. */
+export function addPieces(list: CutList, added: NewPiece[]): CutList {
+  const taken = new Set(list.pieces.map(({ number }) => number));
+  let next = added.reduce(
+    (highest, { number = 0 }) => Math.max(highest, number + 1),
+    list.nextNumber,
+  );
+  const numbered = added.map((piece) => {
+    const number = piece.number && !taken.has(piece.number) ? piece.number : next++;
+    taken.add(number);
+    return { ...piece, number };
+  });
+  return withPieces(list, [...list.pieces, ...numbered]);
+}
+
+/** What was cut to another length or from another pipe is not this piece, and nor is how that was worked out. */
+function revised(before: Piece, after: NewPiece): Piece {
+  const sameSize =
+    before.pipe?.family === after.pipe?.family && before.pipe?.size === after.pipe?.size;
+  const sameLength = before.length === after.length;
+  const stale = (part: 'ends' | 'equation', holds: boolean) =>
+    holds || after[part] !== before[part] ? after[part] : '';
+  return {
+    ...after,
+    number: before.number,
+    ends: stale('ends', sameSize || !before.pipe),
+    equation: stale('equation', (sameSize || !before.pipe) && sameLength),
+    cut:
+      sameLength && pipeKey(before.pipe) === pipeKey(after.pipe)
+        ? Math.min(before.cut, after.quantity)
+        : 0,
   };
 }
 
-/** Removes what has been cut. Numbering starts over once nothing is left. */
-export function clearCut(list: CutList): CutList {
-  const pieces = list.pieces
-    .map((piece) => ({ ...piece, copies: piece.copies.filter((copy) => !isCut(copy)) }))
-    .filter(({ copies }) => copies.length > 0);
-  return { ...list, pieces, nextNumber: pieces.length ? list.nextNumber : 1 };
-}
+export const revisePieces = (list: CutList, change: (piece: Piece) => NewPiece | undefined) =>
+  withPieces(
+    list,
+    list.pieces.map((piece) => {
+      const after = change(piece);
+      return after ? revised(piece, after) : piece;
+    }),
+  );
 
-export const setStock = (list: CutList, key: string, stock: Stock) =>
-  replan({ ...list, stock: { ...list.stock, [key]: stock } }, key);
+export const savePiece = (list: CutList, draft: PieceDraft): Result<CutList> =>
+  andThen(checkPiece(draft), (piece) =>
+    ok(
+      list.pieces.some(({ number }) => number === piece.number)
+        ? revisePieces(list, ({ number }) => (number === piece.number ? piece : undefined))
+        : addPieces(list, [piece]),
+    ),
+  );
+
+export const deletePieces = (list: CutList, numbers: ReadonlySet<number>) =>
+  withPieces(
+    list,
+    list.pieces.filter(({ number }) => !numbers.has(number)),
+  );
+
+export const movePieces = (list: CutList, numbers: ReadonlySet<number>, pipe: Pipe) =>
+  revisePieces(list, (piece) => (numbers.has(piece.number) ? { ...piece, pipe } : undefined));
+
+/** Changes one pipe's stock, given with its whole drops only. The list's other pipes keep what they had. */
+export function setStock(list: CutList, key: string, stock: Stock, first: Stock): CutList {
+  const others = Object.fromEntries(list.pieces.map(({ pipe }) => [pipeKey(pipe), first]));
+  const drops = [...startedDrops(list.plans[key]?.sticks ?? []), ...stock.drops];
+  return withPlan(
+    { ...list, stock: { ...others, ...list.stock, [key]: { ...stock, drops } } },
+    key,
+    ({ sticks }) => ({
+      // The wider kerf is the safe one for a stick that has seen both.
+      sticks: sticks
+        .filter(isStarted)
+        .map((stick) => ({ ...stick, kerf: Math.max(stick.kerf, stock.kerf) })),
+      unplaced: null,
+      least: null,
+    }),
+  );
+}

@@ -1,5 +1,5 @@
 import { countOf, type Display } from '../calc';
-import { leftoverName, spansOf, type PlannedStick, type Stock } from '../cutlist';
+import { leftOf, leftoverName, spansOf, type Stick } from '../cutlist';
 import { textWidth } from '../theme';
 import { rectangle } from './geometry';
 import { compose } from './labels';
@@ -8,31 +8,31 @@ import type { Draw } from './types';
 
 /** A stick to scale: pieces to cut in yellow, those ticked off in gray, and the leftover blank. */
 export const drawStick =
-  (stick: PlannedStick, stock: Stock, display: Display): Draw =>
+  (stick: Stick, display: Display): Draw =>
   (frame) => {
     const width = frame.width - 2;
     const part = (start: number, share: number) =>
       rectangle([1 + start * width, 1], [1 + (start + share) * width, frame.height - 1]);
     // Slivers too thin to outline show as plain yellow.
-    const spans = spansOf(stick, stock).filter(({ share }) => share * width >= 4);
+    const spans = spansOf(stick).filter(({ share }) => share * width >= 4);
     return compose(
       frame,
       `A stick with ${countOf(stick.cuts.length, 'piece')} and ${leftoverName(stick, display)}.`,
       [
         shape(part(0, 1), 'surface'),
-        shape(part(0, 1 - stick.left / stock.stick), 'cut'),
-        ...spans.map(({ start, share, ticked }) => ({
-          ...shape(part(start, share), ticked ? 'muted' : 'cut'),
+        shape(part(0, 1 - leftOf(stick) / stick.length), 'cut'),
+        ...spans.map(({ start, share, sawn }) => ({
+          ...shape(part(start, share), sawn ? 'muted' : 'cut'),
           tone: 'onCut' as const,
         })),
       ],
-      spans.map(({ piece, start, share, ticked }) => {
-        const text = `#${piece.number}`;
-        const fits = textWidth(text, 'tag') + 5 < share * width;
+      spans.map(({ number, copy, start, share, sawn }) => {
+        const text = `#${number}`;
+        const fits = copy !== null && textWidth(text, 'tag') + 5 < share * width;
         return (
           fits && {
             text,
-            tone: ticked ? 'background' : 'onCut',
+            tone: sawn ? 'background' : 'onCut',
             at: [1 + (start + share / 2) * width, frame.height / 2],
           }
         );

@@ -1,4 +1,4 @@
-import { EMPTY_LIST } from '../cutlist';
+import type { CutList } from '../cutlist';
 import {
   CALCULATOR_NAMES,
   CALCULATORS,
@@ -20,34 +20,52 @@ export type { Calculation, RecentItem } from './recent';
 export * from './setAside';
 export { TABS, withSettings, type Settings, type TabName } from './settings';
 
-const SHARED = {
-  settings: SETTINGS,
-  pipe: PIPE,
-  fittings: FITTINGS,
-  cutlist: CUT_LIST,
-  recent: RECENT,
-};
-const FORMATS = { ...SHARED, ...CALCULATORS };
+const SHARED = { settings: SETTINGS, pipe: PIPE, fittings: FITTINGS, recent: RECENT };
+
+/** Kinds of record that there can be many of. The first of a kind has its bare name, and the others are numbered. */
+const DOCUMENTS = { cutlist: CUT_LIST };
+export type DocumentKind = keyof typeof DOCUMENTS;
+export type DocumentName<Kind extends DocumentKind = DocumentKind> = Kind | `${Kind}:${number}`;
+export type ListName = DocumentName<'cutlist'>;
+
+export const documentName = <Kind extends DocumentKind>(
+  kind: Kind,
+  number: number,
+): DocumentName<Kind> => (number === 1 ? kind : `${kind}:${number}`);
+
+export const numberOf = (name: DocumentName) => Number(name.split(':')[1] ?? 1);
+
+const FORMATS = { ...SHARED, ...CALCULATORS, ...DOCUMENTS };
 
 /** Everything that is stored. A calculator is null until its first edit, and again after Reset. */
 export type Records = {
   [Name in keyof typeof SHARED]: ReturnType<(typeof SHARED)[Name]['read']>;
 } & {
   [Name in CalculatorName]: CalculatorStates[Name] | null;
-};
+} & Partial<Record<ListName, CutList | null>>;
 export type RecordName = keyof Records;
 
-export const RECORD_NAMES = Object.keys(FORMATS) as RecordName[];
+/** The records that there is just one of. */
+export const SINGLE_RECORDS = Object.keys({ ...SHARED, ...CALCULATORS }) as RecordName[];
 
-export const formatOf = (record: RecordName): Format<object> => FORMATS[record];
+export const kindOf = (record: string) => record.replace(/:\d+$/, '') as keyof typeof FORMATS;
+
+export const isDocument = (key: string): key is DocumentName =>
+  Object.hasOwn(DOCUMENTS, kindOf(key));
+
+export const formatOf = (record: RecordName): Format<object> => FORMATS[kindOf(record)];
 
 export const storageKey = (record: RecordName) =>
   record in CALCULATORS ? `tab:${record}` : record;
 
+const KEPT_TITLE = { fittings: 'My fittings', cutlist: 'The cut list', recent: 'Recent' };
+
 /** What the user built up. It is saved at once, and never written over when it could not be read. */
-export const KEPT_TITLE = { fittings: 'My fittings', cutlist: 'The cut list', recent: 'Recent' };
-export type KeptName = keyof typeof KEPT_TITLE;
-export const isKept = (record: string): record is KeptName => Object.hasOwn(KEPT_TITLE, record);
+export type KeptName = keyof typeof KEPT_TITLE | DocumentName;
+export const isKept = (record: string): record is KeptName =>
+  Object.hasOwn(KEPT_TITLE, kindOf(record));
+export const keptTitle = (record: KeptName) =>
+  KEPT_TITLE[kindOf(record) as keyof typeof KEPT_TITLE];
 
 /** The records that "Clear all saved numbers" empties. */
 export const NO_NUMBERS = {
@@ -63,7 +81,6 @@ export const FRESH_RECORDS: Records = {
   ...NO_NUMBERS,
   settings: FIRST_SETTINGS,
   fittings: { items: [], nextId: 1 },
-  cutlist: EMPTY_LIST,
 };
 
 /** What is left of a migration once every record is in, because it needs more than one of them. */

@@ -2,11 +2,12 @@ import * as v from 'valibot';
 
 import { NINETIES } from '../catalog';
 import { gainedDefaults, wholeFormat } from './format';
-import { blank, family, gap, inches, size } from './shapes';
+import { blank, family, gap, inches, pipeSpec, size } from './shapes';
 
 const pipeChoice = v.object({
   family: v.optional(family, 'butt-weld'),
   size: blank(size),
+  ...pipeSpec,
   ninety: v.optional(v.picklist(NINETIES), 'LR90'),
   rootGap: v.optional(gap, 0),
   socketGap: v.optional(v.picklist([1 / 16, 1 / 8]), 1 / 16),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { stamped, wholeFormat } from './format';
-import { angle } from './shapes';
+import { angle, inches, serial } from './shapes';
 
 export const TABS = ['rolling', 'simple', 'grade', 'cut', 'reference'] as const;
 export type TabName = (typeof TABS)[number];
@@ -19,6 +19,10 @@ const settings = v.object({
   paper: v.fallback(v.nullable(v.picklist(['letter', 'a4'])), null),
   defaultAngleDeg: v.fallback(angle, 45),
   lastTab: v.fallback(v.picklist(TABS), 'rolling'),
+  openList: v.fallback(serial, 1),
+  listView: v.fallback(v.picklist(['pieces', 'plan']), 'pieces'),
+  /** The stick length last picked, which the next pipe starts on. */
+  lastStick: v.fallback(v.nullable(inches), null),
 });
 
 export type Settings = v.InferOutput<typeof settings>;

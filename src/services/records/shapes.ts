@@ -4,13 +4,16 @@ import { MAX_GAP, MAX_INCHES } from '../calc';
 import {
   FAMILIES,
   FITTING_CODES,
+  MAX_MATERIAL,
   MAX_NAME,
   MAX_PARTS,
   OWN_JOINTS,
+  POINTS,
   RATINGS,
   SIZES,
   TEE_PORTS,
   VALVE_CODES,
+  WALL_NAMES,
   type Part,
 } from '../catalog';
 
@@ -29,7 +32,11 @@ export const name = v.pipe(v.string(), v.maxLength(MAX_NAME));
 export const family = v.picklist(FAMILIES);
 export const size = v.picklist(SIZES);
 export const joint = v.picklist(OWN_JOINTS);
-export const pipe = v.object({ family, size });
+export const pipeSpec = {
+  schedule: v.optional(v.picklist(WALL_NAMES)),
+  material: v.optional(v.pipe(v.string(), v.maxLength(MAX_MATERIAL))),
+};
+export const pipe = v.object({ family, size, ...pipeSpec });
 
 const code = v.picklist(FITTING_CODES);
 const rating = v.picklist(RATINGS);
@@ -54,6 +61,8 @@ export const part: v.GenericSchema<unknown, Part> = v.variant('kind', [
     gap,
     depth: v.optional(inches),
     shortest: v.optional(inches),
+    point: v.optional(v.picklist(POINTS)),
+    on: v.optional(pipe),
   }),
 ]);
 

@@ -24,7 +24,7 @@ export const about = (version: string): Passage[] => [
     heading: 'Licenses',
     paragraphs: [
       'Quicksand typeface: © The Quicksand Project Authors, SIL Open Font License 1.1.',
-      'Under the MIT License, © their authors: React, React Native, React Native for Web, Expo, React Navigation, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native SVG, Bottom Sheet, Async Storage, Zustand, Valibot, bin-packer, escape-html and Workbox.',
+      'Under the MIT License, © their authors: React, React Native, React Native for Web, Expo, React Navigation, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, React Native SVG, Bottom Sheet, Async Storage, Zustand, Valibot, bin-packer, YALPS, Papa Parse, escape-html and Workbox.',
     ],
   },
 ];

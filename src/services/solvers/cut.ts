@@ -42,11 +42,13 @@ export const fillEnd = (side: Side, parts: Part[]): CalculatorPatch<'cut'> => ({
   [`end${side}`]: parts,
 });
 
-/** An end whose takeout was nudged or added to. It keeps the gap that it had. */
+/** An end whose takeout was nudged or added to. It keeps its gap, and holds only for the pipe that it is on. */
 export function adjustedEnd(end: End, inches: number, display: Display): Part[] {
-  const { gap, depth, shortest } = end;
+  const { gap, depth, shortest, family, parts } = end;
+  const size = parts[0]?.near.size;
+  const on = size ? { family, size } : undefined;
   const name = `Adjusted ${partsName(end, display).replace(/^Adjusted /, '')}`;
-  return [{ kind: 'fixed', name, inches, gap, depth, shortest }];
+  return [{ kind: 'fixed', name, inches, gap, depth, shortest, on, point: parts.at(-1)?.point }];
 }
 
 /** The least that two ends make, `share` being how much of a travel that is. It is rounded up, so that it fits. */

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../device/types';
 import {
   FRESH_RECORDS,
   isKept,
-  KEPT_TITLE,
+  keptTitle,
   NO_NUMBERS,
   type CalculatorName,
   type CalculatorPatch,
@@ -13,14 +13,15 @@ import {
   type PipeChoice,
   type Records,
 } from '../records';
-import { createSaving, locks } from './saving';
+import { createSaving } from './saving';
 import { patched, withDraft } from './select';
-import type { AppState } from './state';
+import { locks, type AppState } from './state';
 
 export function createAppStore(storage: KeyValueStorage) {
   const state = createStore<AppState>(() => ({
     ...FRESH_RECORDS,
     loaded: false,
+    surveyed: false,
     trouble: { fittings: 'unread', cutlist: 'unread', recent: 'unread' },
     setAside: {},
     entry: null,
@@ -59,11 +60,11 @@ export function createAppStore(storage: KeyValueStorage) {
       change: (value: Records[Name]) => Result<Records[Name]>,
     ): Result<Records[Name]> {
       const now = state.getState();
-      if (locks(now.trouble[record]))
-        return invalid(`${KEPT_TITLE[record]} couldn't be loaded, so it can't be changed`);
+      if (locks(now.trouble[record]) || (now[record] === undefined && !now.surveyed))
+        return invalid(`${keptTitle(record)} couldn't be loaded, so it can't be changed`);
       const result = change(now[record]);
       if (result.status === 'ok' && result.value !== now[record]) {
-        put({ [record]: result.value });
+        put({ [record]: result.value } as Partial<Records>);
         flush();
       }
       return result;

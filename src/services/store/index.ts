@@ -1,6 +1,6 @@
 export * from './appStore';
 export * from './keypad';
-export { locks } from './saving';
+export * from './lists';
 export * from './select';
 export { isSetAsideFrom } from './setAside';
 export * from './state';

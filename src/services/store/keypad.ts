@@ -61,6 +61,12 @@ export function createKeypad(
   }
 
   function next({ field, host }: Entry) {
+    if (field.onNext) {
+      const entered = enteredValue(state.getState());
+      dropDraft(field.id);
+      if (!field.onNext(entered === undefined ? field.read(state.getState()) : entered)) close();
+      return;
+    }
     const round = field.round?.(withDraft(state.getState())) ?? [];
     const following = round[(round.findIndex(({ id }) => id === field.id) + 1) % round.length];
     if (following && following.id !== field.id) open(following, host);
@@ -83,6 +89,13 @@ export function createKeypad(
     cancel() {
       put({ entry: null });
       flush();
+    },
+
+    /** A form makes its fields anew as it changes. This keeps the open one the latest. */
+    refresh(field: Field) {
+      const entry = entryNow();
+      if (entry?.field.id === field.id && entry.field !== field)
+        put({ entry: { ...entry, field } });
     },
 
     closeIf(test: (entry: Entry) => boolean) {

@@ -7,8 +7,10 @@ import {
   finishMigrations,
   formatOf,
   FRESH_RECORDS,
+  isDocument,
   isKept,
-  RECORD_NAMES,
+  kindOf,
+  SINGLE_RECORDS,
   storageKey,
   withSettings,
   type KeptName,
@@ -17,13 +19,10 @@ import {
 } from '../records';
 import { withDraft } from './select';
 import { createSetAside } from './setAside';
-import type { AppState, Trouble } from './state';
+import { locks, type AppState, type Trouble } from './state';
 import { createWriter, STALL_MS } from './writer';
 
 const QUIET_MS = 300;
-
-export const locks = (trouble: Trouble | undefined) =>
-  trouble !== undefined && trouble !== 'unsaved';
 
 /** Moves records between the store and storage. */
 export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage) {
@@ -42,13 +41,17 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
   function takeIn(record: RecordName, text: string | null) {
     const decoded =
       text === null
-        ? { value: FRESH_RECORDS[record], rejected: [] }
+        ? { value: FRESH_RECORDS[record] ?? null, rejected: [] }
         : decode(formatOf(record), text);
     if (typeof decoded === 'string') return setTrouble(record, decoded);
     const { loaded, settings } = getState();
-    // Each window stays on its own tab.
-    const ours = { ...changedSettings, ...(loaded && { lastTab: settings.lastTab }) };
-    setState({ [record]: record === 'settings' ? { ...decoded.value, ...ours } : decoded.value });
+    // Each window stays on its own tab and list.
+    const ours = {
+      ...changedSettings,
+      ...(loaded && { lastTab: settings.lastTab, openList: settings.openList }),
+    };
+    const value = record === 'settings' ? { ...decoded.value, ...ours } : decoded.value;
+    setState({ [record]: value } as Partial<AppState>);
     setAside.hold(record, decoded.rejected);
     setTrouble(record, undefined);
   }
@@ -74,15 +77,18 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
       : storage.removeItem(storageKey(record)));
   }
 
-  const writers = new Map(
-    RECORD_NAMES.map((record) => [
-      record,
+  const writers = new Map<RecordName, ReturnType<typeof createWriter>>();
+
+  function writerOf(record: RecordName) {
+    const writer =
+      writers.get(record) ??
       createWriter(
         () => write(record),
         (saved) => setTrouble(record, saved ? undefined : 'unsaved'),
-      ),
-    ]),
-  );
+      );
+    writers.set(record, writer);
+    return writer;
+  }
 
   function flush() {
     clearTimeout(quiet);
@@ -94,15 +100,14 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
     const before = withDraft(getState());
     setState(changes);
     const after = withDraft(getState());
-    writers.forEach((writer, record) => {
-      if (record in changes || after[record] !== before[record]) writer.markChanged();
-    });
+    for (const record of [...SINGLE_RECORDS, ...Object.keys(changes).filter(isDocument)])
+      if (record in changes || after[record] !== before[record]) writerOf(record).markChanged();
     clearTimeout(quiet);
     quiet = setTimeout(flush, QUIET_MS);
   }
 
   async function fetchRecord(record: RecordName) {
-    const changes = () => writers.get(record)?.changes();
+    const changes = () => writerOf(record).changes();
     const before = changes();
     // A slow read must not undo what the user has entered since, nor lock it.
     const overtaken = () => changes() !== before;
@@ -115,16 +120,35 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
     }
   }
 
-  /** Reads records. One that stalls is left behind, and comes in if it ever answers. */
-  async function read(...records: RecordName[]) {
+  /** Waits for reads. One that stalls is left behind, and comes in if it ever answers. */
+  async function patiently(reads: Promise<unknown>[], awaited: (record: KeptName) => boolean) {
     let deadline: ReturnType<typeof setTimeout> | undefined;
     await Promise.race([
-      Promise.all(records.map(fetchRecord)),
+      Promise.all(reads),
       new Promise((resolve) => (deadline = setTimeout(resolve, STALL_MS))),
     ]);
     clearTimeout(deadline);
-    for (const record of records.filter(isKept))
-      if (getState().trouble[record] === 'unread') setTrouble(record, 'unreadable');
+    for (const [record, trouble] of Object.entries(getState().trouble))
+      if (trouble === 'unread' && isKept(record) && awaited(record))
+        setTrouble(record, 'unreadable');
+  }
+
+  const read = (...records: RecordName[]) =>
+    patiently(records.map(fetchRecord), (record) => records.includes(record));
+
+  const isList = (record: string) => kindOf(record) === 'cutlist';
+
+  /** Finds the documents that are stored, and reads the lists among them. */
+  async function survey() {
+    const keys = await storage.getAllKeys();
+    const found = keys
+      .filter(isDocument)
+      .filter((key) => getState()[key] === undefined && !getState().trouble[key]);
+    setState(({ trouble }) => ({
+      surveyed: true,
+      trouble: { ...trouble, ...Object.fromEntries(found.map((key) => [key, 'unread'])) },
+    }));
+    await Promise.all([...found.filter(isList).map(fetchRecord), setAside.findAll(keys)]);
   }
 
   return {
@@ -132,12 +156,18 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
     put,
     read,
 
-    /** Reads all that the first screen can need. Recent waits until it is wanted. */
+    /** Reads all that the first screen can need. The rest waits until it is wanted. */
     async load() {
-      await read(...RECORD_NAMES.filter((record) => record !== 'recent'));
+      const first: RecordName[] = [
+        ...SINGLE_RECORDS.filter((record) => record !== 'recent'),
+        'cutlist',
+      ];
+      await patiently(
+        [...first.map(fetchRecord), survey().catch(() => {})],
+        (record) => first.includes(record) || isList(record),
+      );
       put({ ...finishMigrations(getState()), loaded: true });
       flush();
-      setAside.findAll().catch(() => {});
     },
 
     changeSettings(changes: Partial<Settings>) {
@@ -159,7 +189,7 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
       const text = getState().setAside[key] ?? '';
       await setAside.remove(key);
       if (setAside.isHolding(record) && !locks(getState().trouble[record])) {
-        writers.get(record)?.markChanged();
+        writerOf(record).markChanged();
         flush();
       }
       return () => setAside.store(key, text);

@@ -2,13 +2,17 @@ import { answerOf, incomplete, isUnchanged, readDraft, type Result } from '../ca
 import type { PipeSetup, Setting } from '../catalog';
 import {
   freshCalculator,
+  kindOf,
+  numberOf,
+  type DocumentKind,
+  type DocumentName,
   type CalculatorName,
   type CalculatorPatch,
   type CalculatorStates,
   type PipeChoice,
   type Records,
 } from '../records';
-import type { AppState, Field } from './state';
+import { locks, type AppState, type Field } from './state';
 
 /** Works a value out once for each object that it is asked about. */
 export function remembered<Key extends object, Value>(workOut: (key: Key) => Value) {
@@ -36,7 +40,8 @@ export function patched<Name extends CalculatorName>(
 ): Partial<Records> {
   const current = calculatorOf(state, tab);
   const inputs = { ...current.inputs, ...patch.inputs };
-  return { [tab]: { ...current, ...patch, inputs, updatedAt: new Date().toISOString() } };
+  const updatedAt = new Date().toISOString();
+  return { [tab]: { ...current, ...patch, inputs, updatedAt } } as Partial<CalculatorStates>;
 }
 
 const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
@@ -45,6 +50,16 @@ const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
 
 /** The pipe that the calculators share, or null until the user has picked a size. */
 export const pipeOf = (state: AppState) => setupOf(state.pipe);
+
+/** The documents of one kind, oldest first, those that could not be read among them. */
+export const documentsOf = <Kind extends DocumentKind>(state: AppState, kind: Kind) =>
+  (
+    Object.keys({ ...state, ...state.trouble }).filter(
+      (key) => key.startsWith(kind) && kindOf(key) === kind,
+    ) as DocumentName<Kind>[]
+  )
+    .filter((name) => state[name as DocumentName] ?? locks(state.trouble[name as DocumentName]))
+    .sort((a, b) => numberOf(a) - numberOf(b));
 
 export const settingOf = ({ pipe, fittings }: AppState): Setting => ({
   pipe,

@@ -59,9 +59,8 @@ export function createSetAside(
       show(key, null);
     },
 
-    async findAll() {
-      for (const key of await storage.getAllKeys())
-        if (key.includes(MARK)) show(key, await storage.getItem(key));
+    async findAll(keys: readonly string[]) {
+      for (const key of keys) if (key.includes(MARK)) show(key, await storage.getItem(key));
     },
   };
 }

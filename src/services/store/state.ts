@@ -4,13 +4,18 @@ import type { CalculatorName, KeptName, Records, Settings } from '../records';
 /** What is wrong with a kept record, or that it is `unread` so far. All but `unsaved` lock it against changes. */
 export type Trouble = 'unread' | 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
 
-export interface AppState extends Records {
+export const locks = (trouble: Trouble | undefined) =>
+  trouble !== undefined && trouble !== 'unsaved';
+
+export type AppState = Records & {
   loaded: boolean;
+  /** Storage has said which documents it holds. Until then a new one might take another's place. */
+  surveyed: boolean;
   trouble: Partial<Record<KeptName, Trouble>>;
   /** Text that could not be read, by the storage key that keeps it. */
   setAside: Record<string, string>;
   entry: Entry | null;
-}
+};
 
 export type Select<T> = (state: AppState) => T;
 
@@ -26,6 +31,8 @@ export interface Field {
   write?(state: AppState, measure: Measure | null, adjusted: boolean): Partial<Records>;
   /** Takes the finished value of a field that belongs to a form, and not to a record. */
   onEntered?(measure: Measure | null): void;
+  /** For a field that takes one value after another: Next hands it over here, and on true starts again. */
+  onNext?(measure: Measure | null): boolean;
   /** The fields that Next goes round, this one among them. */
   round?: Select<Field[]>;
   /** Where the value came from, written after the label. */

@@ -1,0 +1,3 @@
+export * from './fittings';
+export { readList } from './readList';
+export type * from './types';
