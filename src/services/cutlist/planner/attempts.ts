@@ -1,3 +1,4 @@
+import { lowerBoundOf } from './bound';
 import { isSpent, shareOf, type Budget } from './budget';
 import { fitInto } from './exhaustive';
 import { finish } from './greedy';
@@ -7,11 +8,14 @@ import { addPatterns, roundDown } from './patterns';
 import type { Prices } from './prices';
 import { offer, raise, raiseByPrice, type Progress } from './progress';
 import { emptySticks } from './search';
-import { costOf, moveTo, notOn } from './sticks';
+import { costOf, moveTo, notOn, sizesOf } from './sticks';
 import { sourcesOf, type Rack } from './stock';
 
 /** For one pass over the whole list. */
-export const STEPS_A_PIECE = 60;
+const STEPS_A_PIECE = 60;
+
+/** With more pieces than this, a long exhaustive search is hopeless. */
+const FEW_PIECES = 64;
 
 /** Solves the linear program for a rack, and offers its whole sticks, finished by best fit. */
 export function* relax(progress: Progress, rack: Rack, budget: Budget) {
@@ -30,8 +34,9 @@ export function* relax(progress: Progress, rack: Rack, budget: Budget) {
 }
 
 /** Cuts most of the list to the linear program's patterns, and searches for the rest. Gives its prices. */
-export function* byPatterns(progress: Progress, mix: Mix, budget: Budget) {
-  const { items, stock } = progress;
+function* byPatterns(progress: Progress, mix: Mix, budget: Budget) {
+  const { items, patterns, stock } = progress;
+  if (patterns.length === 0 || !progress.open.includes(mix)) return null;
   const relaxed = yield* relax(progress, rackOf(mix, stock), shareOf(budget, 0.8));
   if (!relaxed) return null;
   const { prices, times } = relaxed;
@@ -49,7 +54,7 @@ export function* byPatterns(progress: Progress, mix: Mix, budget: Budget) {
   return prices;
 }
 
-export function* byRepacking(progress: Progress, mix: Mix, budget: Budget) {
+function* byRepacking(progress: Progress, mix: Mix, budget: Budget) {
   if (!progress.open.includes(mix)) return;
   const { best, stock } = progress;
   const start = moveTo(rackOf(mix, stock), stock.longest, best);
@@ -57,7 +62,7 @@ export function* byRepacking(progress: Progress, mix: Mix, budget: Budget) {
 }
 
 /** Finds better plans with the mix until it proves that there is none, or the work runs out. */
-export function* byExhaustion(progress: Progress, mix: Mix, prices: Prices, budget: Budget) {
+function* byExhaustion(progress: Progress, mix: Mix, prices: Prices, budget: Budget) {
   const { items, stock } = progress;
   while (progress.open.includes(mix) && !isSpent(budget)) {
     const count = mostUnder(costOf(progress.best), mix, stock);
@@ -70,4 +75,18 @@ export function* byExhaustion(progress: Progress, mix: Mix, prices: Prices, budg
     if (verdict === 'impossible') raise(progress, mix, count + 1, budget);
     else if (verdict !== 'unknown') offer(progress, verdict);
   }
+}
+
+/** Tries each method in turn, quick looks first. Once the mix is closed, the rest do nothing. */
+export function* tryMix(progress: Progress, mix: Mix, lengths: Prices, budget: Budget) {
+  const { items, stock } = progress;
+  yield;
+  budget.meter.steps += STEPS_A_PIECE * (items.length + stock.drops.size);
+  raise(progress, mix, lowerBoundOf(sizesOf(items), rackOf(mix, stock), stock.longest), budget);
+  yield;
+  yield* byRepacking(progress, mix, shareOf(budget, 0.01));
+  const prices = yield* byPatterns(progress, mix, shareOf(budget, 0.8));
+  yield* byExhaustion(progress, mix, prices ?? lengths, shareOf(budget, prices ? 0.2 : 0.02));
+  yield* byRepacking(progress, mix, shareOf(budget, items.length > FEW_PIECES ? 1 : 0.5));
+  yield* byExhaustion(progress, mix, prices ?? lengths, budget);
 }

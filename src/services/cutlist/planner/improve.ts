@@ -1,10 +1,10 @@
-import { byExhaustion, byPatterns, byRepacking, relax, STEPS_A_PIECE } from './attempts';
-import { leastCostOf, lowerBoundOf } from './bound';
+import { relax, tryMix } from './attempts';
+import { leastCostOf } from './bound';
 import { isSpent, shareOf, type Budget } from './budget';
-import { floorOf, mixesAround, mostUnder, nearest, rackOf, type Mix } from './mixes';
+import { floorOf, mixesAround, mostUnder, nearest, type Mix } from './mixes';
 import { firstPatterns } from './patterns';
 import { appraise, bySize } from './prices';
-import { raise, raiseByPrice, type Progress } from './progress';
+import { raiseByPrice, type Progress } from './progress';
 import { costOf, sizesOf, type Stick } from './sticks';
 import { sourcesOf, tally, type Stock } from './stock';
 
@@ -25,11 +25,10 @@ function modest(mixes: Mix[], { best, stock }: Progress) {
   return mixes.filter((_, at) => (totals[at] ?? 0) >= middle);
 }
 
-/** Looks for a plan with less new pipe, one mix of stick lengths at a time, until none can have one. */
+/** Looks for a plan with less new pipe, one mix of stick lengths at a time. None costs under `least`. */
 export function* improve(start: Stick[], stock: Stock, budget: Budget) {
   const items = start.flatMap((stick) => stick.items);
-  const sizes = sizesOf(items);
-  const demand = tally(sizes);
+  const demand = tally(sizesOf(items));
   const sources = sourcesOf(stock);
   const linear = demand.size + sources.length <= MOST_ROWS;
   const patterns = linear ? firstPatterns(start, demand, stock.longest) : [];
@@ -53,21 +52,7 @@ export function* improve(start: Stick[], stock: Stock, budget: Budget) {
     const likely = linear && givenUp.size === 0 ? lowest : modest;
     const mix = nearest(likely(untried, progress), progress.best, stock);
     if (!mix) break;
-
-    yield;
-    budget.meter.steps += STEPS_A_PIECE * (items.length + sources.length);
-    raise(progress, mix, lowerBoundOf(sizes, rackOf(mix, stock), stock.longest), budget);
-    if (!progress.open.includes(mix)) continue;
-    yield;
-    const share = shareOf(budget, Math.max(1 / untried.length, 0.3));
-    yield* byRepacking(progress, mix, shareOf(share, 0.01));
-    const prices =
-      linear && progress.open.includes(mix)
-        ? yield* byPatterns(progress, mix, shareOf(share, 0.8))
-        : null;
-    yield* byExhaustion(progress, mix, prices ?? lengths, shareOf(share, prices ? 0.2 : 0.02));
-    yield* byRepacking(progress, mix, shareOf(share, items.length > 64 ? 1 : 0.5));
-    yield* byExhaustion(progress, mix, prices ?? lengths, share);
+    yield* tryMix(progress, mix, lengths, shareOf(budget, Math.max(1 / untried.length, 0.3)));
     if (progress.open.includes(mix)) givenUp.add(mix);
   }
 

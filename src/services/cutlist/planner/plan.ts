@@ -30,7 +30,7 @@ export interface StickPlan {
 }
 
 const stepsToImprove = (pieces: number) => Math.min(Math.max(pieces, 200), 1000) * 50_000;
-const stepsToGather = (pieces: number) => Math.min(pieces, 120) * 50_000;
+const stepsToGather = (pieces: number) => Math.min(pieces, 120) * 45_000;
 
 /** `planSticks` in short steps, for a caller that must stay responsive. */
 export function* planInSteps(request: PlanRequest): Generator<void, StickPlan> {

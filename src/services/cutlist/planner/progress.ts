@@ -12,7 +12,7 @@ export interface Progress {
   best: Stick[];
   /** The mixes not yet shown to cost as much as the best. */
   open: Mix[];
-  /** Kept from one linear program to the next. */
+  /** Kept from one linear program to the next. Empty for a list too varied to have one. */
   patterns: Pattern[];
 }
 

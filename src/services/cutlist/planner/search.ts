@@ -7,6 +7,7 @@ import type { Source } from './stock';
 /** Fruitless tries, for each stick, after which the search is at a dead end. */
 const PATIENCE = 8;
 
+const DRAWS = 4;
 const STEPS_A_PAIR = 24;
 const STEPS_A_PIECE = 12;
 
@@ -33,13 +34,13 @@ function fillsFirst({ saves }: Search, a: Stick, b: Stick): boolean {
   return saves(b.source) || (!saves(a.source) && a.source.capacity < b.source.capacity);
 }
 
-/** Deals two sticks' pieces out anew: the emptiest of a few sticks, and any other. */
-function tryPair(search: Search, deal: typeof refill) {
+/** Deals two sticks' pieces out anew: the emptiest of `draws` sticks, and any other. */
+function tryPair(search: Search, deal: typeof refill, draws: number) {
   const { sticks, random, budget } = search;
   budget.meter.steps += STEPS_A_PAIR;
   search.stale++;
   let i = random(sticks.length);
-  for (let draws = 0; draws < 3; draws++) {
+  for (let drawn = 1; drawn < draws; drawn++) {
     const rival = random(sticks.length);
     if ((sticks[rival] as Stick).room > (sticks[i] as Stick).room) i = rival;
   }
@@ -75,7 +76,7 @@ export function* emptySticks(
   let fewest = start;
   while (fewest.length > others + goal && goesOn(search, 4)) {
     if (isDue(budget)) yield;
-    tryPair(search, search.stale > PATIENCE * fewest.length ? loosen : refill);
+    tryPair(search, search.stale > PATIENCE * fewest.length ? loosen : refill, DRAWS);
     if (search.sticks.length < fewest.length) fewest = [...search.sticks];
   }
   return fewest;
@@ -87,9 +88,11 @@ export function* emptySticks(
  */
 export function* gatherLeftovers(start: Stick[], budget: Budget): Generator<void, Stick[]> {
   const search = begin(start, ({ drop }) => !drop, budget);
+  // A short drop is seldom the emptiest of several sticks, even with nothing on it.
+  const draws = start.some(({ source }) => source.drop) ? 1 : DRAWS;
   while (goesOn(search, 1)) {
     if (isDue(budget)) yield;
-    tryPair(search, refill);
+    tryPair(search, refill, draws);
   }
   return search.sticks;
 }
