@@ -34,8 +34,11 @@ export function useCutList() {
   const first = () => firstStock(store.shown().settings);
   const edit = (change: (list: CutList) => CutList, name = openListName(store.shown())) =>
     changeList(store, name, (list) => ok(change(list)));
-  const save = (draft: PieceDraft) =>
-    changeList(store, openListName(store.shown()), (list) => savePiece(list, draft));
+  const save = (draft: PieceDraft) => {
+    // An Undo still on offer would be for the piece as it was.
+    showToast(null);
+    return changeList(store, openListName(store.shown()), (list) => savePiece(list, draft));
+  };
 
   /** Makes a change, and gives the way to undo it: wholly if no piece has changed since, or else by `reverse`. */
   function reversibly(

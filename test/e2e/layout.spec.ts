@@ -87,6 +87,35 @@ test('at 390×844 no calculator scrolls', async ({ app, page }) => {
   }
 });
 
+test('at 360×640 every calculator has its whole diagram in view', async ({ app }) => {
+  await app.openWith({
+    ...pipe('butt-weld', '2'),
+    ...tab('rolling', { set: 12, roll: 16, run: 30 }),
+  });
+  for (const id of 'angle-custom angle-from-run tab-simple tab-grade mode-grade tab-cut mode-elbow angle-custom mode-miter welds-3 mode-branch'.split(
+    ' ',
+  )) {
+    await app.tap(id);
+    await expect(app.get('diagram'), id).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('at 320×568 the reason for a blank cut is in view, and a sheet shows that it scrolls', async ({
+  app,
+  page,
+}) => {
+  await emulate(page, DEVICES[0]);
+  await app.openWith({
+    ...pipe('threaded-150', '2'),
+    ...tab('rolling', { set: 12, roll: 16 }, { angleDeg: 30 }),
+  });
+  await app.tap('field-roll');
+  for (const id of ['field-roll', 'no-fitting'])
+    await expect(app.get(id)).toBeInViewport({ ratio: 0.99 });
+  await app.tap('key-done', 'pipe');
+  await expect(page.getByRole('dialog').getByTestId('more-below')).toBeVisible();
+});
+
 test('a desktop puts the controls beside the results', async ({ app, page }) => {
   await emulate(page, DEVICES[4]);
   await app.settle();

@@ -63,8 +63,14 @@ for (const viewport of [
   test(`no pick moves from under the thumb at ${viewport.width} wide`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
     for (const [way, picks] of [
-      ['pipe', 'size-2 size-1/2 gap-1/8 family-pvc-dwv family-socket-weld-3000 family-butt-weld'],
-      ['sheet-done tab-cut calc-A', 'size-3/4 fitting-LR90 fitting-REDUCER fitting-open'],
+      [
+        'pipe',
+        'size-2 size-1/2 gap-1/8 family-pvc-dwv family-socket-weld-3000 family-butt-weld size-3/4',
+      ],
+      [
+        'sheet-done tab-cut calc-A',
+        'fitting-LR90 group-reducer fitting-REDUCER group-other fitting-open',
+      ],
       ['sheet-done mode-branch branch', 'branch-size-2 layout-outside layout-inside'],
       ['sheet-done mode-miter', 'welds-3 welds-1 angle-custom angle-45'],
       ['open-settings', 'setting-angle-custom setting-angle-30'],

@@ -91,7 +91,7 @@ export const JOBS = [
       'result-travel-main': '36-1/16″',
       'result-cut-main': '30-3/8″',
       diagram: '53.1° from plumb',
-      'nearest-stock': '30°, with a run of 34-5/8″',
+      'use-stock': 'Use 30° run 34-5/8″',
     },
   },
   {

@@ -16,6 +16,12 @@ export function layoutFaults(insets) {
     const range = new Range();
     range.setStart(walker.currentNode, text.search(/\S/));
     range.setEnd(walker.currentNode, text.trimEnd().length);
+    for (const { index, 0: length } of text.matchAll(/\d'?-\d/g)) {
+      const joint = new Range();
+      joint.setStart(walker.currentNode, index);
+      joint.setEnd(walker.currentNode, index + length.length);
+      if (joint.getClientRects().length > 1) faults.push(`broken at its hyphen: ${text}`);
+    }
     const ancestors = ancestorsOf(owner);
     const holder =
       owner.closest(
@@ -65,7 +71,7 @@ export function layoutFaults(insets) {
     [...root.querySelectorAll(selector)].filter((element) => element.checkVisibility());
   for (const result of visible('button [data-testid$=-main]')) {
     const size = parseFloat(getComputedStyle(result).fontSize);
-    if (size < 40 || result.offsetHeight > size * 1.5)
+    if (result.textContent !== '—' && (size < 40 || result.offsetHeight > size * 1.5))
       faults.push(`result small or broken: ${nameOf(result)}`);
   }
 

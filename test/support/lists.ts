@@ -2,10 +2,8 @@ import {
   EMPTY_LIST,
   firstStock,
   groupByPipe,
-  needsPlanning,
-  planGroup,
+  plannedNow,
   savePiece,
-  withPlan,
 } from '../../src/services/cutlist';
 import { INCHES } from './arbitraries';
 
@@ -24,15 +22,5 @@ export const draft = (more = {}) => ({
 export const listOf = (...drafts) =>
   drafts.reduce((list, more) => savePiece(list, draft(more)).value, EMPTY_LIST);
 
-function finish(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
 /** A list with its plans brought up to date, as the screen does. */
-export const planned = (list, stock = STOCK) =>
-  groupByPipe(list, stock)
-    .filter(needsPlanning)
-    .reduce((now, group) => withPlan(now, group.key, () => finish(planGroup(group))), list);
+export const planned = (list, stock = STOCK) => groupByPipe(list, stock).reduce(plannedNow, list);

@@ -82,6 +82,12 @@ test.each([
   expect(savePiece(list, { ...list.pieces[0], ...change }).value.pieces[0].cut).toBe(cut);
 });
 
+test('a tick starts its stick though no plan was seen, and a schedule added later keeps both', () => {
+  const list = saw(listOf({ length: 140 }, { length: 90 }), 1);
+  const named = movePieces(list, new Set([1, 2]), { ...draft().pipe, schedule: '40' });
+  expect([list, named].map(sticksOf)).toEqual([[['140✓', '90']], [['140✓', '90']]]);
+});
+
 test('whatever is done to a list, what was sawn stays on its stick, and every stick can be cut', () => {
   const nth = fc.nat(20);
   const length = fc.integer({ min: 16, max: 3200 }).map((n) => n / 16);

@@ -7,6 +7,7 @@ import {
   listAsText,
   savePiece,
   setStock,
+  tick,
 } from '../../src/services/cutlist';
 import { fittingsAsText, readFittings, readList } from '../../src/services/paste';
 import { INCHES, MM } from '../support/arbitraries';
@@ -56,9 +57,40 @@ test.each([
     ['12@6; 10@8', '6@12; 8@10', '1@6; 1@12; 1@8; 1@10'],
   ],
   ['4 x 6', /which number is the length/, ['6@4', '4@6']],
+  ['2 x 36\n30 x 3', /which number/, ['36@2; 3@30', '2@36; 30@3', '2@36; 3@30']],
 ])('%j is asked about', (text, question, answers) => {
   expect(read(text).value.question).toMatch(question);
   expect(read(text).value.readings.map(brief)).toEqual(answers);
+});
+
+test.each([
+  ['1" black', { family: 'threaded-150', size: '1', material: 'black' }],
+  ['2" sch 40 CS', { family: 'butt-weld', size: '2', schedule: '40', material: 'CS' }],
+  ['4 inch carbon', { family: 'butt-weld', size: '4', material: 'carbon' }],
+  ['2":', { family: 'copper', size: '2' }],
+])('the heading %s starts a pipe', (heading, pipe) => {
+  expect(read(`${heading}\n30`).value.readings[0].pieces.map((piece) => piece.pipe)).toEqual([
+    pipe,
+  ]);
+});
+
+test.each(['two at 30"', '12" pipe', '2" x 48"', '24, 36, 48'])(
+  '%s is not taken for a piece',
+  (line) => {
+    expect(read(`30\n42\n${line}`).value.readings[0].unread).toMatchObject([{ line: 3 }]);
+  },
+);
+
+test('what is left of a started stick arrives as a drop', () => {
+  const text = listAsText(
+    '',
+    groupByPipe(tick(listOf({ quantity: 2 }), 1, true, STOCK), STOCK),
+    INCHES,
+  );
+  expect(read(text).value.readings[0].stock['butt-weld|2']).toMatchObject({
+    stick: 240,
+    drops: [139.875],
+  });
 });
 
 test('a line that is not a piece is shown with the reason, and the rest are offered', () => {

@@ -1,6 +1,7 @@
 // Worked examples that others have printed. Each tolerance covers its source's own rounding.
 import {
-  branchOrdinates,
+  branchOrdinate,
+  stationAngles,
   cutElbow,
   cutLength,
   findDrop,
@@ -26,7 +27,7 @@ const graded = ({ value }) => ({
   percent: toPercent(value.inPerFt),
 });
 const saddle = (headerOd, branchDiameter, angleDeg) =>
-  branchOrdinates({ headerOd, branchDiameter, angleDeg, stations: 16 });
+  stationAngles(16).map(branchOrdinate({ headerOd, branchDiameter, angleDeg }));
 function mitered(turnDeg, welds) {
   const { pieces, ...rest } = miter({ od: 273, radius: 381, turnDeg, welds }).value;
   return { ...rest, end: pieces?.end.center, middle: pieces?.middle.center };

@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { branchOrdinates, miter, miterOrdinates } from '../../src/services/calc';
+import {
+  branchOrdinate,
+  miter,
+  miterOrdinate,
+  stationAngles,
+  wrapTakeout,
+} from '../../src/services/calc';
 import { freshCalculator } from '../../src/services/records';
 import { solveBranch, solveElbow } from '../../src/services/solvers';
 import { angle, between } from '../support/arbitraries';
@@ -20,13 +26,9 @@ test('every point of a branch cut, measured from the crotch toward the header, l
         // The header lies along x, and the branch rises toward +x, so the crotch is on its +x side.
         const axis = [cos(lean), 0, sin(lean)];
         const toCrotch = [sin(lean), 0, -cos(lean)];
-        const wrapLine = (R + r * cos(lean)) / sin(lean);
-        const ordinates = branchOrdinates({
-          headerOd,
-          branchDiameter: 2 * r,
-          angleDeg,
-          stations: count,
-        });
+        const saddle = { headerOd, branchDiameter: 2 * r, angleDeg };
+        const wrapLine = wrapTakeout(saddle);
+        const ordinates = stationAngles(count).map(branchOrdinate(saddle));
         const misses = ordinates.flatMap((ordinate, i) => {
           const round = (2 * PI * i) / count;
           const [x, , z] = axis.map(
@@ -52,9 +54,12 @@ test('every point of a miter lies in the one plane that halves its share of the 
       (od, turnDeg, welds, count) => {
         const { value } = miter({ od, turnDeg, welds, radius: 1000 });
         const tilt = (turnDeg * PI) / 180 / welds / 2;
-        const misses = miterOrdinates(value, count).map(
-          (along, i) => along * cos(tilt) + (od / 2) * (cos((2 * PI * i) / count) - 1) * sin(tilt),
-        );
+        const misses = stationAngles(count)
+          .map(miterOrdinate(value))
+          .map(
+            (along, i) =>
+              along * cos(tilt) + (od / 2) * (cos((2 * PI * i) / count) - 1) * sin(tilt),
+          );
         expect(Math.max(...misses.map(Math.abs))).toBeLessThan(1e-9);
         if (welds > 1)
           expect(value.pieces.middle.short).toBeCloseTo(2 * (1000 - od / 2) * tan(tilt), 9);

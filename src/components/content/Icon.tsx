@@ -16,6 +16,8 @@ const PATHS = {
   forward: 'M9 6l6 6-6 6',
   expand: 'M6 9l6 6 6-6',
   fold: 'M6 15l6-6 6 6',
+  upDown: 'M12 3v18M7.5 7.5L12 3l4.5 4.5M7.5 16.5L12 21l4.5-4.5',
+  leftRight: 'M3 12h18M7.5 7.5L3 12l4.5 4.5M16.5 7.5L21 12l-4.5 4.5',
   close: 'M6 6l12 12M18 6L6 18',
   backspace: 'M8.5 5H22v14H8.5L2 12zM12 9l6 6M18 9l-6 6',
   undo: 'M9 4L4 9l5 5M4 9h10.5a5.5 5.5 0 010 11H11',

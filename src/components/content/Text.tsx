@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { textWidth, TYPE, type Tone, type Variant } from '../../services/theme';
+import { unbroken } from './unbroken';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -27,13 +28,14 @@ export function Text({
   maxScale,
   fit,
   style,
+  children,
   ...rest
 }: Props) {
   const tones = useTones();
   const { textScale } = useMetrics();
   // Scaled here, and not by the system: Android would cap the font but not its line height.
   const scale =
-    textScale > 1 ? Math.min(textScale, scaleLimit(rest.children, { variant, fit, maxScale })) : 1;
+    textScale > 1 ? Math.min(textScale, scaleLimit(children, { variant, fit, maxScale })) : 1;
   const { fontSize, lineHeight } = TYPE[variant];
   return (
     <NativeText
@@ -46,7 +48,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {unbroken(children)}
+    </NativeText>
   );
 }
 

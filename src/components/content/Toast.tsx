@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { themed } from '../../contexts/ThemeContext';
 import { useShowToast, useToastOutlet } from '../../contexts/ToastContext';
 import { useAlert } from '../../hooks/useAnnounce';
-import { RADIUS, SPACE } from '../../services/theme';
+import { RADIUS, SIZE, SPACE } from '../../services/theme';
 import { Button } from '../controls/Button';
 import { Text } from './Text';
 
 /**
  * Where a screen or a sheet shows the toast: just above its controls. It takes room of its own, so
- * that it covers nothing to tap, unless it is `floating` over a diagram.
+ * that it covers nothing to tap, unless it is `floating` over a diagram, between that one's buttons.
  */
 export function Toast({ floating }: { floating?: boolean }) {
   const styles = useStyles();
@@ -50,7 +50,7 @@ export function Toast({ floating }: { floating?: boolean }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     anchor: { alignItems: 'center', padding: 2, pointerEvents: 'box-none' },
-    floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+    floating: { position: 'absolute', left: SIZE.target, right: SIZE.target, bottom: 0 },
     toast: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useAppState } from '../../contexts/StoreContext';
 import { FITTING_ANGLES, formatAngle, reasonOf } from '../../services/calc';
@@ -26,6 +26,7 @@ interface Props {
   idPrefix?: string;
   /** Offers "From run" under Custom, with this as the run. */
   runField?: Field;
+  besideRun?: ReactNode;
   /** Why this angle, though it reads, will not do here. */
   error?: string;
   /** For a page that grows downward: Custom's field goes under the chips, so that they stay put. */
@@ -40,6 +41,7 @@ export function AngleChips({
   angles = FITTING_ANGLES,
   idPrefix = '',
   runField,
+  besideRun,
   error,
   chipsFirst,
 }: Props) {
@@ -83,7 +85,12 @@ export function AngleChips({
     <>
       {chipsFirst && chipRow}
       {problem ? <Message reason={problem} /> : null}
-      {fromRun && <FieldRow fields={[fromRun]}>{runSwitch}</FieldRow>}
+      {fromRun && (
+        <FieldRow fields={[fromRun]}>
+          {besideRun}
+          {runSwitch}
+        </FieldRow>
+      )}
       {custom && !fromRun && (
         <Row>
           <TextField

@@ -55,7 +55,7 @@ export function StockSheet({ group, onClose }: { group: PipeGroup; onClose(): vo
     <Sheet steady label="Stock" onClose={finish}>
       <SheetPage
         dense
-        title={`Stock of ${pipeTitle(group.pipe, display)}`}
+        title={group.pipe ? `Stock of ${pipeTitle(group.pipe, display)}` : 'Stock'}
         actions={!usable && <Message reason="A stick must be longer than its trim" />}
         buttons={
           <>
@@ -73,6 +73,15 @@ export function StockSheet({ group, onClose }: { group: PipeGroup; onClose(): vo
           presets={STICKS}
           value={stock.stick}
           onChange={(stick) => change({ stick })}
+        />
+        <LengthsField
+          id="drop"
+          label="Drops on hand"
+          one="drop"
+          most={MAX_DROPS}
+          format={(inches) => formatLength(inches, display)}
+          lengths={stock.drops}
+          onChange={(drops) => change({ drops })}
         />
         <PresetField
           id="kerf"
@@ -98,15 +107,6 @@ export function StockSheet({ group, onClose }: { group: PipeGroup; onClose(): vo
           format={(inches) => stickLength(inches, display)}
           lengths={stock.otherSticks}
           onChange={(otherSticks) => change({ otherSticks })}
-        />
-        <LengthsField
-          id="drop"
-          label="Drops on hand"
-          one="drop"
-          most={MAX_DROPS}
-          format={(inches) => formatLength(inches, display)}
-          lengths={stock.drops}
-          onChange={(drops) => change({ drops })}
         />
       </SheetPage>
     </Sheet>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -15,10 +15,12 @@ interface Props {
   draw: Draw;
   testID?: string;
   height?: number;
-  /** The height that it takes at the least, if it can be drawn in less than a diagram usually needs. */
-  least?: number;
+  /** Holds on to the height that it needs. */
+  kept?: boolean;
   /** The numbers have moved on from what `draw` shows. */
   outdated?: boolean;
+  /** Buttons that lie over it. */
+  children?: ReactNode;
 }
 
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
@@ -29,26 +31,27 @@ export function Diagram({ draw, outdated, ...rest }: Props) {
   return <FittedPicture {...rest} draw={drawn} outdated={outdated || wasOutdated} />;
 }
 
-function FittedPicture({ draw, testID = 'diagram', height, least, outdated }: Props) {
+function FittedPicture({ draw, testID = 'diagram', height, kept, outdated, children }: Props) {
   const { textScale } = useMetrics();
   const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
 
   const forSpace = Math.min(room.width / NATURAL.width, room.height / NATURAL.height);
-  const forText = Math.min(textScale, room.width / LEAST_WIDTH, room.height / SIZE.diagram);
+  const forText = Math.min(textScale, room.width / LEAST_WIDTH, room.height / (2 * SIZE.diagram));
   const zoom = Math.max(1, forSpace, forText);
   const frame = { width: Math.max(LEAST_WIDTH, room.width / zoom), height: room.height / zoom };
-  const drawing = room.height >= (least ?? SIZE.diagram) - 1 ? draw(frame) : null;
+  const drawing = room.height >= SIZE.diagram - 1 ? draw(frame) : null;
 
   return (
     <View
-      style={height ? { height } : [styles.rest, { minHeight: least }]}
+      style={height ? { height } : [styles.rest, kept && styles.kept]}
       onLayout={({ nativeEvent: { layout } }) =>
         setRoom({ width: layout.width, height: layout.height })
       }
     >
       {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}
+      {drawing && children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rest: { flex: 1 } });
+const styles = StyleSheet.create({ rest: { flex: 1 }, kept: { minHeight: SIZE.diagram } });

@@ -5,7 +5,7 @@ import Svg, { Circle, Path, Text } from 'react-native-svg';
 import { useColors } from '../../contexts/ThemeContext';
 import { spoken } from '../../services/calc';
 import { pathOf, type Drawing, type Frame } from '../../services/drawing';
-import { TYPE } from '../../services/theme';
+import { SIZE, TYPE } from '../../services/theme';
 
 /** From the middle of a line of capitals down to its baseline, in ems. */
 const BASELINE = 0.35;
@@ -35,45 +35,49 @@ export function Picture({
       aria-label={unlabeled ? 'Diagram, to be redrawn' : spoken(drawing.description)}
       style={StyleSheet.absoluteFill}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${frame.width} ${frame.height}`} aria-hidden>
-        {drawing.strokes.map(({ points, tone, width, dashed, square, fill, fillOpacity }, i) => (
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${frame.width} ${frame.height}`}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        aria-hidden
+      >
+        {drawing.strokes.map(({ points, tone, width, dashed, fill, fillOpacity }, i) => (
           <Path
             key={i}
             d={pathOf(points) + (fill ? 'Z' : '')}
-            stroke={colors[tone]}
+            stroke={width ? colors[tone] : undefined}
             strokeWidth={width}
             strokeDasharray={dashed ? '5 5' : undefined}
-            strokeLinecap={square ? 'butt' : 'round'}
-            strokeLinejoin="round"
             fill={fill ? colors[fill] : 'none'}
             fillOpacity={fillOpacity}
           />
         ))}
-        {drawing.labels.map(({ text, tone, badge, box }, i) => {
-          if (unlabeled && !badge) return null;
-          const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+        {drawing.labels.map(({ text, letter, tone, box }, i) => {
+          const mark = letter ? (text ? SIZE.mark : box.width) : 0;
+          const y = box.y + box.height / 2;
+          const type = {
+            y: y + fontSize * BASELINE,
+            textAnchor: 'middle',
+            fontFamily,
+            fontSize,
+          } as const;
           return (
             <Fragment key={i}>
-              {badge && (
-                <Circle
-                  cx={x}
-                  cy={y}
-                  r={box.width / 2 - 1}
-                  fill={colors[tone]}
-                  stroke={colors.background}
-                  strokeWidth={2}
-                />
+              {letter && (
+                <>
+                  <Circle cx={box.x + mark / 2} cy={y} r={mark / 2 - 1} fill={colors[tone]} />
+                  <Text {...type} x={box.x + mark / 2} fill={colors.surface}>
+                    {letter}
+                  </Text>
+                </>
               )}
-              <Text
-                x={x}
-                y={y + fontSize * BASELINE}
-                textAnchor="middle"
-                fontFamily={fontFamily}
-                fontSize={fontSize}
-                fill={colors[badge ? 'surface' : tone]}
-              >
-                {text}
-              </Text>
+              {text ? (
+                <Text {...type} x={box.x + (mark + box.width) / 2} fill={colors[tone]}>
+                  {unlabeled ? '' : text}
+                </Text>
+              ) : null}
             </Fragment>
           );
         })}

@@ -33,10 +33,11 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   const keypad = useKeypad();
   const host = use(KeypadHostContext);
   const view = fieldView(field);
-  const [open, invalid, sum] = useAppStates((state) => [
+  const [open, invalid, sum, inviting] = useAppStates((state) => [
     view(state).open,
     view(state).invalid,
     view(state).earlier.length > 0,
+    view(state).inviting,
   ]);
   const room = width - PADDING - (open ? CANCEL_WIDTH : 0);
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
@@ -72,6 +73,7 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
         onLongPress={() => begin('more')}
         style={[
           fieldStyles.box,
+          inviting && fieldStyles.inviting,
           open && fieldStyles.active,
           invalid && fieldStyles.invalid,
           open && styles.besideCancel,
@@ -79,12 +81,12 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
       >
         <LiveText
           variant={sum ? 'tag' : 'small'}
-          tone={sum ? 'ink' : 'muted'}
+          tone={inviting ? 'background' : sum ? 'ink' : 'muted'}
           maxScale={CONTROL_SCALE}
           fit={room}
           text={(state) => view(state).title}
         />
-        <Terms view={view} room={room} whole={whole} squeezed={squeezed} />
+        <Terms view={view} room={room} whole={whole} squeezed={squeezed} inviting={inviting} />
       </LiveTouchable>
       {open && <Cancel view={view} />}
     </View>

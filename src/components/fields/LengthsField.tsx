@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useAppStates } from '../../contexts/StoreContext';
 import { lengthScale, type Measure } from '../../services/calc';
@@ -23,6 +25,8 @@ interface Props {
 export function LengthsField({ id, label, one, lengths, most, format, onChange }: Props) {
   const keypad = useKeypad();
   const [typing, open] = useAppStates(({ entry }) => [entry !== null, entry?.field.id === id]);
+  const [removed, setRemoved] = useState<number[]>([]);
+  const [last] = removed;
   const add = (measure: Measure | null) => {
     if (measure?.value) onChange([...lengths, measure.value]);
     return Boolean(measure?.value) && lengths.length + 1 < most;
@@ -63,9 +67,23 @@ export function LengthsField({ id, label, one, lengths, most, format, onChange }
               testID={`${id}-${i + 1}`}
               text={`${format(inches)}  ×`}
               label={`Remove the ${format(inches)} ${one}`}
-              onPress={() => onChange(lengths.filter((_, other) => other !== i))}
+              onPress={() => {
+                setRemoved([inches, ...removed]);
+                onChange(lengths.filter((_, other) => other !== i));
+              }}
             />
           ))}
+          {last !== undefined && lengths.length < most && (
+            <Button
+              testID={`restore-${id}`}
+              kind="quiet"
+              label={`Put ${format(last)} back`}
+              onPress={() => {
+                setRemoved(removed.slice(1));
+                onChange([...lengths, last]);
+              }}
+            />
+          )}
         </Row>
       )}
     </Section>

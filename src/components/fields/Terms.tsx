@@ -18,10 +18,11 @@ interface Props {
   whole?: boolean;
   /** It has given up width to the field beside it, and drops an echo that would wrap. */
   squeezed: boolean;
+  inviting?: boolean;
 }
 
 /** A field's value: one length and its echo, or the terms of a sum. */
-export function Terms({ view, room, whole, squeezed }: Props) {
+export function Terms({ view, room, whole, squeezed, inviting }: Props) {
   const styles = useStyles();
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
   const { variant, dropped } = useAppStates((state) => fitTerms(view(state), room, scale));
@@ -58,8 +59,8 @@ export function Terms({ view, room, whole, squeezed }: Props) {
       />
       {echoes && (
         <LiveText
-          variant="small"
-          tone="muted"
+          variant={inviting ? 'heading' : 'small'}
+          tone={inviting ? 'background' : 'muted'}
           maxScale={CONTROL_SCALE}
           fit={room}
           style={styles.echo}

@@ -18,6 +18,7 @@ export const useFieldStyles = themed((colors) => {
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    inviting: { borderColor: colors.ink, backgroundColor: colors.ink },
     active: { ...thick, borderColor: colors.focus },
     invalid: { ...thick, borderColor: colors.error },
   });

@@ -6,6 +6,9 @@ const MAX_SHOWN = 15;
 
 const tail = (text: string) => (text.length > MAX_SHOWN ? `…${text.slice(-MAX_SHOWN)}` : text);
 
+/** `· 18.00″` as `18″`. */
+const plain = (text: string) => text.replace(/^[ ·]+|\.0+(?!\d)/g, '');
+
 /** All the words that a field shows. */
 export const fieldView = remembered((field: Field) =>
   remembered((state: AppState) => {
@@ -19,7 +22,11 @@ export const fieldView = remembered((field: Field) =>
     const isSum = earlier.length > 0;
     const total = preview.echo && `${preview.flipped ? ', as a distance' : ''} = ${preview.echo}`;
     const source = field.source?.(state);
-    const prompt = field.placeholder?.(state) ?? (entry ? '' : 'Tap to enter');
+    const prompt =
+      field.placeholder?.(state) ?? (field.optional ? 'Optional' : entry ? '' : 'Tap to enter');
+    const addsNothing = !entry && plain(last) === plain(preview.echo);
+    const firstEmpty = () =>
+      field.round?.(state).find((each) => !each.optional && !each.read(state));
     return {
       open: entry !== null,
       edited: Boolean(entry?.draft),
@@ -27,7 +34,9 @@ export const fieldView = remembered((field: Field) =>
       title: field.label + (isSum ? total : source ? ` · ${source}` : ''),
       earlier,
       last,
-      echo: isSum ? '' : last ? preview.echo : prompt,
+      echo: isSum ? '' : !last ? prompt : addsNothing ? '' : preview.echo,
+      /** It is where to start. */
+      inviting: !state.entry && !last && firstEmpty()?.id === field.id,
     };
   }),
 );

@@ -1,4 +1,10 @@
-import { fixed, formatGrade, toPercent, type GradeUnit } from '../../services/calc';
+import {
+  fixed,
+  formatGrade,
+  formatSlopeAngle,
+  toPercent,
+  type GradeUnit,
+} from '../../services/calc';
 import { GRADE } from '../../services/calculators';
 import type { GradeMode } from '../../services/solvers';
 import type { AppState } from '../../services/store';
@@ -8,13 +14,21 @@ import { ResultCard } from '../results/ResultCard';
 const drop = (state: AppState) => GRADE.worked(state).slope?.drop;
 const run = (state: AppState) => GRADE.worked(state).slope?.run;
 
-const gradeIn = (unit: GradeUnit, decimal: (inPerFt: number) => string) => (state: AppState) => {
+type Write = (inPerFt: number) => string;
+
+const gradeIn = (unit: GradeUnit, decimal: Write, other?: Write) => (state: AppState) => {
   const { slope } = GRADE.worked(state);
-  return slope && { main: formatGrade(slope.inPerFt, unit), decimal: decimal(slope.inPerFt) };
+  return (
+    slope && {
+      main: formatGrade(slope.inPerFt, unit),
+      decimal: decimal(slope.inPerFt),
+      other: other?.(slope.inPerFt),
+    }
+  );
 };
 
 const inPerFt = gradeIn('inPerFt', (grade) => `${fixed(grade, 3)} in/ft`);
-const percent = gradeIn('percent', (grade) => `${fixed(toPercent(grade), 3)}%`);
+const percent = gradeIn('percent', (grade) => `${fixed(toPercent(grade), 3)}%`, formatSlopeAngle);
 const ratio = gradeIn('ratio', (grade) => `${fixed(toPercent(grade) * 10, 1)} mm/m`);
 
 export function GradeCards({ mode }: { mode: GradeMode }) {

@@ -93,7 +93,12 @@ export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onCl
           refused && missing ? (
             <Message reason={missing} />
           ) : (
-            <Text testID="sheet-summary" variant="title" maxScale={CONTROL_SCALE}>
+            <Text
+              testID="sheet-summary"
+              variant="title"
+              maxScale={CONTROL_SCALE}
+              style={styles.total}
+            >
               {parts && !end.fault ? formatLength(end.takeout, display) : ''}
             </Text>
           )
@@ -163,6 +168,7 @@ export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onCl
 
 const styles = StyleSheet.create({
   top: { flexGrow: 1, justifyContent: 'flex-start' },
+  total: { paddingRight: 6 },
   choices: { gap: 4 },
   /** Three rows, whether or not the part has options to fill them. */
   steady: { minHeight: 152 },

@@ -1,6 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppState } from '../../contexts/StoreContext';
+import type { Select } from '../../services/store';
 import { SPACE } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Row } from '../controls/Row';
@@ -10,11 +12,13 @@ export function Note({
   text,
   testID,
   children,
-}: PropsWithChildren<{ text: ReactNode; testID: string }>) {
+}: PropsWithChildren<{ text: string | Select<string>; testID: string }>) {
+  const words = useAppState((state) => (typeof text === 'string' ? text : text(state)));
+  if (!words) return null;
   return (
     <Row wrap style={styles.note}>
       <Text testID={testID} variant="tag" center={!children} style={styles.text}>
-        {text}
+        {words}
       </Text>
       {children}
     </Row>

@@ -33,8 +33,8 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const copy = useCopy();
 
   const view = cardView({ label, letter, shown, width, hero: height === 'hero', textScale });
-  const { variant, long, smallScale, empty } = useAppStates((state) => view(state).form);
-  const yellow = tone === 'onCut';
+  const { variant, long, stacked, smallScale, empty } = useAppStates((state) => view(state).form);
+  const yellow = tone === 'onCut' && !empty;
   const small = { variant: 'small', tone: yellow ? tone : 'muted', maxScale: smallScale } as const;
   const smallLine = !empty && (
     <Text {...small} style={long && styles.below}>
@@ -61,6 +61,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
         styles.card,
         styles[height],
         yellow && styles.yellow,
+        empty && styles.empty,
         long && styles.wrapped,
         { width },
       ]}
@@ -68,7 +69,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       <View style={styles.caption}>
         {letter ? <Badge letter={letter} tone={tone} /> : null}
         <View style={styles.words}>
-          <Text variant="label" tone={yellow ? tone : 'ink'}>
+          <Text variant={stacked ? 'tag' : 'label'} tone={yellow ? tone : empty ? 'muted' : 'ink'}>
             {label}
           </Text>
           {!long && smallLine}
@@ -76,8 +77,8 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       </View>
       <LiveText
         testID={`result-${name}-main`}
-        variant={variant}
-        tone={tone}
+        variant={empty ? 'body' : variant}
+        tone={empty ? 'muted' : tone}
         fit={width - 2 * PADDING}
         style={styles.main}
         text={(state) => view(state).main}
@@ -102,10 +103,16 @@ export const useCardStyles = themed((colors) =>
     regular: { minHeight: SIZE.card },
     hero: { minHeight: SIZE.heroCard },
     yellow: { backgroundColor: colors.cut },
+    empty: {
+      backgroundColor: 'transparent',
+      borderWidth: 1,
+      borderColor: colors.key,
+      paddingHorizontal: PADDING - 1,
+    },
     red: { backgroundColor: colors.danger },
     wrapped: { flexWrap: 'wrap', paddingVertical: 2 },
     caption: { flexDirection: 'row', alignItems: 'center', gap: GAP, maxWidth: '100%' },
-    words: { flexShrink: 1 },
+    words: { flexShrink: 1, paddingVertical: 4 },
     main: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
     below: { width: '100%', textAlign: 'right', paddingBottom: 3 },
   }),

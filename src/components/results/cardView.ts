@@ -34,6 +34,7 @@ export const cardView = ({ label, letter, shown, width, hero, textScale }: Card)
       form: {
         variant,
         long,
+        stacked: smallLine === 'stacked',
         empty: !answer,
         smallScale: Math.min(textScale, scaleLimit(small, { variant: 'small', fit })),
       },

@@ -1,7 +1,7 @@
 import type { Shown } from '../../services/calc';
 import { SIZE, textWidth } from '../../services/theme';
 
-export const PADDING = 8;
+export const PADDING = 11;
 export const GAP = 5;
 
 interface CardContent {
@@ -25,7 +25,10 @@ export function fitCard(
   const forms = [shown?.decimal, shown?.other].filter((form) => form !== undefined);
   const fits = (variant: 'hero' | 'result', lines: string[]) =>
     textWidth(main, variant) +
-      Math.max(textWidth(label, 'label'), ...lines.map((line) => textWidth(line, 'small'))) <=
+      Math.max(
+        textWidth(label, lines.length > 1 ? 'tag' : 'label'),
+        ...lines.map((line) => textWidth(line, 'small')),
+      ) <=
     room;
 
   const variant = hero && fits('hero', forms) ? 'hero' : 'result';

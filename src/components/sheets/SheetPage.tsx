@@ -1,10 +1,9 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
-import { themed } from '../../contexts/ThemeContext';
 import { SPACE } from '../../services/theme';
-import { SCROLLING } from '../content/scrolling';
+import { Scroller } from '../content/Scroller';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Row } from '../controls/Row';
@@ -25,7 +24,6 @@ interface Props {
 }
 
 export function AwayWhileTyping({ style, children }: ViewProps) {
-  const styles = useStyles();
   return <View style={useTyping('sheet') ? styles.hidden : [styles.close, style]}>{children}</View>;
 }
 
@@ -39,7 +37,6 @@ export function SheetPage({
   buttons,
   children,
 }: PropsWithChildren<Props>) {
-  const styles = useStyles();
   const typing = useTyping('sheet');
   // The body never shrinks: scrolled to its end, a pick that removes choices would move the rest.
   const [minHeight, setMinHeight] = useState(0);
@@ -52,18 +49,16 @@ export function SheetPage({
         {actions}
       </Row>
       {list ?? (
-        <ScrollView
-          {...SCROLLING}
+        <Scroller
           tabIndex={0}
-          persistentScrollbar
-          style={[fields ? styles.divided : null, typing && !dense && styles.hidden]}
+          style={typing && !dense && styles.hidden}
           contentContainerStyle={
             dense ? [styles.close, styles.filling] : [styles.body, { minHeight }]
           }
           onContentSizeChange={dense ? undefined : (_, height) => setMinHeight(Math.floor(height))}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       )}
       {summary && !typing ? (
         <Text testID="sheet-summary" variant="small" maxScale={1.2} style={styles.summary}>
@@ -76,15 +71,12 @@ export function SheetPage({
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    divided: { borderBottomWidth: 1, borderColor: colors.outline },
-    head: { alignItems: 'center' },
-    title: { flex: 1, paddingHorizontal: SPACE.xs },
-    summary: { paddingHorizontal: SPACE.xs },
-    body: { gap: SPACE.sm, paddingBottom: SPACE.sm },
-    close: { gap: 5 },
-    filling: { flexGrow: 1 },
-    hidden: { display: 'none' },
-  }),
-);
+const styles = StyleSheet.create({
+  head: { alignItems: 'center' },
+  title: { flex: 1, paddingHorizontal: SPACE.xs },
+  summary: { paddingHorizontal: SPACE.xs },
+  body: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  close: { gap: 5 },
+  filling: { flexGrow: 1 },
+  hidden: { display: 'none' },
+});

@@ -3,25 +3,26 @@ import type { ReactNode } from 'react';
 import { Announcer } from '../../components/content/Announcer';
 import { CardSizeContext } from '../../contexts/CardSizeContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useAppStates } from '../../contexts/StoreContext';
+import { useAppState } from '../../contexts/StoreContext';
+import { useHeights } from '../../hooks/useHeights';
 import type { Draw } from '../../services/drawing';
 import type { CalculatorName } from '../../services/records';
-import { isSumming, type Select } from '../../services/store';
+import type { Select } from '../../services/store';
 import { CalculatorFrame } from './CalculatorFrame';
 import { ControlsPane, type ControlRow } from './ControlsPane';
 import { ResultsPane } from './ResultsPane';
-import { budget } from './verticalBudget';
+import { budget, cardSize } from './verticalBudget';
 
 interface Props {
   tab: CalculatorName;
   title: string;
   cards: ReactNode;
   cardCount: number;
-  /** The last card is the one that matters most, and stays in view when not all of them can. */
+  /** The last card is the one that matters most, and stays in view with the notes when not all of them can. */
   favorLastCard?: boolean;
   notes?: ReactNode;
-  noteLines?: number;
   draw: Select<Draw>;
+  overDiagram?: ReactNode;
   /** The answer in a sentence, for a screen reader. */
   announcement: Select<string | null>;
   rows: ControlRow[];
@@ -37,28 +38,45 @@ export function CalculatorLayout({
   cardCount,
   favorLastCard,
   notes,
-  noteLines = 0,
+  overDiagram,
   draw,
   announcement,
   rows,
   modes,
 }: Props) {
-  const { openRow, summing } = useAppStates((state) => ({
-    openRow: rows.findIndex(({ fields }) => fields?.some(({ id }) => id === state.entry?.field.id)),
-    summing: isSumming(state),
+  const metrics = useMetrics();
+  const [heights, measure] = useHeights();
+  const openRow = useAppState(({ entry }) =>
+    rows.findIndex(({ fields }) => fields?.some(({ id }) => id === entry?.field.id)),
+  );
+  const needs = rows.map(({ key, fields = [] }) => ({
+    fields: fields.length,
+    height: heights[key] ?? 0,
   }));
-  const needs = rows.map(({ fields = [], lines = 1 }) => ({ fields: fields.length, lines }));
-  const { rowsShown, oneLine, header, scrolls, cardWidth, cardHeight } = budget(
-    { cards: cardCount, noteLines, rows: needs, hasModes: Boolean(modes), openRow, summing },
-    useMetrics(),
+  const { rowsShown, oneLine, header } = budget(
+    { results: heights.results ?? 0, rows: needs, openRow },
+    metrics,
   );
 
   return (
     <CalculatorFrame tab={tab} title={title} header={header}>
-      <CardSizeContext value={{ width: cardWidth, height: cardHeight }}>
-        <ResultsPane {...{ cards, notes, draw, favorLastCard, scrolls }} />
+      <CardSizeContext value={cardSize(cardCount, metrics)}>
+        <ResultsPane
+          cards={cards}
+          notes={notes}
+          draw={draw}
+          overDiagram={overDiagram}
+          favorLastCard={favorLastCard}
+          measure={measure}
+        />
       </CardSizeContext>
-      <ControlsPane {...{ rows, rowsShown, oneLine, modes }} />
+      <ControlsPane
+        rows={rows}
+        rowsShown={rowsShown}
+        oneLine={oneLine}
+        modes={modes}
+        measure={measure}
+      />
       <Announcer text={announcement} />
     </CalculatorFrame>
   );

@@ -5,6 +5,7 @@ import { SCROLLING } from '../../components/content/scrolling';
 import { FieldRow } from '../../components/fields/FieldRow';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
+import type { Measure } from '../../hooks/useHeights';
 import type { Field } from '../../services/store';
 
 /** A row of controls. Given only `fields`, it is those fields side by side. */
@@ -12,7 +13,6 @@ export interface ControlRow {
   key: string;
   fields?: Field[];
   node?: ReactNode;
-  lines?: number;
 }
 
 interface Props {
@@ -20,21 +20,25 @@ interface Props {
   rowsShown: boolean[];
   oneLine: boolean;
   modes?: ReactNode;
+  measure: Measure;
 }
 
 /** The controls, which stay put. Only at the largest text on the smallest phones do they scroll. */
-export function ControlsPane({ rows, rowsShown, oneLine, modes }: Props) {
+export function ControlsPane({ rows, rowsShown, oneLine, modes, measure }: Props) {
   const typing = useTyping();
   const { twoPanes, controlsWidth, gap } = useMetrics();
   return (
     <ScrollView
       {...SCROLLING}
-
       style={[styles.below, twoPanes && styles.beside, { width: controlsWidth }]}
       contentContainerStyle={{ gap }}
     >
       {rows.map(({ key, fields = [], node }, i) => (
-        <View key={key} style={rowsShown[i] ? { gap } : styles.hidden}>
+        <View
+          key={key}
+          onLayout={(event) => measure(key, event)}
+          style={rowsShown[i] ? { gap } : styles.hidden}
+        >
           {node ?? <FieldRow fields={fields} oneLine={oneLine} />}
         </View>
       ))}

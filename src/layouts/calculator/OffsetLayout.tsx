@@ -1,8 +1,8 @@
-import { LiveWords } from '../../components/content/LiveText';
 import { TroubleNotice } from '../../components/content/TroubleNotice';
 import { MeasureNote } from '../../components/offsets/MeasureNote';
 import { PipeRow } from '../../components/offsets/PipeRow';
-import { StockAngleNote } from '../../components/offsets/StockAngleNote';
+import { StockAngleButton } from '../../components/offsets/StockAngleButton';
+import { TurnButtons } from '../../components/offsets/TurnButtons';
 import { CutCard } from '../../components/results/CutCard';
 import { LengthCard, type LengthCardProps } from '../../components/results/LengthCard';
 import { Note } from '../../components/results/Note';
@@ -77,12 +77,12 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
           {hasPipe && <CutCard worked={worked} />}
         </>
       }
-      noteLines={[unlisted, fromRun, hasNote].filter(Boolean).length}
+      overDiagram={!hasNote && <TurnButtons tab={tab} />}
       notes={
         <>
           {unlisted && <MeasureNote offset={offset} />}
-          {fromRun && <StockAngleNote offset={offset} onUse={(stock) => edit(exactAngle(stock))} />}
-          {hasNote && note && <Note testID="note" text={<LiveWords text={note} />} />}
+
+          {hasNote && note && <Note testID="note" text={note} />}
           {hasPipe && <TroubleNotice record="fittings" />}
         </>
       }
@@ -91,7 +91,15 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
       rows={[
         { key: 'pipe', node: <PipeRow offset={offset} onMarkElbow={openElbow} /> },
         { key: 'fields', fields: offset.fields },
-        angleRow({ label: 'Angle', choice: choices, onChange: edit, runField: offset.run }),
+        angleRow({
+          label: 'Angle',
+          choice: choices,
+          onChange: edit,
+          runField: offset.run,
+          besideRun: (
+            <StockAngleButton offset={offset} onUse={(stock) => edit(exactAngle(stock))} />
+          ),
+        }),
       ]}
     />
   );

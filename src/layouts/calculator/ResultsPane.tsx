@@ -1,12 +1,12 @@
-import { useRef, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
-import { SCROLLING } from '../../components/content/scrolling';
+import { Scroller } from '../../components/content/Scroller';
 import { Toast } from '../../components/content/Toast';
 import { LiveDiagram } from '../../components/diagrams/LiveDiagram';
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { themed } from '../../contexts/ThemeContext';
+import type { Measure } from '../../hooks/useHeights';
 import type { Draw } from '../../services/drawing';
 import type { Select } from '../../services/store';
 import { SIZE } from '../../services/theme';
@@ -17,12 +17,13 @@ interface Props {
   notes?: ReactNode;
   draw: Select<Draw>;
   favorLastCard?: boolean;
-  scrolls: boolean;
+  overDiagram?: ReactNode;
+  measure: Measure;
 }
 
 /** Cards, notes and the diagram. Where they do not fit, they scroll. */
-export function ResultsPane({ cards, notes, draw, favorLastCard, scrolls }: Props) {
-  const styles = useStyles();
+export function ResultsPane({ cards, notes, draw, overDiagram, favorLastCard, measure }: Props) {
+  const [roomy, setRoomy] = useState(false);
   const typing = useTyping();
   const { twoPanes, insets, keypadHeight } = useMetrics();
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -31,6 +32,7 @@ export function ResultsPane({ cards, notes, draw, favorLastCard, scrolls }: Prop
     const hidden = () => Math.max(0, heights.current.cards - heights.current.view);
     const before = hidden();
     heights.current[part] = nativeEvent.layout.height;
+    setRoomy(heights.current.view - heights.current.cards >= SIZE.diagram);
     if (favorLastCard && hidden() !== before)
       view.current?.scrollTo({ y: hidden(), animated: false });
   };
@@ -38,41 +40,36 @@ export function ResultsPane({ cards, notes, draw, favorLastCard, scrolls }: Prop
   return (
     <View
       // Beside the controls, the results run on down past the keypad.
-      style={[
-        styles.pane,
-        scrolls && styles.divided,
-        twoPanes && typing && { marginBottom: insets.bottom - keypadHeight },
-      ]}
+      style={[styles.pane, twoPanes && typing && { marginBottom: insets.bottom - keypadHeight }]}
     >
-      <ScrollView
-        {...SCROLLING}
+      <Scroller
         ref={view}
         testID="results"
-        persistentScrollbar
         onLayout={(event) => measured('view', event)}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.cards} onLayout={(event) => measured('cards', event)}>
-          {cards}
+        <View
+          style={styles.answers}
+          onLayout={(event) => {
+            measured('cards', event);
+            measure('results', event);
+          }}
+        >
+          <View style={styles.cards}>{cards}</View>
+          {notes}
         </View>
-        {notes}
-        <View style={[styles.diagram, !typing && styles.keptInView, scrolls && styles.scrolledTo]}>
-          <LiveDiagram draw={draw} />
-        </View>
-      </ScrollView>
-      <Toast floating={!typing && !scrolls} />
+        <LiveDiagram draw={draw} kept={!typing}>
+          {overDiagram}
+        </LiveDiagram>
+      </Scroller>
+      <Toast floating={roomy} />
     </View>
   );
 }
 
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    divided: { borderBottomWidth: 1, borderColor: colors.outline },
-    pane: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
-    content: { flexGrow: 1, gap: CARD_GAP },
-    cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-    diagram: { flexGrow: 1, marginTop: -CARD_GAP },
-    keptInView: { minHeight: SIZE.diagram },
-    scrolledTo: { minHeight: SIZE.diagram * 1.5 },
-  }),
-);
+const styles = StyleSheet.create({
+  pane: { flex: 1, flexBasis: 0, minHeight: 2 * SIZE.compactCard },
+  content: { flexGrow: 1 },
+  answers: { gap: CARD_GAP },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+});

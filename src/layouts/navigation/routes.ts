@@ -12,6 +12,7 @@ import { pipeInWords, recall } from '../../services/recent';
 import type { Calculation, TabName } from '../../services/records';
 import type { ArticleName } from '../../services/reference';
 import { exactAngle } from '../../services/solvers';
+import { showJob, type JobName } from '../../services/store';
 
 type PageName =
   | 'recent'
@@ -42,14 +43,20 @@ export function useOpenPage() {
   };
 }
 
-/** Goes to the Cut tab's Elbow mode, with an offset's unrounded angle filled in. */
-export function useOpenElbow() {
+/** Goes to a calculator, on its tab and in its mode. */
+export function useOpenJob() {
   const navigation = useNavigation<NavigationProp<TabRoutes>>();
+  const store = useAppStore();
+  return (job: JobName) => navigation.navigate(showJob(store, job));
+}
+
+/** Goes to Elbow, with an unrounded angle filled in. */
+export function useOpenElbow() {
+  const openJob = useOpenJob();
   const store = useAppStore();
   return (angleDeg: number) => {
     store.edit('elbow', exactAngle(angleDeg));
-    store.edit('cut', { cutMode: 'elbow' });
-    navigation.navigate('cut');
+    openJob('elbow');
   };
 }
 

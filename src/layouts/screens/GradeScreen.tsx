@@ -4,7 +4,6 @@ import { GradeCards } from '../../components/grade/GradeCards';
 import { GradeChips } from '../../components/grade/GradeChips';
 import { useAppState } from '../../contexts/StoreContext';
 import { useCalculator } from '../../hooks/useCalculator';
-import { useDisplay } from '../../hooks/useDisplay';
 import { GRADE } from '../../services/calculators';
 import { drawGrade } from '../../services/drawing';
 import type { GradeMode } from '../../services/solvers';
@@ -43,7 +42,7 @@ export function GradeScreen() {
   const mode = choices.gradeMode ?? 'drop';
   const chips = {
     key: 'chips',
-    lines: useDisplay().lengths === 'mm' ? 2 : 1,
+
     node: <GradeChips />,
   };
 

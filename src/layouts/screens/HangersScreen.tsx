@@ -41,7 +41,7 @@ export function HangersScreen() {
     HANGERS.worked(state).table !== null,
     HANGERS.fields.some(({ error }) => error?.(state)),
   ]);
-  const diagram = !typing && <LiveDiagram height={SIZE.diagram + 16} draw={draw} />;
+  const diagram = !typing && <LiveDiagram height={2 * SIZE.diagram} draw={draw} />;
   const copyTable = () => {
     const state = store.shown();
     const { table } = HANGERS.worked(state);

@@ -4,10 +4,12 @@ import { calculatorOf, type AppState } from '../../services/store';
 import { OffsetLayout } from '../calculator/OffsetLayout';
 
 function draw(state: AppState) {
-  const { job } = ROLLING.worked(state);
+  const { job, fitUp } = ROLLING.worked(state);
   const { set, roll } = calculatorOf(state, 'rolling').inputs;
   return drawRolling(
     job && set !== null && roll !== null ? { ...job, set, roll } : null,
+    fitUp,
+    state.settings.rollingTurn,
     state.settings,
   );
 }

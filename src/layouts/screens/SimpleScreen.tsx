@@ -17,9 +17,16 @@ function describeRack(state: AppState) {
 }
 
 function draw(state: AppState) {
-  const { job } = SIMPLE.worked(state);
+  const { job, fitUp } = SIMPLE.worked(state);
   const spread = spreadOf(state);
-  return job && spread ? drawRack(job, spread, state.settings) : drawSimple(job, state.settings);
+  return job && spread
+    ? drawRack(
+        job,
+        [0, 1, 2].map((n) => ({ across: n * spread, od: 1 })),
+        fitUp,
+        state.settings,
+      )
+    : drawSimple(job, fitUp, state.settings.simpleTurn, state.settings);
 }
 
 export function SimpleScreen() {

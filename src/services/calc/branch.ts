@@ -1,4 +1,3 @@
-import { stationAngles } from './stations';
 import { radians } from './units';
 
 export const MIN_BRANCH_ANGLE = 30;
@@ -12,25 +11,22 @@ export interface Saddle {
 }
 
 /**
- * The cutback at each station, in inches. It is zero in the crotch, where the branch is shortest,
+ * The cutback at an angle φ round the branch, in inches. It is zero in the crotch, where the branch is shortest,
  * and is measured from there toward the header. With R and r the two radii:
  * (R − √(R² − r² sin² φ)) / sin θ + r (1 − cos φ) / tan θ.
  * An 88 mm branch at 45° on a 114 mm header reaches 73.4 mm further at its side, and 88 at its heel.
  */
-export function branchOrdinates({
-  headerOd,
-  branchDiameter,
-  angleDeg,
-  stations,
-}: Saddle & { stations: number }): number[] {
-  if (!(branchDiameter > 0 && branchDiameter <= headerOd))
-    throw new RangeError('A branch must be no larger than its header');
-  if (!(angleDeg >= MIN_BRANCH_ANGLE && angleDeg <= 90))
-    throw new RangeError('A branch angle must be 30° to 90°');
-
+export function branchOrdinate({ headerOd, branchDiameter, angleDeg }: Saddle) {
   const [header, branch, lean] = [headerOd / 2, branchDiameter / 2, radians(90 - angleDeg)];
-  return stationAngles(stations).map((angle) => {
+  return (angle: number) => {
     const fall = header - Math.sqrt(header ** 2 - (branch * Math.sin(angle)) ** 2);
     return fall / Math.cos(lean) + branch * (1 - Math.cos(angle)) * Math.tan(lean);
-  });
+  };
 }
+
+/**
+ * From where the center lines meet to the wrap line: (R + r cos θ) / sin θ.
+ * A 3″ STD branch (3.068 inside) at 45° on a 4″ header (4.5) takes out 4.72.
+ */
+export const wrapTakeout = ({ headerOd, branchDiameter, angleDeg }: Saddle) =>
+  (headerOd + branchDiameter * Math.cos(radians(angleDeg))) / 2 / Math.sin(radians(angleDeg));

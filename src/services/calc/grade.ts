@@ -1,6 +1,6 @@
 import { fixed, mixedNumber, trimmed } from './format';
 import { incomplete, invalid, ok, type Result } from './result';
-import { HAIR, isWhole, MAX_INCHES } from './units';
+import { degrees, HAIR, isWhole, MAX_INCHES } from './units';
 
 export const GRADE_UNITS = ['inPerFt', 'percent', 'ratio'] as const;
 export type GradeUnit = (typeof GRADE_UNITS)[number];
@@ -69,3 +69,7 @@ export const describeGrade = (inPerFt: number, unit: GradeUnit) =>
   )
     .map((shown) => formatGrade(inPerFt, shown))
     .join(' · ');
+
+/** atan(rise / run). 1/4 in/ft is 1.19°. */
+export const formatSlopeAngle = (inPerFt: number) =>
+  `${trimmed(degrees(Math.atan(inPerFt / 12)), 2)}°`;

@@ -1,5 +1,4 @@
 import { invalid, ok, type Result } from './result';
-import { stationAngles } from './stations';
 import { radians, toSixteenths } from './units';
 
 export const WELD_COUNTS = [1, 2, 3, 4, 5, 6] as const;
@@ -57,6 +56,8 @@ export function miter(bend: MiterBend): Result<Miter> {
   return ok({ ...bend, cutAngleDeg, cutback, pieces: { end: piece(1), middle: piece(2) } });
 }
 
-/** How far past the throat, where the piece is shortest, it reaches at each station: cutback · (1 − cos φ). */
-export const miterOrdinates = ({ cutback }: Miter, stations: number) =>
-  stationAngles(stations).map((angle) => cutback * (1 - Math.cos(angle)));
+/** How far past the throat, where the piece is shortest, it reaches at an angle φ round: cutback · (1 − cos φ). */
+export const miterOrdinate =
+  ({ cutback }: Pick<Miter, 'cutback'>) =>
+  (angle: number) =>
+    cutback * (1 - Math.cos(angle));

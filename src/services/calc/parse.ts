@@ -33,7 +33,7 @@ const MM_PER = { mm: 1, cm: 10, m: 1000 };
 function hintFor(text: string, { bareUnit, fine }: ReadingRules): string | undefined {
   if (/^[-−] ?\d/.test(text)) return 'A length cannot be negative';
   if (/[\d"m](?: -|- |−)/.test(text))
-    return 'That dash could be a minus. To subtract, use the − key';
+    return 'That dash could be a minus. Write one length, as in 30-1/4';
   if (/[+×÷*=]/.test(text)) return 'Give one length, and not a sum';
   if (text.includes(',')) return 'A comma can mean thousands or decimals: leave it out';
   const pair = /^(\d+)[- ](\d+)(?:$|[ -])/.exec(text);

@@ -77,7 +77,7 @@ const spacing: Field = inputField('grade', 'spacing', 'Spacing', {
 });
 const startHeight: Field = inputField('grade', 'startHeight', 'Start height', {
   round: () => HANGERS.fields,
-  placeholder: () => 'Optional',
+  optional: true,
   error: (state) => workedHangers(state).tooLow,
 });
 

@@ -8,7 +8,7 @@ import {
   withHint,
   type Offset,
 } from '../calc';
-import { offsetEnd, slotOf, standInFor } from '../catalog';
+import { FAMILY, offsetEnd, slotOf, standInFor } from '../catalog';
 import { chosenAngle, fittingAngle, leastInWords, solveOffset, type OffsetTab } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
@@ -42,7 +42,18 @@ function workOffset(state: AppState, tab: OffsetTab) {
             job.offset / job.travel,
           )),
   );
-  return { job, runError: reasonOf(result), fromRun, pipe, angleDeg, end, ends: [end, end], cut };
+  const fitUp = { joint: FAMILY[state.pipe.family].joint };
+  return {
+    job,
+    fitUp,
+    runError: reasonOf(result),
+    fromRun,
+    pipe,
+    angleDeg,
+    end,
+    ends: [end, end],
+    cut,
+  };
 }
 
 function offsetCalculator(tab: OffsetTab, lengths: Field[]) {
@@ -75,7 +86,10 @@ export const ROLLING = offsetCalculator('rolling', [
 
 export const SIMPLE = offsetCalculator('simple', [
   inputField('simple', 'offset', 'Offset', { kind: 'distance' }),
-  inputField('simple', 'spread', 'Spread (optional)', { placeholder: () => 'Center to center' }),
+  inputField('simple', 'spread', 'Spread (optional)', {
+    optional: true,
+    placeholder: () => 'Center to center',
+  }),
 ]);
 
 /** How much further along each next line of Simple's rack turns. */

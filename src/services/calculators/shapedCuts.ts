@@ -69,7 +69,7 @@ const workedBranch = remembered((state: AppState) => {
   return {
     job,
     wrap,
-    depth: wrap ? depthOf(wrap, record.stations) : undefined,
+    depth: wrap ? depthOf(wrap) : undefined,
     faults: branchFaults(record, pipe),
   };
 });

@@ -46,6 +46,18 @@ export function addPieces(list: CutList, added: NewPiece[]): CutList {
   return withPieces(list, [...list.pieces, ...numbered]);
 }
 
+/** The same steel, named more closely: `after` only says what `before` left unsaid. */
+const isSameSteel = (before: Pipe | null, after: Pipe | null) =>
+  pipeKey(
+    after && {
+      ...after,
+      ...before,
+      schedule: before?.schedule ?? after.schedule,
+      material: before?.material ?? after.material,
+    },
+  ) === pipeKey(after) &&
+  (after !== null || before === null);
+
 /** What was cut to another length or from another pipe is not this piece, and nor is how that was worked out. */
 function revised(before: Piece, after: NewPiece): Piece {
   const sameSize =
@@ -59,9 +71,7 @@ function revised(before: Piece, after: NewPiece): Piece {
     ends: stale('ends', sameSize || !before.pipe),
     equation: stale('equation', (sameSize || !before.pipe) && sameLength),
     cut:
-      sameLength && pipeKey(before.pipe) === pipeKey(after.pipe)
-        ? Math.min(before.cut, after.quantity)
-        : 0,
+      sameLength && isSameSteel(before.pipe, after.pipe) ? Math.min(before.cut, after.quantity) : 0,
   };
 }
 
@@ -89,8 +99,26 @@ export const deletePieces = (list: CutList, numbers: ReadonlySet<number>) =>
     list.pieces.filter(({ number }) => !numbers.has(number)),
   );
 
-export const movePieces = (list: CutList, numbers: ReadonlySet<number>, pipe: Pipe) =>
-  revisePieces(list, (piece) => (numbers.has(piece.number) ? { ...piece, pipe } : undefined));
+export function movePieces(list: CutList, numbers: ReadonlySet<number>, pipe: Pipe) {
+  const from = list.pieces.find(({ number }) => numbers.has(number))?.pipe ?? null;
+  const [was, key] = [pipeKey(from), pipeKey(pipe)];
+  // A whole pipe that is only named more closely takes its stock and its started sticks along.
+  const isRenamed =
+    isSameSteel(from, pipe) &&
+    !list.plans[key] &&
+    list.pieces.every(
+      (piece) =>
+        pipeKey(piece.pipe) !== key && numbers.has(piece.number) === (pipeKey(piece.pipe) === was),
+    );
+  const renamed = <T>(byPipe: Record<string, T>) => {
+    const { [was]: moved, ...rest } = byPipe;
+    return isRenamed && moved ? { ...rest, [key]: moved } : byPipe;
+  };
+  return revisePieces(
+    { ...list, stock: renamed(list.stock), plans: renamed(list.plans) },
+    (piece) => (numbers.has(piece.number) ? { ...piece, pipe } : undefined),
+  );
+}
 
 /** Changes one pipe's stock, given with its whole drops only. The list's other pipes keep what they had. */
 export function setStock(list: CutList, key: string, stock: Stock, first: Stock): CutList {

@@ -1,8 +1,8 @@
 import { pipeKey } from '../catalog';
-import { NO_PLAN, noteUnplaced, unplacedOf, type PipeGroup } from './groups';
+import { needsPlanning, NO_PLAN, noteUnplaced, unplacedOf, type PipeGroup } from './groups';
 import { planInSteps } from './planner/plan';
 import { asSawn, isStarted, leftOf, wholeDrops } from './sticks';
-import type { CutList, PlacedCut, Plan, Stick } from './types';
+import { countUncut, type CutList, type PlacedCut, type Plan, type Stick } from './types';
 
 /** Counts up from 1, past the numbers that are taken. */
 function numbering(taken: (number | null)[]) {
@@ -62,6 +62,19 @@ export const withPlan = (list: CutList, key: string, change: (plan: Plan) => Pla
   ...list,
   plans: { ...list.plans, [key]: change(list.plans[key] ?? NO_PLAN) },
 });
+
+/** A pipe with more pieces than this is planned only in slices, as all at once would hold up a tap. */
+const PLANNED_AT_ONCE = 200;
+
+/** The list with one pipe's plan brought up to date on the spot, if it is small enough. */
+export function plannedNow(list: CutList, group?: PipeGroup): CutList {
+  if (!group || !needsPlanning(group) || countUncut(group.pieces) > PLANNED_AT_ONCE) return list;
+  const steps = planGroup(group);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return withPlan(list, group.key, () => value);
+  }
+}
 
 /** Brings the plans into line with pieces that have changed. What was sawn stays on its stick. */
 export function settlePlans(list: CutList): CutList {

@@ -1,5 +1,6 @@
 import { pipeKey } from '../catalog';
-import { settlePlans, withPlan } from './plans';
+import { groupByPipe } from './groups';
+import { plannedNow, settlePlans, withPlan } from './plans';
 import { isStarted, leftOf, wholeDrops, WORTH_KEEPING } from './sticks';
 import type { CutList, Plan, Stock } from './types';
 
@@ -44,8 +45,9 @@ export function tick(
   const cut = (piece?.cut ?? 0) + (sawn ? 1 : -1);
   if (!piece || cut < 0 || cut > piece.quantity) return list;
   const key = pipeKey(piece.pipe);
+  const group = groupByPipe(list, first).find((each) => each.key === key);
   return {
-    ...withPlan(list, key, (plan) => tickOnStick(plan, number, sawn, copy)),
+    ...withPlan(plannedNow(list, group), key, (plan) => tickOnStick(plan, number, sawn, copy)),
     stock: { [key]: first, ...list.stock },
     pieces: list.pieces.map((each) => (each === piece ? { ...piece, cut } : each)),
   };

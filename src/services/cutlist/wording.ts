@@ -11,7 +11,7 @@ import {
 } from '../calc';
 import { isolated, pipeName, type Pipe } from '../catalog';
 import { unplacedOf, type PipeGroup } from './groups';
-import { isStarted, leftOf, wholeDrops, WORTH_KEEPING } from './sticks';
+import { asSawn, isStarted, leftOf, wholeDrops, WORTH_KEEPING } from './sticks';
 import { countPieces, countUncut, type Piece, type Stick } from './types';
 
 export const NO_PIPE_TITLE = 'No pipe chosen';
@@ -47,6 +47,10 @@ export function stockName(
   inFull = false,
 ) {
   const drops = wholeDrops(stock, sticks);
+  const left = sticks
+    .filter((stick) => isStarted(stick) && !stick.spent)
+    .map((stick) => leftOf(asSawn(stick)))
+    .filter((inches) => inches >= 1);
   return [
     `${[stock.stick, ...stock.otherSticks].map((stick) => stickLength(stick, display)).join(' or ')} sticks`,
     `${formatFine(stock.kerf, display)} kerf`,
@@ -55,6 +59,9 @@ export function stockName(
       (inFull
         ? `${drops.map((drop) => formatLength(drop, display)).join(' and ')} drops`
         : countOf(drops.length, 'drop')),
+    inFull &&
+      left.length > 0 &&
+      `${left.map((inches) => formatLength(inches, display)).join(' and ')} left on started sticks`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,5 @@
 import { tighteningOrder } from '../catalog';
-import { move, polar, sample, type Point } from './geometry';
+import { boxAround, move, polar, sample, type Point } from './geometry';
 import { shape } from './strokes';
 import type { Draw } from './types';
 
@@ -24,8 +24,8 @@ export const drawBoltCircle =
       labels: order.map((turn, hole) => {
         // Bolt holes straddle the center lines.
         const at = move(center, polar(((hole + 0.5) / studs - 0.25) * 2 * Math.PI), circle);
-        const box = { x: at[0] - stud / 2, y: at[1] - stud / 2, width: stud, height: stud };
-        return { text: String(turn), tone: 'ink', badge: true, at, box };
+
+        return { text: '', letter: String(turn), tone: 'ink', at, box: boxAround(at, stud, stud) };
       }),
     };
   };

@@ -1,66 +1,74 @@
-import { branchOrdinates, formatAngle, radians, stationAngles, type Display } from '../calc';
+import { branchOrdinate, formatAngle, radians, wrapTakeout, type Display } from '../calc';
 import { sizeName } from '../catalog';
 import type { Branch } from '../solvers';
-import { between, fit, inset, LEFT, move, polar, rectangle, RIGHT, type Point } from './geometry';
-import { compose, label, letter } from './labels';
-import { line, shape } from './strokes';
+import { DOWN, fit, inset, move, polar, sample, type Point } from './geometry';
+import { beside, compose, label } from './labels';
+import { BULGE, markedPipe } from './pipe/marked';
+import { paint, tube } from './pipe/solids';
+import { line } from './strokes';
 import type { Draw } from './types';
 
 const OUTLINE = { headerOd: 4, branchOd: 3, angleDeg: 45 };
-const SAMPLES = 32;
 
-/** A branch seated on its header, side on, with its wrap line and station 0. */
+/** A branch seated on its header, side on, with its wrap line, its stations and its cut. */
 export const drawBranch =
-  (job: Branch | null, display: Display): Draw =>
+  (job: Branch | null, stations: number, display: Display): Draw =>
   (frame) => {
     const { headerOd, branchOd, angleDeg } = job ?? OUTLINE;
-    const angle = radians(angleDeg);
     const [header, branch] = [headerOd / 2, branchOd / 2];
-    // A point `up` the branch from where the center lines meet, and `out` toward the crotch.
-    const on = (up: number, out: number): Point =>
-      move(move([0, 0], polar(-angle), up), polar(Math.PI / 2 - angle), out);
-    const crotch = (header + branch * Math.cos(angle)) / Math.sin(angle);
-    const top = crotch + Math.max(branch, header * 0.7);
+    const outward = polar(-radians(angleDeg));
     // From outside, the joint shows where the branch's outside meets the header.
-    const ordinates = branchOrdinates({
-      headerOd,
-      branchDiameter: branchOd,
-      angleDeg,
-      stations: SAMPLES,
-    });
-    const seat = stationAngles(SAMPLES)
-      .slice(0, SAMPLES / 2 + 1)
-      .map((round, i) => on(crotch - (ordinates[i] ?? 0), branch * Math.cos(round)));
-    const outline = [...seat, on(top, -branch), on(top, branch)];
+    const saddle = { headerOd, branchDiameter: branchOd, angleDeg };
+    const marked = (at: Point, scale: number) =>
+      markedPipe({
+        at: move(at, outward, wrapTakeout(saddle) * scale),
+        heading: [-outward[0], -outward[1]],
+        radius: branch * scale,
+        back: Math.max(branch * 1.2, header * 0.7) * scale,
+        stations,
+        ordinate: (angle) => branchOrdinate(saddle)(angle) * scale,
+      });
+    const outline = marked([0, 0], 1).strokes.flatMap(({ points }) => points);
     const xs = outline.map(([x]) => x);
-    const [from, to]: [Point, Point] = [
-      [Math.min(...xs) - headerOd * 0.8, -header],
-      [Math.max(...xs) + headerOd * 0.6, header],
-    ];
+    const [from, to] = [Math.min(0, ...xs) - headerOd * 0.7, Math.max(...xs) + headerOd * 0.4];
 
-    const { place } = fit([...outline, from, to], inset(frame, [10, 40, 8, 40]));
-    const [zero, heel] = [place(on(crotch, branch)), place(on(crotch, -branch))];
+    const { place, scale } = fit(
+      [...outline, [from - header * BULGE, -header], [to + header * BULGE, header]],
+      inset(frame, frame.height > 110 ? [24, 24, 22, 24] : [6, 24, 4, 24]),
+    );
+    const pipe = marked(place([0, 0]), scale);
+    const level = Math.sqrt(1 - BULGE ** 2);
     const strokes = [
-      shape(rectangle(from, to).map(place), 'key'),
-      shape(outline.map(place), 'cut'),
-      { ...line([zero, heel], 'onCut', 1.5), dashed: true },
+      ...paint([
+        tube(
+          [...place([from, 0]), 0],
+          [level, 0, BULGE],
+          ((to - from) * scale) / level,
+          header * scale,
+        ),
+      ]),
+      { ...line([place([from, 0]), place([to - header * BULGE, 0])], 'edge', 0.6), dashed: true },
+      ...pipe.strokes,
     ];
     const named = (part: string, size?: string) =>
-      size ? `${sizeName(size, display)} ${part.toLowerCase()}` : part;
-    const [branchName, headerName] = [
-      named('Branch', job?.branchSize),
-      named('Header', job?.headerSize),
-    ];
+      size ? [`${sizeName(size, display)} ${part.toLowerCase()}`, part] : [part];
+    const heelSide: Point = [-pipe.left[0], -pipe.left[1]];
 
     return compose(
       frame,
-      `${branchName} seated on its header${job ? ` at ${formatAngle(angleDeg)}` : ''}. Station 0 is in the crotch.`,
+      `${named('Branch', job?.branchSize)[0]} seated on its header${job ? ` at ${formatAngle(angleDeg)}` : ''}. Station 0 is in the crotch.`,
       strokes,
       [
-        letter('0', move(zero, [15, -12]), 'ink'),
-        { text: headerName, tone: 'ink', at: place(move(between(from, to), [0, header * 0.45])) },
-        label(branchName, between(heel, place(on(top, -branch))), LEFT),
-        job && label(formatAngle(angleDeg), move(zero, [26, -12]), RIGHT),
+        ...pipe.stations,
+        label('Wrap line', beside(pipe.on(Math.PI, 0), heelSide)),
+        label('Cut line', beside(pipe.cut(Math.PI), [-1, -0.5]), 'error'),
+        label(
+          named('Header', job?.headerSize),
+          sample(2, (share) =>
+            beside(place([(from + to) / 2 + (to - from) * share * 0.5, header]), DOWN),
+          ),
+          'muted',
+        ),
       ],
     );
   };

@@ -1,9 +1,9 @@
 import { formatLength, type Cut, type Display } from '../calc';
 import { boundsOf, DOWN, UP } from './geometry';
-import { compose, label, letter } from './labels';
+import { beside, compose, label, lettered } from './labels';
 import { drawStack, elbowLook, measureStack, type PartLook } from './pipe/parts';
 import { paint, tube } from './pipe/solids';
-import { guide, line } from './strokes';
+import { dimension } from './strokes';
 import type { Draw } from './types';
 
 /** A typed takeout could be anything, and is drawn as a 90. */
@@ -18,12 +18,12 @@ export const drawCut =
     );
     const [reachA, reachB] = [measureStack(partsA).reach, measureStack(partsB).reach];
     const span = Math.min(frame.width - 84, 560);
-    const radius = Math.min(13, (frame.height - 50) / 9.6, (span * 0.72) / (reachA + reachB));
-    const [left, middle, right] = [
-      (frame.width - span) / 2,
-      frame.width / 2,
-      (frame.width + span) / 2,
-    ];
+    const radius = Math.min(
+      13,
+      Math.max(3.5, (frame.height - 44) / 10.5),
+      (span * 0.72) / (reachA + reachB),
+    );
+    const [left, right] = [(frame.width - span) / 2, (frame.width + span) / 2];
     const axis = frame.height / 2 + 5;
     const [from, to] = [left + reachA * radius, right - reachB * radius];
     const stack = (parts: PartLook[], x: number, outward: number) =>
@@ -38,13 +38,15 @@ export const drawCut =
       ...stack(partsB, to, 1),
     ]);
     const bounds = boundsOf(pipe.flatMap(({ points }) => points));
-    const [top, bottom] = [Math.max(14, bounds.y - 18), bounds.y + bounds.height];
+    const travel = dimension([left, axis], [right, axis], UP, axis - bounds.y + 9, 'travel');
     const length = (inches: number) => formatLength(inches, display);
     const takeout = (i: 0 | 1, x: number) =>
       label(
-        cut ? `${'AB'[i]} ${length(cut.ends[i].takeout)}` : `Takeout ${'AB'[i]}`,
-        [x, bottom],
-        DOWN,
+        [cut ? `${'AB'[i]} ${length(cut.ends[i].takeout)}` : `Takeout ${'AB'[i]}`, `${'AB'[i]}`],
+        [
+          beside([x, bounds.y + bounds.height], DOWN),
+          beside([i ? bounds.x + bounds.width : bounds.x, axis], [i * 2 - 1, 0]),
+        ],
         'muted',
       );
     const description = cut
@@ -54,30 +56,12 @@ export const drawCut =
     return compose(
       frame,
       description,
+      [...travel.strokes, ...pipe],
       [
-        ...pipe,
-        ...[left, right].map((x) =>
-          guide([
-            [x, top - 6],
-            [x, axis],
-          ]),
-        ),
-        line(
-          [
-            [left, top],
-            [right, top],
-          ],
-          'travel',
-          2,
-        ),
-      ],
-      [
-        letter('T', [middle, top], 'travel'),
-        label(cut ? `Travel ${length(cut.travel)}` : 'Travel', [middle, top - 11], UP, 'travel'),
+        lettered('T', cut ? length(cut.travel) : 'Travel', travel.place, 'travel'),
         label(
-          cut ? `Cut ${length(cut.length)}` : 'Cut length',
-          [(from + to) / 2, axis + radius],
-          DOWN,
+          cut ? [`Cut ${length(cut.length)}`, 'Cut'] : 'Cut',
+          beside([(from + to) / 2, axis + radius], DOWN),
         ),
         takeout(0, left),
         takeout(1, right),

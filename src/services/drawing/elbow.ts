@@ -1,7 +1,8 @@
 import { cutElbow, formatAngle, formatLength, radians, type Display, type ElbowCut } from '../calc';
-import { arc, DOWN, fit, inset, LEFT, move, polar, RIGHT, UP, type Point } from './geometry';
-import { compose, ifRoom, label, letter } from './labels';
-import { guide, line, shape } from './strokes';
+import { arc, DOWN, fit, inset, move, polar, RIGHT, UP } from './geometry';
+import { beside, compose, label, lettered } from './labels';
+import { bend, paint, type Material } from './pipe/solids';
+import { dimension, guide, line } from './strokes';
 import type { Draw } from './types';
 
 /** The three tape marks, as the cards and the drawing both name them. */
@@ -29,56 +30,71 @@ export const drawElbow =
         [-outer, -outer],
         [0, 0],
       ],
-      inset(frame, [6, 130, 20, 90]),
+      inset(frame, [9, 92, 27, 104]),
     );
     const center = place([0, 0]);
     const turn = radians(angleDeg);
-    const reach = (across: number) => (radius + od * across) * scale;
-    const along = (across: number, from: number, to: number) =>
-      arc(center, reach(across), Math.PI + from, Math.PI + to);
+    // The outside's and the throat's marks lie just off the steel.
+    const reach = (across: number) => Math.max(0, (radius + od * across) * scale + across * 10);
     const at = (across: number, angle: number) =>
       move(center, polar(Math.PI + angle), reach(across));
-    const band = (from: number, to: number) => [...along(0.5, from, to), ...along(-0.5, to, from)];
-    const foot = move(at(0.5, 0), LEFT, 26);
-    const takeoutAt = move(foot, UP, (takeout * scale) / 2);
+    const part = (from: number, to: number, material: Material) => {
+      const [enters, leaves] = [polar(from - Math.PI / 2), polar(to - Math.PI / 2)];
+      const toCorner = radius * scale * Math.tan((to - from) / 2);
+      const corner = move(at(0, from), enters, toCorner);
+      return to - from > 0.002
+        ? [
+            bend(
+              [...corner, 0],
+              [...enters, 0],
+              [...leaves, 0],
+              toCorner,
+              (od * scale) / 2,
+              material,
+            ),
+          ]
+        : [];
+    };
+    const mark = (across: number) => arc(center, reach(across), Math.PI, Math.PI + turn);
+    const level = move(center, UP, takeout * scale);
+    const taken = dimension(center, level, RIGHT, 8, 'ink');
 
     const strokes = [
-      { ...shape(band(turn, Math.PI / 2), 'key'), tone: 'outline' as const },
-      shape(band(0, turn), 'cut', 0.3),
-      guide([at(-0.5, 0), center, at(-0.5, turn)]),
-      guide([move(foot, UP, takeout * scale), move(at(0, 0), UP, takeout * scale)]),
-      line([foot, move(foot, UP, takeout * scale)], 'ink', 2),
-      ...ELBOW_MARKS.map(({ across, tone }) => line(along(across, 0, turn), tone, 4)),
+      guide([at(0, 0), center, at(0, turn)]),
+      ...paint([...part(turn, Math.PI / 2, 'steel'), ...part(0, turn, 'cut')]),
+      guide([move(at(0, 0), UP, takeout * scale), level]),
+      ...taken.strokes,
+      line(mark(0), 'background', 6),
+      ...ELBOW_MARKS.map(({ across, tone }) => line(mark(across), tone, 3.5)),
     ];
-    const length = (inches: number) => formatLength(inches, display);
-    const listed = (row: number): Point => [
-      center[0] + 8,
-      center[1] - outer * scale + 10 + row * 22,
+    const places = [
+      [0.5, 1].map((share) => beside(at(0.5, turn * share), polar(Math.PI + turn * share))),
+      beside(move(at(0, 0), RIGHT, 10), [-1, 2]),
+      beside(move(at(-0.5, 0), [-6, 1]), [1, 2]),
     ];
-    const description = job
-      ? describeElbow(job, display)
-      : 'A 90° elbow, marked from one face along its outside, side and throat.';
-    // Badges on the arcs would hide a small elbow.
-    const badged = od * scale > 56 && reach(-0.5) * turn > 26;
+    const figure = (name: string, inches?: number) =>
+      inches === undefined
+        ? name
+        : [`${name} ${formatLength(inches, display)}`, formatLength(inches, display)];
 
-    return compose(frame, description, strokes, [
-      ...ELBOW_MARKS.map((mark, row) =>
-        label(
-          `${mark.letter} ${mark.label}${job ? ` ${length(job[mark.name])}` : ''}`,
-          listed(row),
-          RIGHT,
-          mark.tone,
+    return compose(
+      frame,
+      job
+        ? describeElbow(job, display)
+        : 'A 90° elbow, marked from one face along its outside, side and throat.',
+      strokes,
+      [
+        ...ELBOW_MARKS.map((each, i) =>
+          lettered(
+            each.letter,
+            figure(each.label, job?.[each.name]),
+            places[i] ?? beside(center, DOWN),
+            each.tone,
+          ),
         ),
-      ),
-      ...ELBOW_MARKS.map(
-        (mark) => badged && letter(mark.letter, at(mark.across, turn / 2), mark.tone),
-      ),
-      letter('K', move(takeoutAt, LEFT, 16), 'ink'),
-      job && label(length(takeout), move(takeoutAt, LEFT, 24), [-0.3, -1]),
-      label('Face', at(0, 0), DOWN, 'muted'),
-      job && label(formatAngle(angleDeg), center, RIGHT),
-      angleDeg < 65 &&
-        od * scale > 44 &&
-        ifRoom(label('Scrap', at(0.2, turn / 2 + Math.PI / 4), DOWN, 'muted')),
-    ]);
+        lettered('K', figure('Takeout', job?.takeout), taken.place, 'ink'),
+        angleDeg < 80 && label('Scrap', beside(at(0.2, Math.PI / 2), RIGHT), 'muted'),
+        job && label(formatAngle(angleDeg), beside(at(0.5, turn), polar(Math.PI + turn))),
+      ],
+    );
   };

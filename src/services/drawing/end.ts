@@ -1,6 +1,6 @@
 import type { Vector } from '../calc';
 import { boundsOf, fit, inset, RIGHT } from './geometry';
-import { compose, label } from './labels';
+import { beside, compose, label } from './labels';
 import { drawStack, measureStack, type PartLook } from './pipe/parts';
 import { paint, tube } from './pipe/solids';
 import { line } from './strokes';
@@ -43,7 +43,7 @@ export const drawEnd =
     const { strokes, measureAt } = sideOn(parts, 4, frame, [5, 84, 5, 6], 17);
     const { x, width } = boundsOf(strokes.flatMap(({ points }) => points));
     const words = (text: string, down: number) =>
-      label(text, [x + width + 3, frame.height / 2 + down], RIGHT, 'travel');
+      label(text, beside([x + width + 3, frame.height / 2 + down], RIGHT), 'travel');
     return compose(
       frame,
       `${description}. Measure to the ${point}.`,

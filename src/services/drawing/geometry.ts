@@ -94,3 +94,28 @@ export const rectangle = ([left, top]: Point, [right, bottom]: Point): Point[] =
   [right, bottom],
   [left, bottom],
 ];
+
+export const boxAround = ([x, y]: Point, width: number, height: number): Box => ({
+  x: x - width / 2,
+  y: y - height / 2,
+  width,
+  height,
+});
+
+export const within = ({ x, y, width, height }: Box, frame: Pick<Box, 'width' | 'height'>) =>
+  x >= 0 && y >= 0 && x + width <= frame.width && y + height <= frame.height;
+
+/** Whether a point is inside a closed outline. */
+export const encloses = (outline: Point[], [x, y]: Point) =>
+  outline.reduce((inside, [ax, ay], i) => {
+    const [bx, by] = outline.at(i - 1) ?? [ax, ay];
+    return inside !== (ay > y !== by > y && x < ax + ((bx - ax) * (y - ay)) / (by - ay));
+  }, false);
+
+export const distance = (from: Point, to: Point) => Math.hypot(to[0] - from[0], to[1] - from[1]);
+
+/** Square to a line, on the side that is more `toward` a direction. */
+export function sideOf(from: Point, to: Point, toward: Point): Point {
+  const [x, y] = polar(bearing(from, to));
+  return y * toward[0] - x * toward[1] >= 0 ? [y, -x] : [-y, x];
+}

@@ -2,18 +2,21 @@ import {
   describeGrade,
   formatLength,
   formatRun,
-  type HangerRow,
+  formatSlopeAngle,
   type Display,
   type GradeUnit,
+  type HangerRow,
   type Slope,
+  type Vector,
 } from '../calc';
-import { between, DOWN, LEFT, move, RIGHT, UP, type Point } from './geometry';
-import { compose, label, letter } from './labels';
-import { hairline, line, pipeRun, tint } from './strokes';
+import { bearing, between, distance, DOWN, move, polar, RIGHT, UP, type Point } from './geometry';
+import { beside, caption, compose, label, lettered } from './labels';
+import { paint, tube } from './pipe/solids';
+import { dimension, guide, line, tint } from './strokes';
 import type { Draw } from './types';
 
 /** A drain's true slope would draw as level, so anything flatter is drawn at this rise over run. */
-const LEAST_VISIBLE = 0.2;
+const LEAST_VISIBLE = 0.16;
 
 /** More hangers than this would draw as a smear. */
 const MOST_RODS = 40;
@@ -23,43 +26,46 @@ export const drawGrade =
   (frame) => {
     const real = slope ? slope.inPerFt / 12 : LEAST_VISIBLE;
     const drawn = real === 0 ? 0 : Math.max(real, LEAST_VISIBLE);
-    const width = Math.min(frame.width - 104, (frame.height - 76) / drawn, 560);
-    const high: Point = [(frame.width - width - 76) / 2, (frame.height - width * drawn) / 2 - 4];
+    const radius = Math.min(12, frame.height / 16);
+    const [above, below] = [radius + 36, radius + (frame.height > 110 ? 20 : 2)];
+    const width = Math.min(frame.width - 112, (frame.height - above - below) / drawn, 560);
+    const high: Point = [
+      (frame.width - width - 84) / 2,
+      (frame.height + above - below - width * drawn) / 2,
+    ];
     const level = move(high, RIGHT, width);
     const low = move(level, DOWN, width * drawn);
+    const axis: Vector = [...polar(bearing(high, low)), 0];
 
-    const rods =
+    const run = dimension(high, level, UP, radius + 10, 'run');
+    const drop = dimension(level, low, RIGHT, 12, 'offset');
+    const hung =
       slope && hangers.length <= MOST_RODS
-        ? hangers.slice(0, -1).map(({ along }) => along / slope.run)
+        ? hangers.slice(0, -1).map(({ along }) => between(high, low, along / slope.run))
         : [];
-
     const strokes = [
       tint([high, level, low], 'offset'),
-      { ...line([high, level], 'run', 2), dashed: true },
-      line([level, low], 'offset'),
-      ...rods.map((share) =>
-        hairline([move(between(high, level, share), UP, 6), between(high, low, share)]),
-      ),
-      pipeRun([high, low]),
+      guide([high, level]),
+      ...hung.map((at) => line([[at[0], run.place.from[1]], at], 'muted', 1.6)),
+      ...run.strokes,
+      ...drop.strokes,
+      ...paint([
+        tube([...high, 0], axis, distance(high, low), radius),
+        ...hung.map(([x, y]) => tube([x - 2, y, 0], axis, 4, radius + 1.5, 'weld')),
+      ]),
     ];
-    const [runAt, dropAt] = [between(high, level, 0.62), between(level, low)];
-    const exaggerated = drawn > real && 'Slope exaggerated';
+    const grade =
+      slope && `${describeGrade(slope.inPerFt, unit)} · ${formatSlopeAngle(slope.inPerFt)}`;
     const description = slope
-      ? `Pipe dropping ${formatLength(slope.drop, display)} over a run of ${formatRun(slope.run, display)}, at ${describeGrade(slope.inPerFt, unit)}.`
+      ? `Pipe dropping ${formatLength(slope.drop, display)} over a run of ${formatRun(slope.run, display)}, at ${grade}.`
       : 'A sloped pipe: run is measured level, and drop straight down.';
+    const under = (share: number) =>
+      beside(move(between(high, low, share), DOWN, radius * 1.1), [-0.3, 1]);
 
     return compose(frame, description, strokes, [
-      letter('D', dropAt, 'offset'),
-      letter('R', runAt, 'run'),
-      label(
-        slope ? `Run ${formatRun(slope.run, display)}` : 'Run',
-        move(runAt, LEFT, 10),
-        [-1, -1],
-        'run',
-      ),
-      label(slope ? formatLength(slope.drop, display) : 'Drop', dropAt, RIGHT, 'offset'),
-      slope &&
-        label(describeGrade(slope.inPerFt, unit), [between(high, low, 0.45)[0], low[1]], DOWN),
-      exaggerated && label(exaggerated, [between(high, low, 0.45)[0], low[1] + 46], UP, 'muted'),
+      lettered('R', slope ? formatRun(slope.run, display) : 'Run', run.place, 'run'),
+      lettered('D', slope ? formatLength(slope.drop, display) : 'Drop', drop.place, 'offset'),
+      slope && label([grade ?? '', formatSlopeAngle(slope.inPerFt)], [0.7, 0.85, 1].map(under)),
+      drawn > real && caption('Slope exaggerated', frame),
     ]);
   };

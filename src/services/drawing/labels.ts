@@ -1,91 +1,152 @@
 import { SIZE, textWidth, TYPE, type Tone } from '../theme';
-import { crosses, overlaps, polar, UP, type Box, type Point } from './geometry';
-import type { Drawing, Frame, Label, LabelRequest, Stroke } from './types';
+import {
+  between,
+  boundsOf,
+  boxAround,
+  crosses,
+  encloses,
+  move,
+  overlaps,
+  polar,
+  type Box,
+  type Point,
+} from './geometry';
+import type { Drawing, Frame, Label, Stroke } from './types';
 
-const NEAR = [3, 9, 15, 24];
-const FAR = [36, 52, 72, 96, 124, 156, 196, 240];
-const TURNS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6].map((step) => (step * Math.PI) / 6);
+/** The line or point that a label names, and the side of it where the label reads best. */
+export interface Place {
+  from: Point;
+  to: Point;
+  side: Point;
+}
 
-/** Places for a label inside the frame, the most wanted first. */
-function* spots(
-  { text, at, side, badge }: LabelRequest,
-  frame: Frame,
-  distances: number[],
-  turns: number[],
-): Generator<Box> {
-  const width = badge ? SIZE.badge : textWidth(text, 'tag') + 4;
-  const height = badge ? SIZE.badge : TYPE.tag.lineHeight;
-  const centeredAt = (dx: number, dy: number): Box => ({
-    x: Math.max(0, Math.min(frame.width - width, at[0] + dx - width / 2)),
-    y: Math.max(0, Math.min(frame.height - height, at[1] + dy - height / 2)),
-    width,
-    height,
-  });
+export interface LabelRequest extends Pick<Label, 'letter' | 'tone'> {
+  /** What it can say, the fullest first. */
+  texts: string[];
+  places: Place[];
+}
 
-  if (!side) yield centeredAt(0, 0);
-  const [sideX, sideY] = side ?? UP;
-  for (const distance of distances) {
-    for (const turn of turns) {
-      const [dx, dy] = polar(Math.atan2(sideY, sideX) + turn);
-      const toEdge = 0.5 / Math.max(Math.abs(dx), Math.abs(dy));
-      yield centeredAt(dx * (distance + width * toEdge), dy * (distance + height * toEdge));
+/** The farthest that a label lies from what it names, and the least air round it. */
+export const LABEL_REACH = 14;
+const AIR = 1.5;
+
+const GAPS = [4, 9, LABEL_REACH];
+const TURNS = [0, 0.7, -0.7, 1.57, -1.57];
+const SHARES = [0.5, 0.35, 0.65, 0.2, 0.8, 0, 1];
+
+const clamp = (value: number, least: number, most: number) =>
+  Math.max(least, Math.min(most, value));
+
+/** The spots for a label of this size, the most wanted first. Its nearest edge or corner is what keeps the gap. */
+function* spots(places: Place[], width: number, height: number, frame: Frame) {
+  for (const turn of TURNS)
+    for (const { from, to, side } of places) {
+      const way = polar(Math.atan2(side[1], side[0]) + turn);
+      const toCenter: Point = [clamp(way[0] * 4, -1, 1) * width, clamp(way[1] * 4, -1, 1) * height];
+      for (const gap of GAPS)
+        for (const share of from === to ? [0] : SHARES) {
+          const at = between(from, to, share);
+          const box = boxAround(move(move(at, way, gap), toCenter, 0.5), width, height);
+          box.x = clamp(box.x, 0, frame.width - width);
+          box.y = clamp(box.y, 0, frame.height - height);
+          yield { at, box };
+        }
     }
-  }
 }
 
-function first(boxes: Iterable<Box>, fits: (box: Box) => boolean): Box | undefined {
-  for (const box of boxes) if (fits(box)) return box;
-  return undefined;
+/** A test for whether a box touches a stroke, or lies on one that is solid. */
+function obstacle({ points, width, fill, fillOpacity = 1 }: Stroke) {
+  const solid = Boolean(fill) && fillOpacity === 1;
+  if (!solid && width === 0) return [];
+  const reach = width / 2 + AIR;
+  const tight = boundsOf(points);
+  const bounds = {
+    x: tight.x - reach,
+    y: tight.y - reach,
+    width: tight.width + 2 * reach,
+    height: tight.height + 2 * reach,
+  };
+  return (box: Box) =>
+    overlaps(bounds, box) &&
+    (points.some((point, i) =>
+      crosses((fill ? points.at(i - 1) : points[i - 1]) ?? point, point, reach, box),
+    ) ||
+      (solid && encloses(points, [box.x, box.y])));
 }
-
-const hits = ({ points, width }: Stroke, box: Box) =>
-  points.some((point, i) => crosses(points[i - 1] ?? point, point, width / 2, box));
 
 /**
- * Finishes a drawing by placing its labels, in order: inside the frame, never on one another, and
- * clear of the lines where that can be had nearby. Hairlines give way first.
+ * Finishes a drawing by placing its labels, each beside what it names and touching nothing. Those
+ * with a short form get it first, and then each gets as full a one as fits. One with no spot is left out.
  */
 export function compose(
   frame: Frame,
   description: string,
   strokes: Stroke[],
-  requests: (LabelRequest | null | false)[],
+  wanted: (LabelRequest | null | false)[],
+  keepOut: Box[] = [],
 ): Drawing {
-  const labels: Label[] = [];
-  const heavy = strokes.filter((stroke) => stroke.width > 1.5);
-  const free = (box: Box) => !labels.some((placed) => overlaps(placed.box, box));
-  const clearOf = (lines: Stroke[]) => (box: Box) =>
-    free(box) && !lines.some((stroke) => hits(stroke, box));
+  const obstacles = strokes.flatMap(obstacle);
+  const requests = wanted.flatMap((request) => request || []);
+  const labels: (Label | undefined)[] = [];
 
-  for (const request of requests) {
-    if (!request) continue;
-    const onItsSide = () => spots(request, frame, NEAR, TURNS.slice(0, 5));
-    const allRound = () => spots(request, frame, NEAR, TURNS);
-    const clear =
-      request.side &&
-      (first(onItsSide(), clearOf(strokes)) ??
-        first(onItsSide(), clearOf(heavy)) ??
-        first(allRound(), clearOf(heavy)));
-    const box =
-      clear ??
-      (request.optional ? undefined : first(spots(request, frame, [...NEAR, ...FAR], TURNS), free));
-    if (box) labels.push({ ...request, box });
+  function place({ places, letter, tone }: LabelRequest, i: number, text = '') {
+    const width = (letter ? SIZE.mark : 0) + (text ? textWidth(text, 'tag') + 4 : 0);
+    for (const { at, box } of spots(
+      places,
+      width,
+      letter ? SIZE.mark : TYPE.tag.lineHeight,
+      frame,
+    )) {
+      const taken =
+        labels.some((other, j) => other && j !== i && overlaps(other.box, box)) ||
+        keepOut.some((other) => overlaps(other, box)) ||
+        obstacles.some((touches) => touches(box));
+      if (!taken && width <= frame.width) return (labels[i] = { text, letter, tone, at, box });
+    }
+    return undefined;
   }
-  return { strokes, labels, description };
+
+  requests.forEach(
+    (request, i) => request.texts.length > 1 && place(request, i, request.texts.at(-1)),
+  );
+  requests.forEach((request, i) =>
+    request.texts
+      .slice(0, request.texts.length - 1 || 1)
+      .some((text) => text && place(request, i, text)),
+  );
+  return { strokes, description, labels: labels.flatMap((each) => each ?? []) };
 }
 
-export const label = (text: string, at: Point, side: Point, tone: Tone = 'ink'): LabelRequest => ({
-  text,
-  at,
-  side,
+export const beside = (at: Point, side: Point): Place => ({ from: at, to: at, side });
+
+export const label = (
+  text: string | string[],
+  place: Place | Place[],
+  tone: Tone = 'ink',
+): LabelRequest => ({
+  texts: [text].flat(),
+  places: [place].flat(),
   tone,
 });
 
-export const letter = (text: string, at: Point, tone: Tone): LabelRequest => ({
-  text,
-  at,
-  tone,
-  badge: true,
+/** A quantity under its card's letter. Where room is short, the letter stands alone. */
+export const lettered = (
+  letter: string,
+  text: string | string[],
+  place: Place | Place[],
+  tone: Tone,
+): LabelRequest => ({
+  ...label([text, ''].flat(), place, tone),
+  letter,
 });
 
-export const ifRoom = (request: LabelRequest): LabelRequest => ({ ...request, optional: true });
+/** Words about the whole drawing, along its foot or else its top. */
+export const caption = (text: string | string[], { width, height }: Frame, tone: Tone = 'muted') =>
+  label(
+    text,
+    [
+      { from: [0, height + 3], to: [width, height + 3], side: [0, -1] },
+      { from: [0, -3], to: [width, -3], side: [0, 1] },
+    ],
+    tone,
+  );

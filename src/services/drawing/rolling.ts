@@ -1,7 +1,20 @@
-import { formatAngle, formatLength, rollAngle, type Display, type Offset } from '../calc';
-import { between, fit, inset, move, polar, RIGHT, UP, type Point } from './geometry';
-import { compose, ifRoom, label, letter } from './labels';
-import { angleMark, hairline, line, pipeRun, tint } from './strokes';
+import {
+  along,
+  formatAngle,
+  formatLength,
+  ORIGIN,
+  reversed,
+  rollAngle,
+  type Display,
+  type Offset,
+  type Vector,
+} from '../calc';
+import { between, distance, DOWN, fit, inset, move, RIGHT, sideOf } from './geometry';
+import { beside, caption, compose, label, lettered } from './labels';
+import { pipeLine, radiusFor, type FitUp } from './pipe/line';
+import { flat, paint } from './pipe/solids';
+import { angleMark, dimension, guide, line, tint } from './strokes';
+import { mirrored, runOn, turnButtons, type Turn } from './turns';
 import type { Draw } from './types';
 
 interface RollingOffset extends Offset {
@@ -9,66 +22,111 @@ interface RollingOffset extends Offset {
   roll: number;
 }
 
-const RUN_BEARING = 0.33;
-const ALONG = polar(RUN_BEARING);
-const ACROSS = polar(-0.52);
-const STUB = 38;
+/** The run, the roll and the set as they are seen: from 38° round and 22° above. */
+const AXES: Vector[] = [
+  [0.788, 0.231, 0.571],
+  [0.616, -0.295, -0.731],
+  [0, -0.927, 0.375],
+];
 
-/** The box shown before there are numbers. It carries names only. */
-const OUTLINE = { run: 5, roll: 3.4, set: 2.6 };
+/** The offset shown before there are numbers. It carries names only. */
+const OUTLINE = { run: 5, roll: 4, set: 3, angleDeg: 45 };
 
-/** The offset as the diagonal of an isometric box whose edges are the run, the roll and the set. */
+/** The offset in space, over the triangle that its set and roll make. */
 export const drawRolling =
-  (job: RollingOffset | null, display: Display): Draw =>
+  (job: RollingOffset | null, fitUp: FitUp, { falls, left }: Turn, display: Display): Draw =>
   (frame) => {
-    const { run, roll, set } = job ?? OUTLINE;
-    const stub = Math.min(STUB, frame.height / 7);
-    const corner = (along: number, across: number, up: number): Point =>
-      move(move(move([0, 0], ALONG, along * run), ACROSS, across * roll), UP, up * set);
-    const { place, scale } = fit(
-      [corner(0, 0, 0), corner(1, 0, 0), corner(1, 1, 0), corner(0, 1, 1)],
-      inset(frame, [stub / 3 + 5, 74, 24, STUB + 8]),
-    );
-    const at = (along: number, across: number, up: number) => place(corner(along, across, up));
-    const [start, foot, side, end] = [at(0, 0, 0), at(1, 0, 0), at(1, 1, 0), at(1, 1, 1)];
-    const markRadius = Math.min(30, (Math.max(set, roll) * scale) / 2);
+    const { run, roll, set, angleDeg } = job ?? OUTLINE;
+    const turned = mirrored(left, falls);
+    const [ahead = ORIGIN, across = ORIGIN, up = ORIGIN] = AXES.map((axis): Vector => [
+      ...turned(flat(axis)),
+      axis[2],
+    ]);
+    const corner = (x: number, y: number, z: number) =>
+      along(along(along(ORIGIN, ahead, x * run), across, y * roll), up, z * set);
 
+    const most = Math.min(13, frame.height / 15);
+    const margin = Math.max(2.2 * most, most + 12) + 3;
+    const { place, scale } = fit(
+      [corner(0, 0, 0), corner(1, 0, 0), corner(0, 1, 0), corner(1, 1, 1)].map(flat),
+      inset(frame, [
+        margin,
+        76,
+        margin + Math.max(0, Math.min(22, (frame.height - 100) / 2.5)),
+        76,
+      ]),
+    );
+    const at = (x: number, y: number, z: number): Vector => [
+      ...place(flat(corner(x, y, z))),
+      corner(x, y, z)[2] * scale,
+    ];
+    const [from, to] = [at(0, 0, 0), at(1, 1, 1)];
+    const [start, foot, side, back, end] = [
+      flat(from),
+      flat(at(1, 0, 0)),
+      flat(at(1, 1, 0)),
+      flat(at(0, 1, 0)),
+      flat(to),
+    ];
+    const radius = radiusFor(distance(start, end), angleDeg, fitUp, most);
+
+    const travel = dimension(
+      start,
+      end,
+      sideOf(start, end, turned([-1, -1])),
+      radius + 8,
+      'travel',
+    );
+    const ran = dimension(start, foot, turned([-0.28, 0.96]), 0, 'run');
+    const offset = dimension(foot, end, sideOf(foot, end, turned([-1, -0.2])), 0, 'offset');
     const strokes = [
+      tint([start, foot, side, back], 'outline'),
       tint([foot, side, end], 'offset'),
-      hairline([start, at(0, 0, 1), at(0, 1, 1), end, at(1, 0, 1), at(0, 0, 1)]),
-      hairline([foot, at(1, 0, 1)]),
-      line([foot, side, end], 'ink', 2),
-      angleMark(start, RUN_BEARING, end, markRadius),
-      angleMark(foot, -Math.PI / 2, end, markRadius * 0.8),
-      line([start, foot], 'run'),
-      line([foot, end], 'offset'),
-      pipeRun([move(start, ALONG, -stub), start]),
-      pipeRun([end, move(end, ALONG, stub)]),
-      pipeRun([start, end], 'travel'),
+      guide([start, back, side]),
+      line([foot, side, end], 'ink', 1.5),
+      angleMark(foot, move(foot, flat(up)), end, Math.min(18, distance(foot, end) / 3)),
+      ...ran.strokes,
+      ...offset.strokes,
+      ...travel.strokes,
+      ...paint(
+        pipeLine(
+          [runOn(from, reversed(ahead), radius, frame), from, to, runOn(to, ahead, radius, frame)],
+          radius,
+          fitUp,
+        ),
+      ),
     ];
 
     const length = (inches: number) => formatLength(inches, display);
+    const named = (name: string, inches: number) =>
+      job ? [`${name} ${length(inches)}`, name] : name;
     const rolled = `${formatAngle(rollAngle(set, roll))} from plumb`;
-    const [travelAt, offsetAt, runAt] = [
-      between(start, end, 0.45),
-      between(foot, end, 0.55),
-      between(start, foot, 0.6),
-    ];
     const description = job
-      ? `Rolling offset at ${formatAngle(job.angleDeg)}, rolled ${rolled}. Set ${length(set)}, roll ${length(roll)}, true offset ${length(job.offset)}, travel ${length(job.travel)}, run ${length(run)}.`
+      ? `Rolling offset at ${formatAngle(angleDeg)}, rolled ${rolled}. Set ${length(set)}, roll ${length(roll)}, true offset ${length(job.offset)}, travel ${length(job.travel)}, run ${length(run)}.`
       : 'A rolling offset: travel is the diagonal of a box whose edges are the set, the roll and the run.';
 
-    return compose(frame, description, strokes, [
-      job && { text: `Rolled ${rolled}`, tone: 'offset', at: [foot[0] + 76, foot[1] + 14] },
-      letter('T', travelAt, 'travel'),
-      letter('O', offsetAt, 'offset'),
-      letter('R', runAt, 'run'),
-      label(job ? `Set ${length(set)}` : 'Set', between(side, end, 0.25), RIGHT),
-      label(job ? `Roll ${length(roll)}` : 'Roll', between(foot, side, 0.7), [1, 0.5]),
-      job && label(formatAngle(job.angleDeg), start, [-0.4, 1]),
-
-      job && ifRoom(label(length(job.travel), travelAt, [-0.5, -1], 'travel')),
-      job && ifRoom(label(length(run), runAt, [-0.5, 1], 'run')),
-      job && ifRoom(label(length(job.offset), offsetAt, RIGHT, 'offset')),
-    ]);
+    return compose(
+      frame,
+      description,
+      strokes,
+      [
+        lettered('T', job ? length(job.travel) : 'Travel', travel.place, 'travel'),
+        lettered('R', job ? length(run) : 'Run', ran.place, 'run'),
+        lettered(
+          'O',
+          job ? length(job.offset) : '',
+          [offset.place, { ...offset.place, side: turned(RIGHT) }, beside(foot, turned(DOWN))],
+          'offset',
+        ),
+        job && caption([`Rolled ${rolled}`, rolled], frame),
+        label(named('Set', set), { from: side, to: between(side, end, 0.6), side: turned(RIGHT) }),
+        label(named('Roll', roll), { from: foot, to: side, side: turned([0.43, 0.9]) }),
+        job &&
+          label(
+            formatAngle(angleDeg),
+            beside(move(start, turned(DOWN), radius * 1.3), turned([-0.3, 1])),
+          ),
+      ],
+      turnButtons(frame),
+    );
   };

@@ -1,10 +1,9 @@
 import { countOf, type Display } from '../calc';
 import { leftOf, leftoverName, spansOf, type Stick } from '../cutlist';
 import { textWidth } from '../theme';
-import { rectangle } from './geometry';
-import { compose } from './labels';
+import { boxAround, rectangle } from './geometry';
 import { shape } from './strokes';
-import type { Draw } from './types';
+import type { Draw, Label } from './types';
 
 /** A stick to scale: pieces to cut in yellow, those ticked off in gray, and the leftover blank. */
 export const drawStick =
@@ -15,10 +14,9 @@ export const drawStick =
       rectangle([1 + start * width, 1], [1 + (start + share) * width, frame.height - 1]);
     // Slivers too thin to outline show as plain yellow.
     const spans = spansOf(stick).filter(({ share }) => share * width >= 4);
-    return compose(
-      frame,
-      `A stick with ${countOf(stick.cuts.length, 'piece')} and ${leftoverName(stick, display)}.`,
-      [
+    return {
+      description: `A stick with ${countOf(stick.cuts.length, 'piece')} and ${leftoverName(stick, display)}.`,
+      strokes: [
         shape(part(0, 1), 'surface'),
         shape(part(0, 1 - leftOf(stick) / stick.length), 'cut'),
         ...spans.map(({ start, share, sawn }) => ({
@@ -26,16 +24,12 @@ export const drawStick =
           tone: 'onCut' as const,
         })),
       ],
-      spans.map(({ number, copy, start, share, sawn }) => {
+      labels: spans.flatMap(({ number, copy, start, share, sawn }): Label[] => {
         const text = `#${number}`;
-        const fits = copy !== null && textWidth(text, 'tag') + 5 < share * width;
-        return (
-          fits && {
-            text,
-            tone: sawn ? 'background' : 'onCut',
-            at: [1 + (start + share / 2) * width, frame.height / 2],
-          }
-        );
+        const at = [1 + (start + share / 2) * width, frame.height / 2] as const;
+        const box = boxAround(at, share * width, frame.height);
+        const fits = copy !== null && textWidth(text, 'tag') + 5 < box.width;
+        return fits ? [{ text, tone: sawn ? 'background' : 'onCut', at, box }] : [];
       }),
-    );
+    };
   };

@@ -11,28 +11,20 @@ export interface Stroke {
   tone: Tone;
   width: number;
   dashed?: boolean;
-  /** Ends square at its last point, as a cut pipe does. */
-  square?: boolean;
   /** Closes the outline and fills it. */
   fill?: Tone;
+  /** Makes it a tint, which a label may lie on. */
   fillOpacity?: number;
 }
 
-export interface LabelRequest {
+export interface Label {
   text: string;
+  /** In a filled circle before the text, as on the cards. */
+  letter?: string;
   tone: Tone;
+  box: Box;
   /** The point that it names. */
   at: Point;
-  /** The side of that point where it reads best. Without one it sits on the point. */
-  side?: Point;
-  /** A letter in a filled circle, as on the cards. */
-  badge?: boolean;
-  /** Left out where it finds no clear spot near its point. */
-  optional?: boolean;
-}
-
-export interface Label extends LabelRequest {
-  box: Box;
 }
 
 export interface Drawing {

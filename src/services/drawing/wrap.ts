@@ -1,63 +1,49 @@
-import { curveOf, girthOf, marksOf, type Wrap } from '../solvers';
-import { DOWN, LEFT, move, UP, type Point } from './geometry';
-import { compose, label, letter } from './labels';
-import { hairline, line, shape } from './strokes';
+import { curveOf, depthOf, girthOf, marksOf, type Wrap } from '../solvers';
+import { between, DOWN, LEFT, move, RIGHT, UP, type Point } from './geometry';
+import { beside, compose, label, lettered } from './labels';
+import { BULGE, markedPipe } from './pipe/marked';
+import { shapedTube } from './pipe/solids';
+import { arrow, hairline, shape } from './strokes';
 import type { Draw } from './types';
 
 const SAMPLES = 64;
-
-const deepest = (curve: Point[]) => Math.max(...curve.map(([, ordinate]) => ordinate));
 
 /** The end of the pipe, side on: where station 0 is, which way to measure, and which part is scrap. */
 export const drawWrapGuide =
   (wrap: Wrap, stations: number): Draw =>
   (frame) => {
-    const curve = curveOf(wrap, SAMPLES).slice(0, SAMPLES / 2 + 1);
-    const scale = Math.min((frame.height - 80) / wrap.od, (frame.width - 190) / deepest(curve));
-    const depth = deepest(curve) * scale;
-    const radius = (wrap.od * scale) / 2;
-    const [x, axis] = [(frame.width - depth) / 2 + 12, frame.height / 2 - 9];
-    const [top, bottom] = [axis - radius, axis + radius];
-    const cut = curve.map(([around, ordinate]): Point => [
-      x + ordinate * scale,
-      axis - radius * Math.cos((2 * around) / wrap.od),
-    ]);
-    const [keepEnd, scrapEnd] = [x - 100, x + depth + 70];
-    const tip: Point = [x + Math.max(depth, 44), bottom + 20];
-
+    const scale = Math.min(
+      (frame.height - 64) / wrap.od,
+      96 / wrap.od,
+      (frame.width - 210) / depthOf(wrap),
+    );
+    const [depth, radius] = [depthOf(wrap) * scale, (wrap.od * scale) / 2];
+    const [x, axis] = [(frame.width - depth) / 2 + 24, frame.height / 2 - 7];
+    const pipe = markedPipe({
+      at: [x, axis],
+      heading: RIGHT,
+      radius,
+      back: 76,
+      stations,
+      ordinate: (angle) => wrap.ordinate(angle) * scale,
+    });
+    const scrapEnd = (angle: number) => pipe.on(angle, depth + 52);
+    const tail: Point = [x, axis + radius + 11];
+    const tip = move(tail, RIGHT, Math.max(depth, 44) + radius * BULGE);
     return compose(
       frame,
       `Station 0 lies on the wrap line, and goes ${wrap.zeroAt}. Measure each ordinate from the wrap line toward the scrap end.`,
       [
-        { ...shape([...cut, [scrapEnd, bottom], [scrapEnd, top]], 'key'), tone: 'outline' },
-        shape([...cut, [keepEnd, bottom], [keepEnd, top]], 'cut'),
-        line(
-          [
-            [x, top - 14],
-            [x, bottom + 26],
-          ],
-          'ink',
-          2,
-        ),
-        line(
-          [
-            [x, top],
-            [x, bottom],
-          ],
-          'onCut',
-          2,
-        ),
-        line([[x, tip[1]], tip, move(tip, [-8, -6]), tip, move(tip, [-8, 6])], 'travel'),
+        ...shapedTube(RIGHT, pipe.cut, scrapEnd, 'steel'),
+        ...pipe.strokes,
+        arrow(tail, tip, 'travel'),
       ],
       [
-        letter('0', [x - 14, top], 'ink'),
-        radius > 28 && letter(String(stations / 4), [x - 14, axis], 'ink'),
-        letter(String(stations / 2), [x - 14, bottom], 'ink'),
-        { text: 'Keep', tone: 'onCut', at: [x - 64, axis] },
-        { text: 'Scrap', tone: 'ink', at: [scrapEnd - 32, axis] },
-        label('Wrap line', [x + 34, top - 8], UP),
-        label('Station', [x - 26, top - 13], LEFT),
-        label('Measure this way', [x + 60, tip[1] + 4], DOWN, 'travel'),
+        ...pipe.stations,
+        label('Wrap line', beside(pipe.on(0, 0), [-0.15, -1])),
+        label('Scrap', beside(scrapEnd(0), UP), 'muted'),
+        label('Keep', beside(pipe.on(Math.PI, -56), DOWN), 'muted'),
+        label('Measure this way', beside(move(between(tail, tip), [26, 3]), DOWN), 'travel'),
       ],
     );
   };
@@ -69,9 +55,9 @@ export const drawUnwrapped =
     const curve = curveOf(wrap, SAMPLES);
     const row = frame.height / (stations + 0.5);
     const down = (row * stations) / girthOf(wrap);
-    const out = Math.min(down, (frame.width - 30) / deepest(curve));
+    const out = Math.min(down, (frame.width - 34) / depthOf(wrap));
     const place = ([around, ordinate]: Point): Point => [
-      14 + ordinate * out,
+      30 + ordinate * out,
       row / 2 + around * down,
     ];
     const marks = marksOf(wrap, stations);
@@ -88,8 +74,8 @@ export const drawUnwrapped =
           ]),
         ),
       ],
-      marks.map(({ station, around, ordinate }) =>
-        letter(String(station), place([around, ordinate]), 'ink'),
+      marks.map(({ station, around }) =>
+        lettered(String(station), '', beside(place([around, 0]), LEFT), 'ink'),
       ),
     );
   };

@@ -32,7 +32,15 @@ function readStock(line: string): Stock | undefined {
   const [stick, ...otherSticks] = lengths('sticks', MAX_INCHES).slice(0, MAX_STICK_LENGTHS);
   const [[kerf], [trim = 0]] = [lengths('kerf', MAX_GAP), lengths('trim', MAX_INCHES)];
   return stick && kerf !== undefined
-    ? { stick, otherSticks, kerf, trim, drops: lengths('drops', MAX_INCHES).slice(0, MAX_DROPS) }
+    ? {
+        stick,
+        otherSticks,
+        kerf,
+        trim,
+        drops: ['drops', 'left on started sticks']
+          .flatMap((what) => lengths(what, MAX_INCHES))
+          .slice(0, MAX_DROPS),
+      }
     : undefined;
 }
 

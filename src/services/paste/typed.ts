@@ -1,7 +1,7 @@
 import { incomplete, invalid, type Result } from '../calc';
 import type { NewPiece } from '../cutlist';
 import { gather, isTotal, pieceOf, visible } from './pieces';
-import { readPipe } from './pipes';
+import { namesPipe, readHeading, readPipe } from './pipes';
 import type { PasteSetting, Reading, Readings } from './types';
 
 const MAX_LINE = 160;
@@ -20,15 +20,15 @@ const COUNT_LAST = new RegExp(
   'i',
 );
 
-/** Words that make a number a pipe's size, and not a length. */
-const OF_PIPE =
-  /\b(?:pipe|sch|schedule|std|xs|copper|c?pvc|dwv|steel|galv\w*|ss|cs|nps|dn|type)\b/i;
+/** A quantity spelled out, which must not pass for a name. */
+const SPELLED =
+  /\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|dozen|pair|couple)\b/i;
 const NAME_FIRST = /^(\D.*?)(?: ?[:=] ?| - )(.+)$/;
 const NAME_THEN_MARKED = /^((?:\p{L}\S* )+)(\d.*)$/u;
 const NAME_LAST = /^(.*(?:["”″'’]|\d\/\d+|mm)),? (?:- )?(\p{L}\P{N}*|\p{L}+\d+)$/u;
 
 /** Which of two bare numbers, as in `4 x 6`, is the length. */
-type Order = 'first' | 'second';
+type Order = 'first' | 'second' | 'larger';
 
 function readAmount(
   text: string,
@@ -36,7 +36,11 @@ function readAmount(
   order: Order,
   { bareUnit, pipe }: PasteSetting,
 ): Result<NewPiece> {
-  const first = order === 'first' && ONLY_NUMBERS.test(text) ? null : COUNT_FIRST.exec(text);
+  const [, a, b] = ONLY_NUMBERS.exec(text) ?? [];
+  const first =
+    a && (order === 'first' || (order === 'larger' && Number(a) > Number(b)))
+      ? null
+      : COUNT_FIRST.exec(text);
   const last = first ? null : COUNT_LAST.exec(text);
   const count = (first?.slice(1, -1) ?? last?.slice(2))?.find(Boolean) ?? 1;
   return pieceOf(first?.at(-1) ?? last?.[1] ?? text, bareUnit, {
@@ -55,20 +59,33 @@ function splits(line: string): [amount: string, name: string][] {
     [line, ''],
     [after, before],
     // "Level 2" is a title. Only a unit, a fraction or a quantity shows that such a number is a length.
-    /[^\d. ]/.test(marked) && !OF_PIPE.test(line) && [marked, words],
-    !OF_PIPE.test(trailing) && [amount, trailing],
+    /[^\d. ]/.test(marked) && !namesPipe(line) && !SPELLED.test(line) && [marked, words],
+    !namesPipe(trailing) && !SPELLED.test(trailing) && [amount, trailing],
   ];
   return ways.flatMap((way) => (way && way[0] ? [[way[0], way[1] ?? '']] : []));
 }
 
+const tidy = (raw: string) =>
+  visible(raw.slice(0, MAX_LINE)).replace(/\s+/g, ' ').replace(BULLET, '');
+
 function readLines(lines: string[], order: Order, setting: PasteSetting): Reading {
   let { pipe } = setting;
-  return gather(lines, String, (raw) => {
+  const headingIn = (raw: string) =>
+    readPipe(tidy(raw).replace(/:$/, '')) ?? readHeading(tidy(raw), setting.pipe);
+  return gather(lines, String, (raw, i) => {
     if (raw.length > MAX_LINE) return invalid('It is too long to be one piece');
-    const line = visible(raw).replace(/\s+/g, ' ').replace(BULLET, '');
-    const named = readPipe(line);
+    const line = tidy(raw);
+    const named = headingIn(raw);
     pipe = named ?? pipe;
-    if (named) return incomplete;
+    if (named) {
+      const next = lines.slice(i + 1, i + 5).find(visible);
+      return next && !headingIn(next)
+        ? incomplete
+        : invalid('It reads as a pipe, with no pieces under it');
+    }
+    if (/["”″] ?[x×] ?[\d ./-]+["'”’″]/.test(line))
+      return invalid('Put the pipe’s size on a line above, as in 2″ pipe');
+    if (/\d, \d+,/.test(line)) return invalid('Put each length on a line of its own');
     if (isTotal(line)) return invalid('It is a total, and not a piece');
     if (!/[\d¼-¾⅛-⅞]/.test(line)) return invalid('It has no number');
     const tries = splits(line).map(([amount, name]) =>
@@ -81,14 +98,20 @@ function readLines(lines: string[], order: Order, setting: PasteSetting): Readin
 /** A list as people type one: a piece to a line, with its quantity and name in any usual place. */
 export function readTyped(lines: string[], setting: PasteSetting): Readings {
   const [first, second] = [readLines(lines, 'first', setting), readLines(lines, 'second', setting)];
-  const at = first.pieces.findIndex(({ length }, i) => length !== second.pieces[i]?.length);
+  const differ = (one: Reading, other: Reading) =>
+    one.pieces.findIndex(({ length }, i) => length !== other.pieces[i]?.length);
+  const at = differ(first, second);
   const [a, b] = [second.pieces[at]?.quantity, first.pieces[at]?.quantity];
   if (!a || !b) return { readings: [first.pieces.length > second.pieces.length ? first : second] };
+  const larger = readLines(lines, 'larger', setting);
   return {
     question: `In “${a} x ${b}”, which number is the length?`,
     readings: [
       { ...first, choice: `The first, ${a}` },
       { ...second, choice: `The second, ${b}` },
+      ...(differ(larger, first) >= 0 && differ(larger, second) >= 0
+        ? [{ ...larger, choice: 'The larger one, on each line' }]
+        : []),
     ],
   };
 }

@@ -29,10 +29,7 @@ function spans(length: number, most: number) {
 export function tilesOf(wrap: Wrap, paper: Paper): Tile[] {
   const { left, right, top, bottom } = TILE_MARGIN;
   const columns = spans(girthOf(wrap), PAPERS[paper].height - left - right);
-  const rows = spans(
-    KEEP_BAND + depthOf(wrap, 64) + SCRAP_BAND,
-    PAPERS[paper].width - top - bottom,
-  );
+  const rows = spans(KEEP_BAND + depthOf(wrap) + SCRAP_BAND, PAPERS[paper].width - top - bottom);
   return rows.flatMap((down, row) =>
     columns.map((along, column) => ({
       row,

@@ -6,6 +6,12 @@ import { angle, inches, serial } from './shapes';
 export const TABS = ['rolling', 'simple', 'grade', 'cut', 'reference'] as const;
 export type TabName = (typeof TABS)[number];
 
+/** Which way an offset is drawn. */
+const turn = v.fallback(v.object({ falls: v.boolean(), left: v.boolean() }), {
+  falls: false,
+  left: false,
+});
+
 /** One bad setting falls back alone, and leaves the others as they were. */
 const settings = v.object({
   id: v.fallback(v.literal('singleton'), 'singleton'),
@@ -23,6 +29,8 @@ const settings = v.object({
   listView: v.fallback(v.picklist(['pieces', 'plan']), 'pieces'),
   /** The stick length last picked, which the next pipe starts on. */
   lastStick: v.fallback(v.nullable(inches), null),
+  rollingTurn: turn,
+  simpleTurn: turn,
 });
 
 export type Settings = v.InferOutput<typeof settings>;

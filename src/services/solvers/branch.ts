@@ -1,6 +1,6 @@
 import {
   answerOf,
-  branchOrdinates,
+  branchOrdinate,
   formatAngle,
   formatFine,
   incomplete,
@@ -100,5 +100,5 @@ export const branchWrap = (job: Branch, display: Display): Wrap => ({
       ? 'on top of the header, in line with it'
       : 'in the crotch, the tight side of the joint',
   howToCut: `Cut with the torch aimed at the pipe’s center, then ${job.laidOutOn === 'inside' ? 'bevel' : 'grind the inside edge to seat it'}.`,
-  ordinates: (stations) => branchOrdinates({ ...job, stations }),
+  ordinate: branchOrdinate(job),
 });

@@ -2,11 +2,13 @@ import {
   andThen,
   countOf,
   formatAngle,
+  formatLength,
   miter,
-  miterOrdinates,
+  miterOrdinate,
   trimmed,
   type Display,
   type Miter,
+  type MiterPiece,
   type Result,
 } from '../calc';
 import { sizeName, timesSize, type Pipe } from '../catalog';
@@ -26,6 +28,15 @@ export function solveMiter(state: CalculatorStates['miter'], pipe: Pipe): Result
   );
 }
 
+/** A line for each kind of piece in a bend of several welds. */
+export function piecesInWords(job: Miter | null, display: Display): string[] {
+  const line = (name: string, piece: MiterPiece) =>
+    `${name}: ${(['long', 'center', 'short'] as const).map((side) => `${formatLength(piece[side], display)} ${side}`).join(', ')}`;
+  return job?.pieces
+    ? [line('2 end', job.pieces.end), line(`${job.welds - 1} middle`, job.pieces.middle)]
+    : [];
+}
+
 export const miterWrap = (job: Miter, pipe: Pipe, display: Display): Wrap => ({
   title: `${sizeName(pipe.size, display)} miter, ${formatAngle(job.turnDeg)} turn`,
   detail: `${countOf(job.welds, 'weld')} · cut angle ${formatCutAngle(job)}`,
@@ -34,5 +45,5 @@ export const miterWrap = (job: Miter, pipe: Pipe, display: Display): Wrap => ({
   howToCut: job.pieces
     ? 'On a middle piece, set the two wrap lines its short length apart, with both 0s in line.'
     : 'Cut both pipes the same, with the torch in the plane of the cut.',
-  ordinates: (stations) => miterOrdinates(job, stations),
+  ordinate: miterOrdinate(job),
 });

@@ -1,4 +1,12 @@
-import { formatShort, incomplete, invalid, ok, type Display, type Result } from '../calc';
+import {
+  formatShort,
+  incomplete,
+  invalid,
+  ok,
+  stationAngles,
+  type Display,
+  type Result,
+} from '../calc';
 import { diameterOf, FAMILY, type Pipe } from '../catalog';
 
 /**
@@ -12,7 +20,8 @@ export interface Wrap {
   /** Where station 0 ends up in the finished joint. */
   zeroAt: string;
   howToCut: string;
-  ordinates(stations: number): number[];
+  /** At an angle round from station 0. */
+  ordinate(angle: number): number;
 }
 
 export interface Mark {
@@ -21,14 +30,17 @@ export interface Mark {
   ordinate: number;
 }
 
+const FINE = stationAngles(720);
+
 export const girthOf = ({ od }: Wrap) => Math.PI * od;
 
-export const depthOf = (wrap: Wrap, stations: number) => Math.max(...wrap.ordinates(stations));
+/** The curve's longest ordinate, which may fall between two stations. */
+export const depthOf = ({ ordinate }: Pick<Wrap, 'ordinate'>) => Math.max(...FINE.map(ordinate));
 
 export const marksOf = (wrap: Wrap, stations: number): Mark[] =>
-  wrap.ordinates(stations).map((ordinate, station) => ({
+  stationAngles(stations).map((angle, station) => ({
     station,
-    ordinate,
+    ordinate: wrap.ordinate(angle),
     around: (girthOf(wrap) * station) / stations,
   }));
 

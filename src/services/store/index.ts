@@ -4,3 +4,4 @@ export * from './lists';
 export * from './select';
 export { isSetAsideFrom } from './setAside';
 export * from './state';
+export * from './jobs';

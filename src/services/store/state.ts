@@ -38,6 +38,8 @@ export interface Field {
   /** Where the value came from, written after the label. */
   source?: Select<string | undefined>;
   placeholder?: Select<string | undefined>;
+  /** The answer does not wait for it. */
+  optional?: boolean;
   /** Why this value, though it reads, gives no answer. */
   error?: Select<string | undefined>;
 }

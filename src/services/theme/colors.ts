@@ -19,6 +19,7 @@ const light = {
   cutPale: '#FFE493',
   cutShade: '#DFA000',
   cutLight: '#FFF1B8',
+  cutLine: '#C81E1E',
   paleShade: '#DDBE66',
   steel: '#A7B0B9',
   steelShade: '#7E8892',

@@ -5,15 +5,17 @@ export const SIZE = {
   /** The least that anything tappable measures each way. */
   target: 48,
   keyPitch: 56,
-  field: 56,
-  header: 52,
+  field: 54,
+  header: 48,
   tabBar: 58,
   badge: 26,
+  /** The same in a drawing. */
+  mark: 22,
   card: 62,
-  compactCard: 52,
-  heroCard: 96,
+  compactCard: 50,
+  heroCard: 84,
   /** A diagram is not drawn in less height than this. */
-  diagram: 112,
+  diagram: 64,
   /** The widest that a column of controls or text grows. */
   column: 560,
   /** The controls' pane, where they stand beside the results. */

@@ -1,4 +1,3 @@
-import { LiveWords } from '../../../components/content/LiveText';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { BranchRow } from '../../../components/wraps/BranchRow';
@@ -7,7 +6,7 @@ import { useCalculator } from '../../../hooks/useCalculator';
 import { formatLength } from '../../../services/calc';
 import { BRANCH } from '../../../services/calculators';
 import { drawBranch } from '../../../services/drawing';
-import type { AppState } from '../../../services/store';
+import { calculatorOf, type AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { CutModes } from './CutModes';
@@ -17,7 +16,8 @@ const ANGLES = [30, 45, 60, 90];
 
 const depth = (state: AppState) => BRANCH.worked(state).depth;
 const basis = (state: AppState) => BRANCH.worked(state).wrap?.detail ?? '';
-const draw = (state: AppState) => drawBranch(BRANCH.worked(state).job, state.settings);
+const draw = (state: AppState) =>
+  drawBranch(BRANCH.worked(state).job, calculatorOf(state, 'branch').stations, state.settings);
 
 function announcement(state: AppState) {
   const longest = depth(state);
@@ -39,8 +39,7 @@ export function BranchMode() {
       title="Branch"
       cardCount={1}
       cards={<LengthCard name="cutback" label="Longest Ordinate" tone="travel" inches={depth} />}
-      noteLines={0.6}
-      notes={<Note testID="note" text={<LiveWords text={basis} />} />}
+      notes={<Note testID="note" text={basis} />}
       announcement={announcement}
       draw={draw}
       rows={[

@@ -88,7 +88,6 @@ export function LengthMode() {
         title="Cut"
         cardCount={1}
         cards={<CutCard worked={CUT.worked} />}
-        noteLines={0.6}
         notes={<CutEquation />}
         announcement={CUT.announcement}
         draw={draw}

@@ -1,14 +1,12 @@
-import { Table } from '../../../components/content/Table';
 import { Choices } from '../../../components/controls/Choices';
 import { LengthCard } from '../../../components/results/LengthCard';
+import { Note } from '../../../components/results/Note';
 import { ResultCard } from '../../../components/results/ResultCard';
-import { useAppState } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
-import { useDisplay } from '../../../hooks/useDisplay';
-import { countOf, fixed, formatLength, WELD_COUNTS, type MiterPiece } from '../../../services/calc';
+import { countOf, fixed, formatLength, WELD_COUNTS } from '../../../services/calc';
 import { MITER } from '../../../services/calculators';
 import { drawMiter } from '../../../services/drawing';
-import { formatCutAngle } from '../../../services/solvers';
+import { formatCutAngle, piecesInWords } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -37,22 +35,7 @@ function announcement(state: AppState) {
   );
 }
 
-function PieceLengths() {
-  const display = useDisplay();
-  const job = useAppState(miterOf);
-  if (!job?.pieces) return null;
-  const row = (name: string, { long, center, short }: MiterPiece) => [
-    name,
-    ...[long, center, short].map((inches) => formatLength(inches, display)),
-  ];
-  return (
-    <Table
-      title="Piece lengths"
-      head={['Pieces', 'Long', 'Center', 'Short']}
-      rows={[row('2 end', job.pieces.end), row(`${job.welds - 1} middle`, job.pieces.middle)]}
-    />
-  );
-}
+const pieces = (state: AppState) => piecesInWords(miterOf(state), state.settings).join('\n');
 
 export function MiterMode() {
   const { choices, edit } = useCalculator('miter');
@@ -73,10 +56,9 @@ export function MiterMode() {
           />
         </>
       }
-      noteLines={choices.welds > 1 ? 2.3 : 0}
-      notes={<PieceLengths />}
+      notes={<Note testID="note" text={pieces} />}
       announcement={announcement}
-      draw={(state) => drawMiter(miterOf(state), state.settings)}
+      draw={(state) => drawMiter(miterOf(state), choices.stations, state.settings)}
       rows={[
         { key: 'pipe', node: <MarksRow part="Pipe to miter" worked={MITER.worked} /> },
         ...(choices.welds > 1 ? [{ key: 'radius', fields: [MITER.radius] }] : []),

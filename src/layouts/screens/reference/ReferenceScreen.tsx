@@ -6,6 +6,7 @@ import { useOpen } from '../../../hooks/useOpen';
 import { ARTICLES, type ArticleName } from '../../../services/reference';
 import { useOpenPage } from '../../navigation/routes';
 import { Page } from '../../Page';
+import { JobIndex } from './JobIndex';
 
 export function ReferenceScreen() {
   const openPage = useOpenPage();
@@ -25,6 +26,7 @@ export function ReferenceScreen() {
 
   return (
     <Page inTabs title="Reference">
+      <JobIndex />
       {entry('tape', 'Tape math', 'Add, subtract and split lengths', () => openPage('tapeMath'))}
       <Section minor title="Fittings">
         {entry('size', 'One page a size', 'Diameters, weight, studs, wrench and takeouts', () =>

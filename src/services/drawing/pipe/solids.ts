@@ -30,6 +30,9 @@ interface Ring {
 /** Toward the light, which is above and to the left. */
 const LIGHT: Point = [-0.9, -1.3];
 
+/** From 1, where the left edge of a body heading this way is in the light, to −1. */
+const litSide = ([x, y]: Point) => Math.max(-1, Math.min(1, y * LIGHT[0] - x * LIGHT[1]));
+
 export const flat = ([x, y]: Vector): Point => [x, y];
 
 function headingOf([x, y]: Vector): Point {
@@ -49,9 +52,11 @@ const halfRing = (ring: Ring, from: number) =>
 
 /** The line that runs along a body, `across` from −1 to 1, less any part that a tight bend folds under. */
 function seam(rings: Ring[], across: (lit: number) => number): Point[] {
+  const isStraight = rings[0]?.axis === rings.at(-1)?.axis;
   return rings.flatMap(({ at, axis, radius }, i) => {
     const [x, y] = headingOf(axis);
-    const offset = radius * across(Math.max(-1, Math.min(1, y * LIGHT[0] - x * LIGHT[1])));
+    const lit = litSide([x, y]);
+    const offset = radius * across(isStraight ? Math.sign(lit) : lit);
     const point = move(flat(at), [y, -x], offset);
     const inside = (ring: Ring) =>
       ring.axis !== axis &&
@@ -60,6 +65,14 @@ function seam(rings: Ring[], across: (lit: number) => number): Point[] {
     // At an end it stops on the visible half of the rim.
     return [move(point, [x, y], -axis[2] * Math.sqrt(Math.max(0, radius ** 2 - offset ** 2)))];
   });
+}
+
+/** The dark and the bright band along something round. `outline` closes one between two shares of its width. */
+function shading(material: Material, outline: (from: number, to: number) => Point[], rim = 1) {
+  const [, shade, light]: Tone[] = MATERIALS[material];
+  return shade && light
+    ? [filled(outline(-0.45, -rim), shade), filled(outline(0.29, 0.61), light)]
+    : [];
 }
 
 const filled = (points: Point[], fill: Tone, width = 0): Stroke => ({
@@ -72,16 +85,14 @@ const filled = (points: Point[], fill: Tone, width = 0): Stroke => ({
 function body(rings: Ring[], material: Material, depth: number, face?: Tone): Solid {
   const [first, last] = [rings[0], rings.at(-1)];
   if (!first || !last) return { depth, strokes: [] };
-  const [base = 'steel', shade, light]: Tone[] = MATERIALS[material];
+  const [base = 'steel', , light]: Tone[] = MATERIALS[material];
   const widest = Math.max(...rings.map(({ radius }) => radius));
   const edge = Math.min(1.4, 0.5 + widest / 12);
   const side = (across: number) => seam(rings, () => across).slice(1, -1);
-  const band = (
-    tone: Tone | undefined,
-    from: (lit: number) => number,
-    to: (lit: number) => number,
-  ) =>
-    tone && widest > 3 ? [filled([...seam(rings, from), ...seam(rings, to).reverse()], tone)] : [];
+  const band = (from: number, to: number) => [
+    ...seam(rings, (lit) => lit * from),
+    ...seam(rings, (lit) => lit * to).reverse(),
+  ];
   const faces = [first.axis[2] < -0.02 && first, last.axis[2] > 0.02 && last].filter(
     (ring) => ring !== false,
   );
@@ -93,16 +104,7 @@ function body(rings: Ring[], material: Material, depth: number, face?: Tone): So
         base,
         edge,
       ),
-      ...band(
-        shade,
-        (lit) => -lit * 0.45,
-        (lit) => -lit * (1 - edge / 2 / widest),
-      ),
-      ...band(
-        light,
-        (lit) => lit * 0.45 - 0.16,
-        (lit) => lit * 0.45 + 0.16,
-      ),
+      ...(widest > 3 ? shading(material, band, 1 - edge / 2 / widest) : []),
       ...faces.map((ring) =>
         filled([...halfRing(ring, 0), ...halfRing(ring, Math.PI)], face ?? light ?? base, edge),
       ),
@@ -167,6 +169,27 @@ export function bend(
     };
   });
   return body(rings, material, corner[2]);
+}
+
+/** Pipe seen side on between two shaped ends. Each gives its point at an angle round from the left edge. */
+export function shapedTube(
+  heading: Point,
+  near: (angle: number) => Point,
+  far: (angle: number) => Point,
+  material: Material,
+): Stroke[] {
+  const band = (from: number, to: number) => {
+    const angles = sample(
+      16,
+      (share) => Math.acos(from) + (Math.acos(to) - Math.acos(from)) * share,
+    );
+    return [...angles.map(near), ...angles.map(far).reverse()];
+  };
+  const lit = litSide(heading) < 0 ? -1 : 1;
+  return [
+    filled(band(1, -1), MATERIALS[material][0] ?? 'steel', 1.4),
+    ...shading(material, (from, to) => band(from * lit, to * lit), 0.97),
+  ];
 }
 
 /** Far things first. Those level with each other keep their order. */
