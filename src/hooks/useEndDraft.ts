@@ -41,7 +41,7 @@ const placeAfter = (before: Part[], setting: Setting) => ({
 });
 
 /** An end while it is being picked, and what can go on it next. */
-export function useEndDraft(current: EndChoice) {
+export function useEndDraft(current: EndChoice, usual?: Group) {
   const saved = useAppState((state) => state.fittings.items);
   const [draft, setDraft] = useState<Draft>({
     ...current,
@@ -73,8 +73,17 @@ export function useEndDraft(current: EndChoice) {
     part && groupOf(part),
     draft.parts?.length === 0 && 'other',
     'valve',
+    usual,
     ...open,
   ] as const;
+
+  const pick = (next: Part) =>
+    change({
+      parts: [...before, next],
+      adding: false,
+      onGasket: next.kind === 'gasket',
+      unfolded: unfolded && !(needsRoom(next) && (pipe.size || next.kind !== 'fitting')),
+    });
 
   return {
     ...draft,
@@ -88,20 +97,19 @@ export function useEndDraft(current: EndChoice) {
     group: wanted.find((group): group is Group => Boolean(group && open.has(group))) ?? 'other',
     canAdd: !adding && canAddPart(parts, setting),
 
-    showGroup: (group: Group) => change({ group, onGasket: false }),
+    /** Where nothing is picked yet, a group of one part picks that. */
+    showGroup(group: Group) {
+      const [only, another] = offered.filter((each) => groupOf(each) === group);
+      change({ group, onGasket: false });
+      if (only && !another && !part && group !== 'other') pick(only);
+    },
     showGasket: () => change({ onGasket: !draft.onGasket }),
     toggleFold: () => change({ unfolded: !unfolded }),
     addPart: () => change({ adding: true, group: null, unfolded: false, onGasket: false }),
     rate: (rating: Rating) => change({ parts: withRating(parts, rating) }),
     leaveOpen: () => change({ parts: [], adding: false }),
 
-    pick: (next: Part) =>
-      change({
-        parts: [...before, next],
-        adding: false,
-        onGasket: next.kind === 'gasket',
-        unfolded: unfolded && !(needsRoom(next) && (pipe.size || next.kind !== 'fitting')),
-      }),
+    pick,
 
     /** Takes a part out, and with it any after it that no longer join. */
     remove(index: number) {

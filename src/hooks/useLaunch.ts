@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Device } from '../services/device/types';
 import { watchAnswers } from '../services/recent';
-import { listOf, type AppStore } from '../services/store';
+import { listOf, spoolOf, type AppStore } from '../services/store';
 import { FONT } from '../services/theme';
 
 /** Ties the store to the device, and tells when fonts and saved numbers are in. */
@@ -18,7 +18,7 @@ export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boole
   const loaded = useStore(store.state, (state) => state.loaded);
   const keepAwake = useStore(store.state, (state) => state.settings.keepAwake);
   const hasWork = useStore(store.state, (state) =>
-    [state.fittings.items, listOf(state).pieces, state.recent.items].some(
+    [state.fittings.items, listOf(state).pieces, spoolOf(state).legs, state.recent.items].some(
       ({ length }) => length > 0,
     ),
   );

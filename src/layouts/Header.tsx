@@ -46,13 +46,14 @@ function Title({ text, buttons, menu }: { text: string; buttons: number; menu?: 
 /** The header of a tab: its title, its own actions, and the ways to the pages that all tabs share. */
 export function TabHeader({
   title,
+  menu,
   hidden,
   children,
-}: PropsWithChildren<{ title: string; hidden?: boolean }>) {
+}: PropsWithChildren<{ title: string; menu?: Menu; hidden?: boolean }>) {
   const openPage = useOpenPage();
   return (
     <View style={[styles.header, hidden && styles.hidden]}>
-      <Title text={title} buttons={children ? 3.7 : 2.6} />
+      <Title text={title} menu={menu} buttons={children ? 3.7 : 2.6} />
       {children}
       <Button
         testID="open-recent"

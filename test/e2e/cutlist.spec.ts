@@ -37,6 +37,7 @@ test('three offsets are added, survive a relaunch, are planned, ticked off and c
     'Cut list: 3 pieces, 2 to cut',
     '',
     '2″ butt-weld',
+    "From 20' sticks · 1/8″ kerf · 101-7/16″ left on started sticks",
     '#1: 25-5/16″ (LR 45 · 1/8″ gap, both ends)',
     '#2: 138-7/16″ (LR 45 · 1/8″ gap, both ends) [cut]',
     '#3: 110-1/8″ (LR 45 · 1/8″ gap, both ends)',

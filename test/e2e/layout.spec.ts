@@ -112,7 +112,7 @@ test('at 320×568 the reason for a blank cut is in view, and a sheet shows that 
   await app.tap('field-roll');
   for (const id of ['field-roll', 'no-fitting'])
     await expect(app.get(id)).toBeInViewport({ ratio: 0.99 });
-  await app.tap('key-done', 'pipe');
+  await app.tap('key-done', 'pipe', 'family-butt-weld');
   await expect(page.getByRole('dialog').getByTestId('more-below')).toBeVisible();
 });
 

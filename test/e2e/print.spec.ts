@@ -1,6 +1,6 @@
 import { expect, test } from '../support/e2e';
 import { measurePdf } from '../support/pdf';
-import { cutList, pipe, tab } from '../support/records';
+import { cutList, pipe, spool, tab } from '../support/records';
 
 const WRAP_LINE = '0,86,94';
 
@@ -56,4 +56,14 @@ test('the cut list prints with its plan, and a typed name stays text', async ({ 
     "Pull 1 stick, fewest possible · 20' sticks · 1/8″ kerf",
   );
   await expect(sheet.locator('img')).toHaveCount(0);
+});
+
+test('a spool prints its iso, cuts and materials, and its name stays text', async ({ app }) => {
+  await app.openWith(spool(3, { name: '<img src=x>' }));
+  await app.tap('tab-cut', 'mode-spool');
+  const sheet = await print(app, 'paper-a4');
+  await expect(sheet.locator('h1')).toHaveText('<img src=x>');
+  await expect(sheet.locator('svg')).toContainText('42″');
+  await expect(sheet.locator('.amount')).toHaveText(['26-7/8″', '29-3/4″', '38-7/8″']);
+  await expect(sheet.getByRole('row', { name: '2″ butt weld 4' })).toBeVisible();
 });

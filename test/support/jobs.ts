@@ -2,7 +2,7 @@ import { keysFor } from './keys';
 import { pipe } from './records';
 
 /** Test ids to tap, with what is typed on the keypad in brackets. */
-const taps = (script) =>
+export const taps = (script) =>
   script.match(/\[.*?\]|\S+/g).flatMap((step) => (step.startsWith('[') ? keysFor(step) : step));
 
 const ROLL = 'field-set [12] key-next [16]';
@@ -12,8 +12,34 @@ const MITER = 'tab-cut mode-miter pipe size-6 sheet-done';
 const LATERAL =
   'tab-cut mode-branch pipe size-4 sheet-done branch branch-size-3 sheet-done open-marks';
 
+export const VALVE_SPOOL = `tab-cut mode-spool
+  leg-north [3' 6] leg-start fitting-WN150 sheet-done
+  leg-up [5' 2 1/4] leg-end group-tee sheet-done
+  leg-up [2'] leg-end fitting-WN150 sheet-done
+  leg-up [3'] leg-start add-part valve-gate sheet-done
+  leg-east [30]
+  leg-offset leg-up [12] leg-north [16] angle-45
+  leg-east [36] leg-end group-reducer other-size-3 add-part fitting-WN150 sheet-done`;
+
+const spoolCuts = (cuts) =>
+  Object.fromEntries(cuts.split(' ').map((cut, i) => [`spool-cut-${i + 1}`, `${cut}″`]));
+
 /** Worked jobs, from launch. The browser tests check each answer, and the benchmark counts the taps. */
 export const JOBS = [
+  {
+    name: 'Spool of three legs, pipe remembered',
+    records: pipe('butt-weld', '2', { rootGap: 1 / 8 }),
+    taps: taps('tab-cut mode-spool leg-north [36] leg-up [24] leg-east [30]'),
+    most: 11,
+    shows: spoolCuts('32-7/8 17-3/4 26-7/8'),
+  },
+  {
+    name: 'Spool of seven legs with a valve, pipe remembered',
+    records: pipe('butt-weld', '4', { rootGap: 1 / 8 }),
+    taps: taps(VALVE_SPOOL),
+    most: 55,
+    shows: spoolCuts('32-3/4 51-7/8 16-5/8 17-1/2 21-1/4 23-1/16 26-3/8'),
+  },
   { name: 'Rolling offset', taps: taps(ROLL), shows: { 'result-travel-main': '28-5/16″' } },
   {
     name: 'Rolling cut, pipe remembered',

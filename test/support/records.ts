@@ -43,3 +43,19 @@ export const asStored = (records) =>
     key,
     typeof value === 'string' ? value : JSON.stringify({ version: 1, ...value }),
   ]);
+
+/** A staircase of legs, as it is stored. */
+export const spool = (count, extras = {}, inches = 30) => ({
+  spool: {
+    stamp: 'sample',
+    name: '',
+    corner: 0,
+    pipe: { family: 'butt-weld', size: '2', rootGap: 1 / 8 },
+    parts: [],
+    legs: Array.from({ length: count }, (_, i) => ({
+      id: i + 1,
+      steps: [[['north', 'up', 'east'][i % 3], inches + (i % 7) * 6, 0]],
+    })),
+    ...extras,
+  },
+});

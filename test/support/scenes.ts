@@ -1,4 +1,4 @@
-import { cutList, fittings, pipe, tab } from './records';
+import { cutList, fittings, pipe, spool, tab } from './records';
 
 const LONG_NAME = 'Chilled water return to the west mechanical room mezzanine W';
 
@@ -105,6 +105,20 @@ export const TOURS = {
       'branch sheet': 'branch',
       'branch marks': 'sheet-done open-marks',
       print: 'print',
+    },
+  ],
+  spool: [
+    { ...crowded('cut'), ...spool(9, { name: LONG_NAME }, 1379.8125) },
+    {
+      legs: 'mode-spool',
+      'open leg': 'spool-leg-3',
+      'leg sheet': 'leg-more',
+      offset: 'sheet-done leg-offset leg-north key-9 leg-up key-1',
+      fault: 'key-next leg-down key-1',
+      'leg end': 'leg-end fitting-WN150',
+      materials: 'sheet-done open-materials',
+      spools: 'back open-spools',
+      empty: 'new-spool',
     },
   ],
   list: [

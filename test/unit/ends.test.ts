@@ -18,7 +18,7 @@ import {
   withRating,
 } from '../../src/services/catalog';
 import { NO_PIPE } from '../../src/services/records';
-import { cutColumn, fittingAngle, leastInWords } from '../../src/services/solvers';
+import { cutColumn, elbowAngle, leastInWords } from '../../src/services/solvers';
 import { INCHES } from '../support/arbitraries';
 import { inchesIn, takenBy } from '../support/oracle';
 import { stackOf } from '../support/parts';
@@ -172,5 +172,5 @@ test.each([
   [100, 102, 44.43],
 ])('an offset of %d in a run of %d takes a fitting of %d°', (offset, run, fitting) => {
   const angleDeg = (Math.atan2(offset, run) * 180) / Math.PI;
-  expect(fittingAngle({ offset, run, angleDeg }, INCHES)).toBeCloseTo(fitting, 2);
+  expect(elbowAngle({ offset, run, angleDeg }, null, [], INCHES)).toBeCloseTo(fitting, 2);
 });

@@ -11,8 +11,21 @@ const samples = readdirSync(FOLDER).map((file) => [
   JSON.parse(readFileSync(`${FOLDER}/${file}`, 'utf8')),
 ]);
 
-/** What a migration makes of the fields that it changes, by key and version. */
+/** What reading makes of the fields that it changes, by key and version. */
 const MIGRATED = {
+  'spool:3 1': {
+    parts: undefined,
+    legs: [
+      {
+        steps: [{ way: 'north', inches: 42, feet: true }],
+        start: [{ code: 'WN150' }],
+        end: [{ code: 'TEE' }],
+        allowance: 3,
+      },
+      { id: 3, tight: true, branchOf: { leg: 1, end: 'end', index: 0 } },
+      { steps: [{ inches: 12 }, { inches: 16 }], angleDeg: 45 },
+    ],
+  },
   'cutlist 1': {
     planned: undefined,
     pieces: [
@@ -37,7 +50,7 @@ const MIGRATED = {
 test.each(samples)('everything in %s opens whole', async (_file, records) => {
   const store = createAppStore(fakeStorage(records));
   await store.load();
-  await store.want('recent');
+  await Promise.all(['recent', 'spool:3'].map(store.want));
   for (const [key, content] of Object.entries(records)) {
     const migrated = { ...content, ...MIGRATED[`${key} ${content.version}`] };
     const unstamped = JSON.parse(JSON.stringify(migrated), (name, value) =>

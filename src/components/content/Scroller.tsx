@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { SCROLLING } from './scrolling';
 
 /** Less than this out of sight is only padding. */
-const SLACK = 10;
+const SLACK = 12;
 
 /** A scroll view that shows, at its foot, when there is more below. */
 export function Scroller({
@@ -16,11 +16,13 @@ export function Scroller({
   ...rest
 }: ComponentPropsWithRef<typeof ScrollView>) {
   const styles = useStyles();
-  const [more, setMore] = useState(false);
+  const [below, setBelow] = useState<'more' | 'no more' | null>(null);
   const sizes = useRef({ view: Infinity, content: 0, scrolled: 0 });
   const note = (change: Partial<typeof sizes.current>) => {
     const { view, content, scrolled } = Object.assign(sizes.current, change);
-    setMore(content - view - scrolled > SLACK);
+    setBelow(
+      content - view <= SLACK ? null : content - view - scrolled > SLACK ? 'more' : 'no more',
+    );
   };
   return (
     <View style={[styles.frame, style]}>
@@ -39,11 +41,13 @@ export function Scroller({
           onContentSizeChange?.(width, height);
         }}
       />
-      {more && (
-        <View testID="more-below" style={styles.foot}>
-          <View style={styles.tab}>
-            <Icon name="expand" tone="background" size={16} />
-          </View>
+      {below && (
+        <View style={styles.foot}>
+          {below === 'more' && (
+            <View testID="more-below" style={styles.tab}>
+              <Icon name="expand" tone="background" size={16} />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -53,22 +57,13 @@ export function Scroller({
 const useStyles = themed((colors) =>
   StyleSheet.create({
     frame: { flexGrow: 1, flexShrink: 1 },
-    foot: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      bottom: -1,
-      alignItems: 'center',
-      borderBottomWidth: 2,
-      borderColor: colors.muted,
-      pointerEvents: 'none',
-    },
+    foot: { height: SLACK - 1, alignItems: 'center', borderTopWidth: 1, borderColor: colors.muted },
     tab: {
-      height: 12,
+      height: 11,
       justifyContent: 'center',
       paddingHorizontal: 14,
-      borderTopLeftRadius: 10,
-      borderTopRightRadius: 10,
+      borderBottomLeftRadius: 10,
+      borderBottomRightRadius: 10,
       backgroundColor: colors.muted,
     },
   }),

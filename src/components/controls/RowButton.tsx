@@ -18,14 +18,14 @@ interface Props extends Omit<TouchableProps, 'label'> {
 }
 
 /** A wide button that names a choice or a place, with a line of detail. */
-export function RowButton({ title, detail, icon, look = 'control', grow, ...rest }: Props) {
+export function RowButton({ title, detail, icon, look = 'control', grow, style, ...rest }: Props) {
   const styles = useStyles();
   const maxScale = look === 'control' ? CONTROL_SCALE : undefined;
   return (
     <Touchable
       {...rest}
       label={detail ? `${title}, ${detail}` : title}
-      style={[styles.row, styles[look], grow && styles.grow]}
+      style={[styles.row, styles[look], grow && styles.grow, style]}
     >
       <View style={styles.words}>
         <Text variant={look === 'control' ? 'label' : 'heading'} maxScale={maxScale}>

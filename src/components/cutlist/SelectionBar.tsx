@@ -2,10 +2,11 @@ import { useState } from 'react';
 
 import { useCutList } from '../../hooks/useCutList';
 import type { Piece } from '../../services/cutlist';
+import { LISTS } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { Sheet } from '../sheets/Sheet';
-import { ListsSheet } from './ListsSheet';
+import { ShelfSheet } from '../sheets/ShelfSheet';
 import { PiecePipePage } from './PiecePipePage';
 
 /** What can be done with the selected pieces. */
@@ -58,8 +59,9 @@ export function SelectionBar({ pieces, onDone }: { pieces: Piece[]; onDone(): vo
         </Sheet>
       )}
       {movingTo === 'list' && (
-        <ListsSheet
-          moving
+        <ShelfSheet
+          asksName
+          shelf={LISTS}
           title="Move to a list"
           onClose={close}
           onPick={(name) => {

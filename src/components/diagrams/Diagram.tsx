@@ -6,6 +6,7 @@ import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { Draw, Frame } from '../../services/drawing';
 import { SIZE } from '../../services/theme';
 import { Picture } from './Picture';
+import { Targets } from './Targets';
 
 /** A drawing is laid out at about this size, and magnified where there is more room. */
 const NATURAL = { width: 440, height: 300 };
@@ -21,6 +22,7 @@ interface Props {
   outdated?: boolean;
   /** Buttons that lie over it. */
   children?: ReactNode;
+  onPick?(id: number): void;
 }
 
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
@@ -31,7 +33,15 @@ export function Diagram({ draw, outdated, ...rest }: Props) {
   return <FittedPicture {...rest} draw={drawn} outdated={outdated || wasOutdated} />;
 }
 
-function FittedPicture({ draw, testID = 'diagram', height, kept, outdated, children }: Props) {
+function FittedPicture({
+  draw,
+  testID = 'diagram',
+  height,
+  kept,
+  outdated,
+  children,
+  onPick,
+}: Props) {
   const { textScale } = useMetrics();
   const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
 
@@ -49,6 +59,9 @@ function FittedPicture({ draw, testID = 'diagram', height, kept, outdated, child
       }
     >
       {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}
+      {drawing?.targets && onPick && (
+        <Targets targets={drawing.targets} zoom={zoom} onPick={onPick} />
+      )}
       {drawing && children}
     </View>
   );

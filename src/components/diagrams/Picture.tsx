@@ -1,14 +1,11 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { useColors } from '../../contexts/ThemeContext';
 import { spoken } from '../../services/calc';
-import { pathOf, type Drawing, type Frame } from '../../services/drawing';
-import { SIZE, TYPE } from '../../services/theme';
-
-/** From the middle of a line of capitals down to its baseline, in ems. */
-const BASELINE = 0.35;
+import { labelParts, pathOf, type Drawing, type Frame } from '../../services/drawing';
+import { TYPE } from '../../services/theme';
 
 /** Paints a finished drawing over its parent, in the theme's colors. */
 export function Picture({
@@ -43,38 +40,35 @@ export function Picture({
         strokeLinejoin="round"
         aria-hidden
       >
-        {drawing.strokes.map(({ points, tone, width, dashed, fill, fillOpacity }, i) => (
-          <Path
-            key={i}
-            d={pathOf(points) + (fill ? 'Z' : '')}
-            stroke={width ? colors[tone] : undefined}
-            strokeWidth={width}
-            strokeDasharray={dashed ? '5 5' : undefined}
-            fill={fill ? colors[fill] : 'none'}
-            fillOpacity={fillOpacity}
-          />
-        ))}
-        {drawing.labels.map(({ text, letter, tone, box }, i) => {
-          const mark = letter ? (text ? SIZE.mark : box.width) : 0;
-          const y = box.y + box.height / 2;
-          const type = {
-            y: y + fontSize * BASELINE,
-            textAnchor: 'middle',
-            fontFamily,
-            fontSize,
-          } as const;
+        <G opacity={drawing.faint ? 0.4 : 1}>
+          {drawing.strokes.map(({ points, tone, width, dashed, fill, fillOpacity }, i) => (
+            <Path
+              key={i}
+              d={pathOf(points) + (fill ? 'Z' : '')}
+              stroke={width ? colors[tone] : undefined}
+              strokeWidth={width}
+              strokeDasharray={dashed ? '5 5' : undefined}
+              fill={fill ? colors[fill] : 'none'}
+              fillOpacity={fillOpacity}
+            />
+          ))}
+        </G>
+        {drawing.labels.map((label, i) => {
+          const { text, letter, tone } = label;
+          const { x, y, ...circle } = labelParts(label);
+          const type = { y, textAnchor: 'middle', fontFamily, fontSize } as const;
           return (
             <Fragment key={i}>
               {letter && (
                 <>
-                  <Circle cx={box.x + mark / 2} cy={y} r={mark / 2 - 1} fill={colors[tone]} />
-                  <Text {...type} x={box.x + mark / 2} fill={colors.surface}>
+                  <Circle {...circle} fill={colors[tone]} />
+                  <Text {...type} x={circle.cx} fill={colors.surface}>
                     {letter}
                   </Text>
                 </>
               )}
               {text ? (
-                <Text {...type} x={box.x + (mark + box.width) / 2} fill={colors[tone]}>
+                <Text {...type} x={x} fill={colors[tone]}>
                   {unlabeled ? '' : text}
                 </Text>
               ) : null}

@@ -25,22 +25,23 @@ const openAmong = (fields: Field[], { entry }: AppState) =>
 
 /** One or two keypad fields, then any `children`. A sum takes the whole width. */
 export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren<Props>) {
-  const { controlsWidth, gap } = useMetrics();
+  const { controlsWidth, gap, textScale } = useMetrics();
   const { open, sum } = useAppStates((state) => {
     const index = openAmong(fields, state);
     return { open: index, sum: index >= 0 && isSumming(state) };
   });
   const shared =
     controlsWidth - Children.count(children) * BUTTON_WIDTH - gap * (fields.length - 1);
+  const crowded = Children.count(children) > 1 && textScale > 1.2;
   const widthOf = (i: number) => {
-    if (sum) return controlsWidth;
+    if (sum || crowded) return controlsWidth;
     if (open < 0 || fields.length === 1) return shared / fields.length;
     return shared * (i === open ? OPEN_SHARE : 1 - OPEN_SHARE);
   };
   return (
     <>
       <Fault fields={fields} />
-      <Row wrap={sum}>
+      <Row wrap={sum || crowded}>
         {fields.map((field, i) => (
           <KeypadField
             key={field.id}
@@ -51,7 +52,7 @@ export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren
             hidden={sum && open !== i && Boolean(oneLine)}
           />
         ))}
-        {!sum && children}
+        {!sum && !(crowded && open >= 0) && children}
       </Row>
     </>
   );

@@ -31,7 +31,7 @@ export const fieldView = remembered((field: Field) =>
       open: entry !== null,
       edited: Boolean(entry?.draft),
       invalid: Boolean((entry && problemOf(state)) ?? field.error?.(state)),
-      title: field.label + (isSum ? total : source ? ` · ${source}` : ''),
+      title: (field.title?.(state) ?? field.label) + (isSum ? total : source ? ` · ${source}` : ''),
       earlier,
       last,
       echo: isSum ? '' : !last ? prompt : addsNothing ? '' : preview.echo,

@@ -36,4 +36,4 @@ export function StockAngleButton({ offset, onUse }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1, minWidth: 96, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ button: { minWidth: 96, paddingHorizontal: 4 } });

@@ -8,7 +8,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useEndDraft, type EndChoice } from '../../hooks/useEndDraft';
 import { useOpen } from '../../hooks/useOpen';
 import { formatLength } from '../../services/calc';
-import { FAMILY, faultOf, ownJointOf, type Part } from '../../services/catalog';
+import { FAMILY, faultOf, ownJointOf, type Group, type Part } from '../../services/catalog';
 import type { PipeChoice } from '../../services/records';
 import { Message } from '../content/Message';
 import { Text } from '../content/Text';
@@ -32,8 +32,8 @@ interface Props {
   current: EndChoice;
   /** The pipe is not this sheet's to change. */
   pipeIsSet?: boolean;
-  /** Why a finished stack will not do here. */
-  refuse?(parts: Part[]): string | undefined;
+  /** The group that it opens on. */
+  usual?: Group;
   /** `parts` is null if none was picked. */
   onDone(parts: Part[] | null, pipe: PipeChoice): void;
   /** A second way to finish. */
@@ -42,11 +42,11 @@ interface Props {
 }
 
 /** Builds the stack of parts at one end. Nothing changes until Done, the pipe included. */
-export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onClose }: Props) {
+export function EndSheet({ title, current, pipeIsSet, usual, onDone, also, onClose }: Props) {
   const display = useDisplay();
   const keypad = useKeypad();
   const showToast = useShowToast();
-  const draft = useEndDraft(current);
+  const draft = useEndDraft(current, usual);
   const mine = useOpen();
   const openField = useAppState(({ entry }) => entry?.field.id);
   const [refused, setRefused] = useState(false);
@@ -54,12 +54,10 @@ export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onCl
 
   const missing =
     (!pipe.size && current.pipe.size ? 'Pick a pipe size' : undefined) ??
-    (parts
-      ? (faultOf(end, display) ?? refuse?.(parts))
-      : current.parts && 'Pick a fitting, or Open end under Other');
-  const finish = (act: Props['onDone']) => {
-    if (missing) return setRefused(true);
-    if (!parts) showToast({ text: `No fitting was picked for ${title}` });
+    (parts ? faultOf(end, display) : current.parts && 'Pick a fitting, or Open end under Other');
+  const finish = (act: Props['onDone'], needsParts = true) => {
+    if (needsParts && missing) return setRefused(true);
+    if (needsParts && !parts) showToast({ text: `No fitting was picked for ${title}` });
     act(parts, pipe);
     onClose();
   };
@@ -111,7 +109,7 @@ export function EndSheet({ title, current, pipeIsSet, refuse, onDone, also, onCl
                 testID={also.testID}
                 label={also.label}
                 disabled={also.needsParts && !parts}
-                onPress={() => (also.needsParts ? finish(also.onPress) : also.onPress(parts, pipe))}
+                onPress={() => finish(also.onPress, Boolean(also.needsParts))}
               />
             )}
             <DoneButton onPress={() => finish(onDone)} />

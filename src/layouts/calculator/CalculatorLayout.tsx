@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Announcer } from '../../components/content/Announcer';
+import { ResetButton } from '../../components/sheets/ResetButton';
 import { CardSizeContext } from '../../contexts/CardSizeContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState } from '../../contexts/StoreContext';
@@ -8,8 +9,10 @@ import { useHeights } from '../../hooks/useHeights';
 import type { Draw } from '../../services/drawing';
 import type { CalculatorName } from '../../services/records';
 import type { Select } from '../../services/store';
-import { CalculatorFrame } from './CalculatorFrame';
+import { TabHeader } from '../Header';
+import { Screen } from '../Screen';
 import { ControlsPane, type ControlRow } from './ControlsPane';
+import { Panes } from './Panes';
 import { ResultsPane } from './ResultsPane';
 import { budget, cardSize } from './verticalBudget';
 
@@ -59,25 +62,30 @@ export function CalculatorLayout({
   );
 
   return (
-    <CalculatorFrame tab={tab} title={title} header={header}>
-      <CardSizeContext value={cardSize(cardCount, metrics)}>
-        <ResultsPane
-          cards={cards}
-          notes={notes}
-          draw={draw}
-          overDiagram={overDiagram}
-          favorLastCard={favorLastCard}
+    <Screen inTabs>
+      <TabHeader title={title} hidden={!header}>
+        <ResetButton tab={tab} title={title} />
+      </TabHeader>
+      <Panes>
+        <CardSizeContext value={cardSize(cardCount, metrics)}>
+          <ResultsPane
+            cards={cards}
+            notes={notes}
+            draw={draw}
+            overDiagram={overDiagram}
+            favorLastCard={favorLastCard}
+            measure={measure}
+          />
+        </CardSizeContext>
+        <ControlsPane
+          rows={rows}
+          rowsShown={rowsShown}
+          oneLine={oneLine}
+          modes={modes}
           measure={measure}
         />
-      </CardSizeContext>
-      <ControlsPane
-        rows={rows}
-        rowsShown={rowsShown}
-        oneLine={oneLine}
-        modes={modes}
-        measure={measure}
-      />
-      <Announcer text={announcement} />
-    </CalculatorFrame>
+        <Announcer text={announcement} />
+      </Panes>
+    </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Note } from '../../components/results/Note';
 import { ResultCard } from '../../components/results/ResultCard';
 import { useAppStates } from '../../contexts/StoreContext';
 import { useCalculator } from '../../hooks/useCalculator';
+import { usePipe } from '../../hooks/usePipe';
 import { showAngle } from '../../services/calc';
 import type { OffsetCalculator } from '../../services/calculators';
 import type { Draw } from '../../services/drawing';
@@ -31,12 +32,13 @@ interface Props {
 export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props) {
   const { tab, worked } = offset;
   const { choices, edit } = useCalculator(tab);
+  const pipe = usePipe();
+  const hasPipe = pipe !== null;
   const openElbow = useOpenElbow();
-  const { hasPipe, unlisted, hasNote } = useAppStates((state) => {
-    const { pipe, angleDeg, end } = worked(state);
+  const { unlisted, hasNote } = useAppStates((state) => {
+    const { angleDeg, end } = worked(state);
     return {
-      hasPipe: pipe !== null,
-      unlisted: pipe !== null && angleDeg !== null && !end,
+      unlisted: !end && angleDeg,
       hasNote: Boolean(note?.(state)),
     };
   });
@@ -80,7 +82,7 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
       overDiagram={!hasNote && <TurnButtons tab={tab} />}
       notes={
         <>
-          {unlisted && <MeasureNote offset={offset} />}
+          {pipe && unlisted ? <MeasureNote pipe={pipe} angleDeg={unlisted} /> : null}
 
           {hasNote && note && <Note testID="note" text={note} />}
           {hasPipe && <TroubleNotice record="fittings" />}

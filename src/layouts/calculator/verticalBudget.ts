@@ -5,8 +5,7 @@ export const CARD_GAP = 4;
 /** Cards go by the window alone, so that neither a key nor the keypad resizes them. */
 export function cardSize(cards: number, { resultsWidth, safeHeight, textScale }: Metrics) {
   const columns = cards > 1 && resultsWidth >= 700 * textScale ? 2 : 1;
-  const rows = Math.ceil(cards / columns);
-  const hero = safeHeight >= 300 * (rows + 1) * textScale;
+  const hero = cards <= 2 && safeHeight >= 300 * (cards + 1) * textScale;
   return {
     width: Math.floor((resultsWidth - CARD_GAP * (columns - 1)) / columns),
     height: hero ? 'hero' : safeHeight >= 720 ? 'regular' : 'compact',

@@ -9,6 +9,7 @@ import { useSaveWarning } from '../../hooks/useSaveWarning';
 import { ARTICLES, type ArticleName } from '../../services/reference';
 import { AboutScreen } from '../screens/AboutScreen';
 import { MarksScreen } from '../screens/cut/MarksScreen';
+import { MaterialsScreen } from '../screens/cut/MaterialsScreen';
 import { CutListScreen } from '../screens/CutListScreen';
 import { HangersScreen } from '../screens/HangersScreen';
 import { RecentScreen } from '../screens/RecentScreen';
@@ -50,6 +51,7 @@ export function Navigation() {
         <Stack.Screen name="about" component={AboutScreen} />
         <Stack.Screen name="cutList" component={CutListScreen} />
         <Stack.Screen name="marks" component={MarksScreen} />
+        <Stack.Screen name="materials" component={MaterialsScreen} />
         <Stack.Screen name="hangers" component={HangersScreen} />
         <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
         <Stack.Screen name="size" component={SizeScreen} />

@@ -20,6 +20,7 @@ type PageName =
   | 'about'
   | 'hangers'
   | 'marks'
+  | 'materials'
   | 'cutList'
   | 'sixteenths'
   | 'size'

@@ -9,19 +9,19 @@ import { Choices } from '../../components/controls/Choices';
 import { Row } from '../../components/controls/Row';
 import { AddPiecesButtons } from '../../components/cutlist/AddPiecesButtons';
 import { HandOnButtons } from '../../components/cutlist/HandOnButtons';
-import { ListsSheet } from '../../components/cutlist/ListsSheet';
 import { PieceList } from '../../components/cutlist/PieceList';
 import { PieceSheet } from '../../components/cutlist/PieceSheet';
 import { PlanList } from '../../components/cutlist/PlanList';
 import { SelectionBar } from '../../components/cutlist/SelectionBar';
 import { StockSheet } from '../../components/cutlist/StockSheet';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
+import { ShelfSheet } from '../../components/sheets/ShelfSheet';
 import { useAppState, useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useOpen } from '../../hooks/useOpen';
 import { countOf } from '../../services/calc';
 import { countCut, type Piece } from '../../services/cutlist';
-import { groupsOf, listOf, listTitle, locks, openList, openListName } from '../../services/store';
+import { groupsOf, listOf, listTitle, locks, LISTS, openListName } from '../../services/store';
 import { Page } from '../Page';
 
 const VIEWS = [
@@ -118,9 +118,11 @@ export function CutListScreen() {
           {editing && <PieceSheet opened={editing} onClose={() => setEditing(null)} />}
           {stocking && <StockSheet group={stocking} onClose={() => setStockKey(null)} />}
           {lists.isOpen && (
-            <ListsSheet
+            <ShelfSheet
+              asksName
+              shelf={LISTS}
               title="Your lists"
-              onPick={(picked) => openList(store, picked)}
+
               onClose={lists.close}
             />
           )}

@@ -4,7 +4,7 @@ import { GradeCards } from '../../components/grade/GradeCards';
 import { GradeChips } from '../../components/grade/GradeChips';
 import { useAppState } from '../../contexts/StoreContext';
 import { useCalculator } from '../../hooks/useCalculator';
-import { GRADE } from '../../services/calculators';
+import { GRADE, HANGERS } from '../../services/calculators';
 import { drawGrade } from '../../services/drawing';
 import type { GradeMode } from '../../services/solvers';
 import type { AppState } from '../../services/store';
@@ -17,9 +17,9 @@ const MODES: Choice<GradeMode>[] = (['drop', 'grade', 'run'] as const).map((valu
   testID: `mode-${value}`,
 }));
 
-function draw(state: AppState) {
+export function drawSlope(state: AppState) {
   const { slope, unit } = GRADE.worked(state);
-  return drawGrade(slope, unit, state.settings);
+  return drawGrade(slope, unit, state.settings, HANGERS.worked(state).table?.rows);
 }
 
 function HangersButton() {
@@ -53,7 +53,7 @@ export function GradeScreen() {
       cardCount={mode === 'grade' ? 3 : 1}
       cards={<GradeCards mode={mode} />}
       announcement={GRADE.announcement}
-      draw={draw}
+      draw={drawSlope}
       rows={[
         { key: 'hangers', node: <HangersButton /> },
         { key: 'fields', fields: GRADE.fields[mode] },

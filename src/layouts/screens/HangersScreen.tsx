@@ -11,17 +11,12 @@ import { useTyping } from '../../contexts/KeypadContext';
 import { useAppState, useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useCopy } from '../../hooks/useCopy';
 import { countOf } from '../../services/calc';
-import { GRADE, HANGERS } from '../../services/calculators';
-import { drawGrade } from '../../services/drawing';
+import { HANGERS } from '../../services/calculators';
 import { hangersAsText } from '../../services/solvers';
 import type { AppState } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { Page } from '../Page';
-
-function draw(state: AppState) {
-  const { slope, table } = HANGERS.worked(state);
-  return drawGrade(slope, GRADE.worked(state).unit, state.settings, table?.rows);
-}
+import { drawSlope } from './GradeScreen';
 
 function announcement(state: AppState) {
   const { table } = HANGERS.worked(state);
@@ -41,7 +36,7 @@ export function HangersScreen() {
     HANGERS.worked(state).table !== null,
     HANGERS.fields.some(({ error }) => error?.(state)),
   ]);
-  const diagram = !typing && <LiveDiagram height={2 * SIZE.diagram} draw={draw} />;
+  const diagram = !typing && <LiveDiagram height={2 * SIZE.diagram} draw={drawSlope} />;
   const copyTable = () => {
     const state = store.shown();
     const { table } = HANGERS.worked(state);

@@ -6,10 +6,9 @@ import {
   reasonOf,
   showAngle,
   withHint,
-  type Offset,
 } from '../calc';
-import { FAMILY, offsetEnd, slotOf, standInFor } from '../catalog';
-import { chosenAngle, fittingAngle, leastInWords, solveOffset, type OffsetTab } from '../solvers';
+import { FAMILY, offsetEnd } from '../catalog';
+import { chosenAngle, elbowAngle, leastInWords, solveOffset, type OffsetTab } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
@@ -21,11 +20,9 @@ function workOffset(state: AppState, tab: OffsetTab) {
   const job = answerOf(result);
   const fromRun = record.angleMode === 'run';
   const saved = state.fittings.items;
-  const angleOf = (exact: Offset) =>
-    pipe && standInFor(saved, slotOf(pipe, exact.angleDeg))
-      ? exact.angleDeg
-      : fittingAngle(exact, state.settings);
-  const angleDeg = fromRun ? job && angleOf(job) : answerOf(chosenAngle(record));
+  const angleDeg = fromRun
+    ? job && elbowAngle(job, pipe, saved, state.settings)
+    : answerOf(chosenAngle(record));
   const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, saved) : null;
   const cut = withHint(
     cutLength(job?.travel ?? null, end, end),
@@ -42,7 +39,7 @@ function workOffset(state: AppState, tab: OffsetTab) {
             job.offset / job.travel,
           )),
   );
-  const fitUp = { joint: FAMILY[state.pipe.family].joint };
+  const fitUp = { joint: FAMILY[state.pipe.family].joint, tooTight: cut.status === 'invalid' };
   return {
     job,
     fitUp,

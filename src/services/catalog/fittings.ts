@@ -1,8 +1,8 @@
 import { figureOf, sizesListed } from './dimensions';
 import { FAMILY, type Family, type Pipe } from './families';
-import type { Port } from './joints';
+import { MATING, type Port } from './joints';
 import { FITTING, FITTING_CODES, type FittingCode } from './kinds';
-import type { Fitted, FittingPart, TeePort } from './part';
+import type { Fitted, FittingPart, Part, TeePort } from './part';
 import { SIZES, steelPipe } from './sizes';
 
 const FROM_CENTER = ['center_to_end', 'center_to_socket_bottom'];
@@ -124,3 +124,24 @@ export const sizesOf = (family: Family) =>
       FAMILY[family].anySize ??
       fittingsOf(family).some((code) => sizesListed(`${family} ${code}`).includes(size)),
   );
+
+/** A part as pipe meets it at each of its other ports. What the user measured is alike both ways, at any turn. */
+export function outletsOf({
+  part,
+  shape,
+  near,
+  others,
+}: Fitted): { part: Part; size: string | null; turn: number | null }[] {
+  if (others.length === 0) return [{ part, size: near.size, turn: null }];
+  return others.map(({ size, turn }, i) => {
+    if (shape !== 'tee' || part.kind !== 'fitting') return { part, size, turn };
+    const { angle = 0, flows } = FITTING[part.code];
+    const port = waysOut(portOf(part), angle, flows)[i]?.[0];
+    const other = size === near.size ? part.other : (near.size ?? undefined);
+    return { part: { ...part, port, other }, size, turn: Math.abs(turn) };
+  });
+}
+
+/** What joins two pipes in line. Those that are welded or clamped end to end need nothing. */
+export const straightJoiner = (family: Family): Part | null =>
+  MATING.includes(FAMILY[family].joint) ? null : { kind: 'fitting', code: 'COUPLING' };

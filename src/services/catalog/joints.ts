@@ -40,7 +40,7 @@ export interface Port {
 }
 
 /** Two sockets or two female threads need pipe between them. */
-const MATING: Joint[] = ['butt-weld', 'grooved'];
+export const MATING: Joint[] = ['butt-weld', 'grooved'];
 
 export function canJoin(open: Port, next: Port): boolean {
   if (open.joint === 'face' || next.joint === 'face')

@@ -1,4 +1,4 @@
-import { fitEnd, MAX_PARTS } from './ends';
+import { fitEnd, MAX_PARTS, type End } from './ends';
 import { FAMILY, type Family } from './families';
 import { fittingsOf, listingsOf, portOf } from './fittings';
 import { RATINGS, type Rating } from './joints';
@@ -118,3 +118,10 @@ export const withPort = (part: FittingPart, port: TeePort): FittingPart =>
     : { kind: 'fitting', code: part.code, port };
 
 export const needsSetback = (part?: Part) => shapeOf(part) === 'slip-on';
+
+/** The flange that goes on pipe to bolt to an end: one like its last. */
+export const matingFlange = ({ parts }: End): Part[] =>
+  parts
+    .map(({ part }) => part)
+    .filter(isFlange)
+    .slice(-1);

@@ -69,6 +69,15 @@ export function placedName(
   return `${size}${name}${figure?.typical ? ' (typical)' : ''}`;
 }
 
+/** A part as it is ordered, whichever way round it goes. */
+export function nameOnTheShelf(placed: Placed, family: Family, display: Display) {
+  const { part, near, shape } = placed;
+  if (part.kind === 'length') return `Part ${formatLength(near.takeout, display)} long`;
+  const name = partName(part, family, near.size, display);
+  const size = near.size && !name.includes('×') ? `${sizeName(near.size, display)} ` : '';
+  return size + (shape === 'tee' ? name.replace(/, \w+$/, '') : name);
+}
+
 /** `1/8″ gap` or `no gap` at a weld or a coupling, and nothing at a joint that never has one. */
 export function gapName(joint: Joint, gap: number, display: Display): string | null {
   if (gap > 0) return `${formatFine(gap, display)} gap`;

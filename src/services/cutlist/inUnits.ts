@@ -12,7 +12,7 @@ import type { PieceFacts } from './types';
 
 const SIZE = String.raw`\d+(?:-\d\/\d|\/\d)?`;
 const FIGURES = new RegExp(
-  String.raw`My fitting: [^·;]*|(\S+″|[\d.]+ mm)(?= (gap|gasket|setback|length|takeout)\b)|\b(DN[\d×]+|${SIZE}×${SIZE}|${SIZE}″)(?= )`,
+  String.raw`My fitting: [^·;]*|(\S+″|[\d.]+ mm)(?= (gap|gasket|setback|length|takeout|allowance)\b)|\b(DN[\d×]+|${SIZE}×${SIZE}|${SIZE}″)(?= )`,
   'g',
 );
 

@@ -119,3 +119,15 @@ export function sideOf(from: Point, to: Point, toward: Point): Point {
   const [x, y] = polar(bearing(from, to));
   return y * toward[0] - x * toward[1] >= 0 ? [y, -x] : [-y, x];
 }
+
+/** The line that is nearest to a point, if any is within `reach` of it. */
+export function nearest<Line extends { from: Point; to: Point }>(
+  lines: Line[],
+  point: Point,
+  reach: number,
+) {
+  const gaps = lines.map(({ from, to }) =>
+    Math.min(...sample(16, (share) => distance(between(from, to, share), point))),
+  );
+  return lines[gaps.indexOf(Math.min(reach, ...gaps))];
+}

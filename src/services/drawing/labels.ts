@@ -30,6 +30,9 @@ export interface LabelRequest extends Pick<Label, 'letter' | 'tone'> {
 export const LABEL_REACH = 14;
 const AIR = 1.5;
 
+/** With more labels than this, none is moved once it is placed. */
+const FEW = 12;
+
 const GAPS = [4, 9, LABEL_REACH];
 const TURNS = [0, 0.7, -0.7, 1.57, -1.57];
 const SHARES = [0.5, 0.35, 0.65, 0.2, 0.8, 0, 1];
@@ -109,10 +112,23 @@ export function compose(
   requests.forEach(
     (request, i) => request.texts.length > 1 && place(request, i, request.texts.at(-1)),
   );
+  /** Takes a spot from the short labels after it, if those can all move. */
+  function push(request: LabelRequest, i: number, text: string) {
+    const before = [...labels];
+    labels.length = i;
+    const moved = (later: LabelRequest, j: number) =>
+      j <= i || !before[j] || place(later, j, later.texts.at(-1));
+    if (place(request, i, text) && requests.every(moved)) return true;
+    labels.splice(0, Infinity, ...before);
+    return false;
+  }
   requests.forEach((request, i) =>
     request.texts
       .slice(0, request.texts.length - 1 || 1)
-      .some((text) => text && place(request, i, text)),
+      .some(
+        (text) =>
+          text && (place(request, i, text) ?? (requests.length <= FEW && push(request, i, text))),
+      ),
   );
   return { strokes, description, labels: labels.flatMap((each) => each ?? []) };
 }
@@ -150,3 +166,19 @@ export const caption = (text: string | string[], { width, height }: Frame, tone:
     ],
     tone,
   );
+
+/** From the middle of a line of capitals down to its baseline, in ems. */
+const BASELINE = 0.35;
+
+/** A label's circle, and the middle of its text's baseline. */
+export function labelParts({ letter, text, box }: Label) {
+  const mark = letter ? (text ? SIZE.mark : box.width) : 0;
+  const cy = box.y + box.height / 2;
+  return {
+    cx: box.x + mark / 2,
+    cy,
+    r: mark / 2 - 1,
+    x: box.x + (mark + box.width) / 2,
+    y: cy + TYPE.tag.fontSize * BASELINE,
+  };
+}

@@ -85,6 +85,7 @@ export const drawRolling =
       guide([start, back, side]),
       line([foot, side, end], 'ink', 1.5),
       angleMark(foot, move(foot, flat(up)), end, Math.min(18, distance(foot, end) / 3)),
+      angleMark(start, foot, end, Math.min(radius * 3.5, distance(start, foot))),
       ...ran.strokes,
       ...offset.strokes,
       ...travel.strokes,
@@ -110,15 +111,20 @@ export const drawRolling =
       description,
       strokes,
       [
+        job && caption([`Rolled ${rolled}`, rolled], frame),
         lettered('T', job ? length(job.travel) : 'Travel', travel.place, 'travel'),
-        lettered('R', job ? length(run) : 'Run', ran.place, 'run'),
+        lettered(
+          'R',
+          job ? length(run) : 'Run',
+          [ran.place, beside(foot, turned([-1, 0.3]))],
+          'run',
+        ),
         lettered(
           'O',
           job ? length(job.offset) : '',
           [offset.place, { ...offset.place, side: turned(RIGHT) }, beside(foot, turned(DOWN))],
           'offset',
         ),
-        job && caption([`Rolled ${rolled}`, rolled], frame),
         label(named('Set', set), { from: side, to: between(side, end, 0.6), side: turned(RIGHT) }),
         label(named('Roll', roll), { from: foot, to: side, side: turned([0.43, 0.9]) }),
         job &&

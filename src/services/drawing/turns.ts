@@ -11,9 +11,14 @@ export interface Turn {
 
 const BUTTON = 40;
 
-/** The bottom corners, where the two buttons that turn the picture are. */
-export const turnButtons = ({ width, height }: Frame) =>
-  [BUTTON / 2, width - BUTTON / 2].map((x) => boxAround([x, height - BUTTON / 2], BUTTON, BUTTON));
+/** Where buttons can lie over a drawing: bottom left and right, then top left and right. */
+export const cornerButtons = ({ width, height }: Frame) =>
+  [height - BUTTON / 2, BUTTON / 2].flatMap((y) =>
+    [BUTTON / 2, width - BUTTON / 2].map((x) => boxAround([x, y], BUTTON, BUTTON)),
+  );
+
+/** The two that turn an offset. */
+export const turnButtons = (frame: Frame) => cornerButtons(frame).slice(0, 2);
 
 export const mirrored =
   (across: boolean, down: boolean) =>
@@ -23,7 +28,11 @@ export const mirrored =
 export function runOn(from: Vector, way: Vector, radius: number, frame: Frame): Vector {
   const isClear = (length: number) => {
     const end = boxAround(flat(along(from, way, length)), radius + 8, 2 * radius + 4);
-    return within(end, frame) && !turnButtons(frame).some((button) => overlaps(button, end));
+    return (
+      length < frame.height / 2.6 &&
+      within(end, frame) &&
+      !turnButtons(frame).some((button) => overlaps(button, end))
+    );
   };
   return along(from, way, [96, 84, 72, 60, 50, 42, 34].find(isClear) ?? 26);
 }

@@ -31,6 +31,14 @@ export interface Drawing {
   strokes: Stroke[];
   labels: Label[];
   description: string;
+  /** It is only an example, as there are no numbers for it. */
+  faint?: boolean;
+  /** The lines that a tap can pick. */
+  targets?: { id: number; from: Point; to: Point }[];
 }
 
 export type Draw = (frame: Frame) => Drawing;
+
+export const faintUnless =
+  (sound: unknown, draw: Draw): Draw =>
+  (frame) => ({ ...draw(frame), faint: !sound });

@@ -1,6 +1,6 @@
 import { curveOf, depthOf, girthOf, marksOf, type Wrap } from '../solvers';
-import { between, DOWN, LEFT, move, RIGHT, UP, type Point } from './geometry';
-import { beside, compose, label, lettered } from './labels';
+import { between, DOWN, move, RIGHT, UP, type Point } from './geometry';
+import { beside, compose, label } from './labels';
 import { BULGE, markedPipe } from './pipe/marked';
 import { shapedTube } from './pipe/solids';
 import { arrow, hairline, shape } from './strokes';
@@ -55,15 +55,15 @@ export const drawUnwrapped =
     const curve = curveOf(wrap, SAMPLES);
     const row = frame.height / (stations + 0.5);
     const down = (row * stations) / girthOf(wrap);
-    const out = Math.min(down, (frame.width - 34) / depthOf(wrap));
+    const out = Math.min(down, (frame.width - 8) / depthOf(wrap));
     const place = ([around, ordinate]: Point): Point => [
-      30 + ordinate * out,
+      4 + ordinate * out,
       row / 2 + around * down,
     ];
     const marks = marksOf(wrap, stations);
     return compose(
       frame,
-      'The cut unwrapped, with the same station numbers as the table.',
+      'The cut unwrapped, with each station level with its row.',
       [
         shape(curve.map(place), 'cut'),
         hairline(
@@ -74,8 +74,6 @@ export const drawUnwrapped =
           ]),
         ),
       ],
-      marks.map(({ station, around }) =>
-        lettered(String(station), '', beside(place([around, 0]), LEFT), 'ink'),
-      ),
+      [],
     );
   };

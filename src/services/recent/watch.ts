@@ -5,8 +5,8 @@ import { calculationIn } from './describe';
 import { isSameCalculation, withCalculation } from './rows';
 
 function onScreen({ settings: { lastTab }, cut }: AppState): CalculatorName | undefined {
-  if (lastTab === 'reference') return undefined;
-  return lastTab === 'cut' && cut && cut.cutMode !== 'length' ? cut.cutMode : lastTab;
+  const shown = lastTab === 'cut' && cut && cut.cutMode !== 'length' ? cut.cutMode : lastTab;
+  return CALCULATOR_NAMES.find((name) => name === shown);
 }
 
 /** Whether the keypad closed, or went back round to an earlier field to start the next job. */

@@ -6,7 +6,7 @@ import { formerPart, toStackedEnds } from './cutEnds';
 import { wholeFormat, type Format } from './format';
 import { angle, between, blank, inches, size, stack } from './shapes';
 
-export const CUT_MODES = ['length', 'elbow', 'miter', 'branch'] as const;
+export const CUT_MODES = ['length', 'spool', 'elbow', 'miter', 'branch'] as const;
 
 const length = blank(inches);
 const stations = v.optional(v.picklist(STATION_COUNTS), 16);

@@ -1,4 +1,5 @@
 import type { CutList } from '../cutlist';
+import type { Spool } from '../spool';
 import {
   CALCULATOR_NAMES,
   CALCULATORS,
@@ -12,6 +13,7 @@ import type { Format } from './format';
 import { NO_PIPE, PIPE } from './pipe';
 import { RECENT } from './recent';
 import { FIRST_SETTINGS, SETTINGS } from './settings';
+import { SPOOL } from './spool';
 
 export * from './calculators';
 export { decode, encode, versionOf } from './format';
@@ -23,10 +25,11 @@ export { TABS, withSettings, type Settings, type TabName } from './settings';
 const SHARED = { settings: SETTINGS, pipe: PIPE, fittings: FITTINGS, recent: RECENT };
 
 /** Kinds of record that there can be many of. The first of a kind has its bare name, and the others are numbered. */
-const DOCUMENTS = { cutlist: CUT_LIST };
+const DOCUMENTS = { cutlist: CUT_LIST, spool: SPOOL };
 export type DocumentKind = keyof typeof DOCUMENTS;
 export type DocumentName<Kind extends DocumentKind = DocumentKind> = Kind | `${Kind}:${number}`;
 export type ListName = DocumentName<'cutlist'>;
+export type SpoolName = DocumentName<'spool'>;
 
 export const documentName = <Kind extends DocumentKind>(
   kind: Kind,
@@ -42,7 +45,7 @@ export type Records = {
   [Name in keyof typeof SHARED]: ReturnType<(typeof SHARED)[Name]['read']>;
 } & {
   [Name in CalculatorName]: CalculatorStates[Name] | null;
-} & Partial<Record<ListName, CutList | null>>;
+} & Partial<Record<ListName, CutList | null> & Record<SpoolName, Spool | null>>;
 export type RecordName = keyof Records;
 
 /** The records that there is just one of. */
@@ -58,7 +61,12 @@ export const formatOf = (record: RecordName): Format<object> => FORMATS[kindOf(r
 export const storageKey = (record: RecordName) =>
   record in CALCULATORS ? `tab:${record}` : record;
 
-const KEPT_TITLE = { fittings: 'My fittings', cutlist: 'The cut list', recent: 'Recent' };
+const KEPT_TITLE = {
+  fittings: 'My fittings',
+  cutlist: 'The cut list',
+  spool: 'The spool',
+  recent: 'Recent',
+};
 
 /** What the user built up. It is saved at once, and never written over when it could not be read. */
 export type KeptName = keyof typeof KEPT_TITLE | DocumentName;

@@ -26,6 +26,7 @@ const settings = v.object({
   defaultAngleDeg: v.fallback(angle, 45),
   lastTab: v.fallback(v.picklist(TABS), 'rolling'),
   openList: v.fallback(serial, 1),
+  openSpool: v.fallback(serial, 1),
   listView: v.fallback(v.picklist(['pieces', 'plan']), 'pieces'),
   /** The stick length last picked, which the next pipe starts on. */
   lastStick: v.fallback(v.nullable(inches), null),

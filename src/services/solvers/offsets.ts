@@ -10,6 +10,7 @@ import {
   type Offset,
   type Result,
 } from '../calc';
+import { slotOf, standInFor, type MyFitting, type Pipe } from '../catalog';
 import type { CalculatorStates } from '../records';
 import { chosenAngle } from './angleChoice';
 
@@ -28,11 +29,17 @@ export function solveOffset(state: CalculatorStates[OffsetTab]): Result<Offset> 
   return andThen(chosenAngle(state), (angleDeg) => offsetAtAngle(offsetOf(state), angleDeg));
 }
 
-/** An angle worked out from lengths takes the stock fitting that is within 0.5°, or whose run shows the same. */
-export function fittingAngle(
+/**
+ * An angle worked out from lengths takes the user's fitting for just that angle, or else the stock
+ * one that is within 0.5°, or whose run shows the same.
+ */
+export function elbowAngle(
   { angleDeg, offset, run }: Omit<Offset, 'travel'>,
+  pipe: Pipe | null,
+  saved: MyFitting[],
   display: Display,
 ): number {
+  if (pipe && standInFor(saved, slotOf(pipe, angleDeg))) return angleDeg;
   const stock = nearestStockAngle(angleDeg);
   const stockRun = answerOf(offsetAtAngle(offset, stock))?.run ?? NaN;
   const isClose =

@@ -5,3 +5,5 @@ export * from './select';
 export { isSetAsideFrom } from './setAside';
 export * from './state';
 export * from './jobs';
+export * from './spools';
+export * from './shelves';

@@ -85,6 +85,12 @@ export function createKeypad(
     /** For a control that sets a field's value itself: forgets what was being typed there. */
     dropDraft,
 
+    /** Stores what has been typed, if it reads, and leaves the field open. */
+    commit() {
+      const now = state.getState();
+      if (now.entry && enteredRecords(now)) leave({ ...now.entry, draft: null });
+    },
+
     /** Closes the keypad, leaving the field as it was. */
     cancel() {
       put({ entry: null });

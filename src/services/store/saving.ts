@@ -17,7 +17,7 @@ import {
   type RecordName,
   type Settings,
 } from '../records';
-import { withDraft } from './select';
+import { enteredRecords, withDraft } from './select';
 import { createSetAside } from './setAside';
 import { locks, type AppState, type Trouble } from './state';
 import { createWriter, STALL_MS } from './writer';
@@ -45,10 +45,14 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
         : decode(formatOf(record), text);
     if (typeof decoded === 'string') return setTrouble(record, decoded);
     const { loaded, settings } = getState();
-    // Each window stays on its own tab and list.
+    // Each window stays on its own tab, list and spool.
     const ours = {
       ...changedSettings,
-      ...(loaded && { lastTab: settings.lastTab, openList: settings.openList }),
+      ...(loaded && {
+        lastTab: settings.lastTab,
+        openList: settings.openList,
+        openSpool: settings.openSpool,
+      }),
     };
     const value = record === 'settings' ? { ...decoded.value, ...ours } : decoded.value;
     setState({ [record]: value } as Partial<AppState>);
@@ -97,10 +101,11 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
 
   /** Changes the state now, and writes the records that changed once input has been quiet for a moment. */
   function put(changes: Partial<AppState>) {
-    const before = withDraft(getState());
+    const [before, drafted] = [withDraft(getState()), enteredRecords(getState())];
     setState(changes);
     const after = withDraft(getState());
-    for (const record of [...SINGLE_RECORDS, ...Object.keys(changes).filter(isDocument)])
+    const touched = Object.keys({ ...changes, ...drafted, ...enteredRecords(getState()) });
+    for (const record of [...SINGLE_RECORDS, ...touched.filter(isDocument)])
       if (record in changes || after[record] !== before[record]) writerOf(record).markChanged();
     clearTimeout(quiet);
     quiet = setTimeout(flush, QUIET_MS);

@@ -88,11 +88,11 @@ export function enteredValue(state: AppState) {
 }
 
 /** The records that finishing the entry would change. */
-export function enteredRecords(state: AppState): Partial<Records> | undefined {
+export const enteredRecords = remembered((state: AppState) => {
   const measure = enteredValue(state);
   if (measure === undefined) return undefined;
   return state.entry?.field.write?.(state, measure, state.entry.draft?.base !== undefined);
-}
+});
 
 /** The state as the screen shows it: the draft laid over the stored value, so results follow every key. */
 export const withDraft = remembered((state: AppState): AppState => {

@@ -1,5 +1,6 @@
 import type { Draft, Measure, Scale } from '../calc';
 import type { CalculatorName, KeptName, Records, Settings } from '../records';
+import type { Spool } from '../spool';
 
 /** What is wrong with a kept record, or that it is `unread` so far. All but `unsaved` lock it against changes. */
 export type Trouble = 'unread' | 'unreadable' | 'corrupt' | 'newer' | 'unsaved';
@@ -15,6 +16,8 @@ export type AppState = Records & {
   /** Text that could not be read, by the storage key that keeps it. */
   setAside: Record<string, string>;
   entry: Entry | null;
+  /** The versions of a spool before and after the one that it is `at`. */
+  history?: { at: Spool; past: Spool[]; future: Spool[] };
 };
 
 export type Select<T> = (state: AppState) => T;
@@ -28,13 +31,15 @@ export interface Field {
   scale: Select<Scale>;
   read: Select<Measure | null>;
   /** The records as they would be with this value. `adjusted` says it was worked from the old one. */
-  write?(state: AppState, measure: Measure | null, adjusted: boolean): Partial<Records>;
+  write?(state: AppState, measure: Measure | null, adjusted: boolean): Partial<AppState>;
   /** Takes the finished value of a field that belongs to a form, and not to a record. */
   onEntered?(measure: Measure | null): void;
   /** For a field that takes one value after another: Next hands it over here, and on true starts again. */
   onNext?(measure: Measure | null): boolean;
   /** The fields that Next goes round, this one among them. */
   round?: Select<Field[]>;
+  /** Shown in place of the label. */
+  title?: Select<string>;
   /** Where the value came from, written after the label. */
   source?: Select<string | undefined>;
   placeholder?: Select<string | undefined>;

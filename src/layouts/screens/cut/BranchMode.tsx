@@ -5,7 +5,7 @@ import { useAppStates } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { formatLength } from '../../../services/calc';
 import { BRANCH } from '../../../services/calculators';
-import { drawBranch } from '../../../services/drawing';
+import { drawBranch, faintUnless } from '../../../services/drawing';
 import { calculatorOf, type AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -17,7 +17,10 @@ const ANGLES = [30, 45, 60, 90];
 const depth = (state: AppState) => BRANCH.worked(state).depth;
 const basis = (state: AppState) => BRANCH.worked(state).wrap?.detail ?? '';
 const draw = (state: AppState) =>
-  drawBranch(BRANCH.worked(state).job, calculatorOf(state, 'branch').stations, state.settings);
+  faintUnless(
+    BRANCH.worked(state).job,
+    drawBranch(BRANCH.worked(state).job, calculatorOf(state, 'branch').stations, state.settings),
+  );
 
 function announcement(state: AppState) {
   const longest = depth(state);

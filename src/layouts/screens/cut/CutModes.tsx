@@ -3,7 +3,13 @@ import { useAppStore } from '../../../contexts/StoreContext';
 import { useCutMode } from '../../../hooks/useCutMode';
 import { CUT_MODES } from '../../../services/records';
 
-const TITLES = { length: 'Length', elbow: 'Elbow', miter: 'Miter', branch: 'Branch' };
+const TITLES = {
+  length: 'Length',
+  spool: 'Spool',
+  elbow: 'Elbow',
+  miter: 'Miter',
+  branch: 'Branch',
+};
 
 const CHOICES = CUT_MODES.map((value) => ({ value, text: TITLES[value], testID: `mode-${value}` }));
 

@@ -7,7 +7,7 @@ import { useAppState, useAppStore } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { ELBOW } from '../../../services/calculators';
-import { describeElbow, drawElbow, ELBOW_MARKS } from '../../../services/drawing';
+import { describeElbow, drawElbow, ELBOW_MARKS, faintUnless } from '../../../services/drawing';
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -63,7 +63,7 @@ export function ElbowMode() {
         </>
       }
       announcement={announcement}
-      draw={(state) => drawElbow(elbowOf(state), state.settings)}
+      draw={(state) => faintUnless(elbowOf(state), drawElbow(elbowOf(state), state.settings))}
       rows={[
         { key: 'pipe', node: pipeRow },
         angleRow({ label: 'Angle', choice: choices, onChange: edit }),

@@ -5,7 +5,7 @@ import { ResultCard } from '../../../components/results/ResultCard';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { countOf, fixed, formatLength, WELD_COUNTS } from '../../../services/calc';
 import { MITER } from '../../../services/calculators';
-import { drawMiter } from '../../../services/drawing';
+import { drawMiter, faintUnless } from '../../../services/drawing';
 import { formatCutAngle, piecesInWords } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
@@ -58,7 +58,9 @@ export function MiterMode() {
       }
       notes={<Note testID="note" text={pieces} />}
       announcement={announcement}
-      draw={(state) => drawMiter(miterOf(state), choices.stations, state.settings)}
+      draw={(state) =>
+        faintUnless(miterOf(state), drawMiter(miterOf(state), choices.stations, state.settings))
+      }
       rows={[
         { key: 'pipe', node: <MarksRow part="Pipe to miter" worked={MITER.worked} /> },
         ...(choices.welds > 1 ? [{ key: 'radius', fields: [MITER.radius] }] : []),

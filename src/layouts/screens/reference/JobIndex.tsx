@@ -17,6 +17,7 @@ const JOBS: Record<JobIcon, string> = {
   single: 'Simple offset',
   grade: 'Grade and hangers',
   length: 'Cut between fittings',
+  spool: 'Spool and iso',
   elbow: 'Cut-down elbow',
   miter: 'Miter',
   branch: 'Branch or saddle',

@@ -1,4 +1,14 @@
-import { along, angleBetween, dot, lengthOf, reversed, unit, type Vector } from '../../calc';
+import {
+  along,
+  angleBetween,
+  dot,
+  HAIR,
+  lengthOf,
+  ORIGIN,
+  reversed,
+  unit,
+  type Vector,
+} from '../../calc';
 import type { Joint } from '../../catalog';
 import { drawPart, elbowLook, reachOf, type PartLook } from './parts';
 import { tube, type Solid } from './solids';
@@ -7,11 +17,15 @@ import { tube, type Solid } from './solids';
 export interface FitUp {
   joint: Joint;
   parts?: (PartLook | undefined)[];
+  /** The fittings leave no pipe to cut. */
+  tooTight?: boolean;
 }
 
-/** The part of `toward` that is square to `axis`. */
-export const squareTo = (axis: Vector, toward: Vector) =>
-  unit(along(toward, axis, -dot(toward, axis)));
+/** The direction of the part of `toward` that is square to `axis`, or none where they are in line. */
+export function squareTo(axis: Vector, toward: Vector) {
+  const across = along(toward, axis, -dot(toward, axis));
+  return lengthOf(across) > HAIR ? unit(across) : ORIGIN;
+}
 
 /** The radius at which two fittings leave some pipe showing between their centers. */
 export const radiusFor = (
@@ -31,7 +45,11 @@ export const radiusFor = (
   );
 
 /** Pipe through some points, with a fitting at each corner. What lies between two fittings is to be cut. */
-export function pipeLine(points: Vector[], radius: number, { joint, parts = [] }: FitUp): Solid[] {
+export function pipeLine(
+  points: Vector[],
+  radius: number,
+  { joint, parts = [], tooTight }: FitUp,
+): Solid[] {
   const legs = points.slice(1).map((to, i) => {
     const from = points[i] ?? to;
     const span = along(to, from, -1);
@@ -53,7 +71,7 @@ export function pipeLine(points: Vector[], radius: number, { joint, parts = [] }
       axis,
       length - start - end,
       radius,
-      start && end ? 'cut' : 'steel',
+      start && end ? (tooTight ? 'faulty' : 'cut') : 'steel',
     );
   });
   return [...tubes, ...corners.flatMap(({ solids }) => solids)];

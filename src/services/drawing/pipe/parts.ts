@@ -63,7 +63,7 @@ const lengthOf = (part: PartLook) =>
   reachOf(part) * (['tee', 'coupling', 'union'].includes(part.shape) ? 2 : 1);
 
 /** How much wider a port is drawn than the near one. */
-export const widening = (near: PortLook, port?: PortLook) =>
+export const widening = (near: Pick<PortLook, 'size'>, port?: Pick<PortLook, 'size'>) =>
   near.size && port?.size
     ? Math.min(1.4, Math.max(0.66, (steelPipe(port.size).od / steelPipe(near.size).od) ** 1.2))
     : 1;

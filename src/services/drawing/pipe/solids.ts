@@ -8,6 +8,7 @@ const MATERIALS = {
   steel: ['steel', 'steelShade', 'steelLight'],
   cut: ['cut', 'cutShade', 'cutLight'],
   pale: ['cutPale', 'paleShade', 'cutLight'],
+  faulty: ['error'],
   weld: ['weld'],
   gasket: ['gasket'],
 } satisfies Record<string, Tone[]>;

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useKeypad } from '../../contexts/KeypadContext';
+import { useMetrics } from '../../contexts/MetricsContext';
+import { useAppStates, useAppStore } from '../../contexts/StoreContext';
+import { useSpool } from '../../hooks/useSpool';
+import { drawSpool } from '../../services/drawing';
+import {
+  historyOf,
+  legsOf,
+  spoolOf,
+  stepThroughHistory,
+  type AppState,
+} from '../../services/store';
+import { Button } from '../controls/Button';
+import { LiveDiagram } from '../diagrams/LiveDiagram';
+
+/** Above the keypad, only this many legs up to the open one and the next are drawn, so that they stay legible. */
+const IN_VIEW = 4;
+
+/** The spool's drawing, with Undo, Redo and the turn in its corners. */
+export function Iso({ open }: { open?: number }) {
+  const spool = useSpool();
+  const { safeHeight } = useMetrics();
+  const draw = (state: AppState) => {
+    const legs = legsOf(state);
+    const from = Math.max(
+      0,
+      Math.min(legs.findIndex(({ route }) => route.leg.id === open) + 2, legs.length) - IN_VIEW,
+    );
+    return drawSpool(
+      open ? legs.slice(from, from + IN_VIEW) : legs,
+      spoolOf(state).corner,
+      state.settings,
+      open,
+    );
+  };
+  return (
+    <View style={[styles.room, !open && { minHeight: safeHeight * 0.27 }]}>
+      <LiveDiagram draw={draw} onPick={spool.type}>
+        {open && <Corners />}
+      </LiveDiagram>
+      {!open && <Corners />}
+    </View>
+  );
+}
+
+function Corners() {
+  const store = useAppStore();
+  const keypad = useKeypad();
+  const spool = useSpool();
+  const [canUndo, canRedo] = useAppStates((state) => [
+    historyOf(state).past.length > 0,
+    historyOf(state).future.length > 0,
+  ]);
+  const step = (way: 'past' | 'future') => {
+    keypad.close();
+    stepThroughHistory(store, way);
+  };
+  return (
+    <>
+      <Button
+        testID="spool-undo"
+        kind="quiet"
+        icon="undo"
+        label="Undo"
+        disabled={!canUndo}
+        onPress={() => step('past')}
+        style={styles.undo}
+      />
+      <Button
+        testID="spool-redo"
+        kind="quiet"
+        icon="redo"
+        label="Redo"
+        disabled={!canRedo}
+        onPress={() => step('future')}
+        style={styles.redo}
+      />
+      <Button
+        testID="spool-turn"
+        kind="quiet"
+        icon="turn"
+        label="Look from the next corner"
+        onPress={() => spool.change((now) => ({ ...now, corner: (now.corner + 1) % 4 }), true)}
+        style={styles.turn}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1 },
+  undo: { position: 'absolute', top: 0, left: 0 },
+  redo: { position: 'absolute', top: 0, right: 0 },
+  turn: { position: 'absolute', bottom: 0, right: 0 },
+});

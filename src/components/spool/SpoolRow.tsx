@@ -1,0 +1,86 @@
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppStates, useAppStore } from '../../contexts/StoreContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useOpen } from '../../hooks/useOpen';
+import { useSpool } from '../../hooks/useSpool';
+import { answerOf, reasonOf } from '../../services/calc';
+import { legsOf, listSpool, spoolOf } from '../../services/store';
+import { Message } from '../content/Message';
+import { Button } from '../controls/Button';
+import { Row } from '../controls/Row';
+import { AddToListButton } from '../cutlist/AddToListButton';
+import { PipeName } from '../pipe/PipeName';
+import { PipePage } from '../pipe/PipePage';
+import { DoneButton } from '../sheets/DoneButton';
+import { Sheet } from '../sheets/Sheet';
+import { SheetPage } from '../sheets/SheetPage';
+
+const SPOILED = 'Already cut, and changed';
+
+/** The spool's pipe, its materials, any `children`, and + List. */
+export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMaterials(): void }>) {
+  const store = useAppStore();
+  const spool = useSpool();
+  const showToast = useShowToast();
+  const picking = useOpen();
+  const [spoiled, setSpoiled] = useState<string[]>([]);
+  const { pipe, hasCut } = useAppStates((state) => ({
+    pipe: spoolOf(state).pipe,
+    hasCut: legsOf(state).some(({ cut }) => cut.status === 'ok'),
+  }));
+  const list = () => {
+    const result = listSpool(store);
+    showToast({ text: reasonOf(result) ?? answerOf(result)?.text ?? '' });
+    setSpoiled(answerOf(result)?.spoiled ?? []);
+  };
+
+  return (
+    <Row wrap>
+      <PipeName
+        testID="pipe"
+        pipe={pipe}
+        icon={undefined}
+        onPress={picking.open}
+        style={styles.pipe}
+      />
+      <Button
+        testID="open-materials"
+        variant="tag"
+        label="Materials"
+        disabled={!hasCut}
+        onPress={onMaterials}
+        style={styles.narrow}
+      />
+      {children}
+      <AddToListButton disabled={!hasCut} onPress={list} />
+      {picking.isOpen && (
+        <Sheet steady label="Pipe" onClose={picking.close}>
+          <PipePage
+            value={pipe}
+            summary="This spool keeps its own pipe and gaps."
+            onChange={(patch) =>
+              spool.change((now) => ({ ...now, pipe: { ...now.pipe, ...patch } }))
+            }
+            onDone={picking.close}
+          />
+        </Sheet>
+      )}
+      {spoiled.length > 0 && (
+        <Sheet label={SPOILED} onClose={() => setSpoiled([])}>
+          <SheetPage title={SPOILED} buttons={<DoneButton onPress={() => setSpoiled([])} />}>
+            {spoiled.map((reason) => (
+              <Message key={reason} reason={reason} />
+            ))}
+          </SheetPage>
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pipe: { flexBasis: 110, paddingHorizontal: 8 },
+  narrow: { paddingHorizontal: 6 },
+});

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Toast } from '../../../components/content/Toast';
+import { TroubleNotice } from '../../../components/content/TroubleNotice';
+import { ShelfSheet } from '../../../components/sheets/ShelfSheet';
+import { Directions, OffsetButton } from '../../../components/spool/Directions';
+import { Iso } from '../../../components/spool/Iso';
+import { LegEndSheet } from '../../../components/spool/LegEndSheet';
+import { LegList } from '../../../components/spool/LegList';
+import { LegSheet } from '../../../components/spool/LegSheet';
+import { LegTools, type LegPage } from '../../../components/spool/LegTools';
+import { OpenLeg } from '../../../components/spool/OpenLeg';
+import { PrintSpoolButton } from '../../../components/spool/PrintSpoolButton';
+import { SpoolRow } from '../../../components/spool/SpoolRow';
+import { useMetrics } from '../../../contexts/MetricsContext';
+import { useAppState } from '../../../contexts/StoreContext';
+import { useOpen } from '../../../hooks/useOpen';
+import { useSpoolEntry } from '../../../hooks/useSpoolEntry';
+import { useWanted } from '../../../hooks/useWanted';
+import { workedLeg } from '../../../services/calculators';
+import { locks, openSpoolName, SPOOLS, spoolTitle } from '../../../services/store';
+import { Panes } from '../../calculator/Panes';
+import { TabHeader } from '../../Header';
+import { useOpenPage } from '../../navigation/routes';
+import { Screen } from '../../Screen';
+import { CutModes } from './CutModes';
+
+interface Editing {
+  id: number;
+  page: LegPage;
+}
+
+function LegPages({ id, page, onClose }: Editing & { onClose(): void }) {
+  const worked = useAppState((state) => workedLeg(state, id));
+  if (!worked) return null;
+  return page === 'more' ? (
+    <LegSheet worked={worked} onClose={onClose} />
+  ) : (
+    <LegEndSheet worked={worked} end={page} onClose={onClose} />
+  );
+}
+
+/** The iso, pinned above the legs, or above the one leg that is being typed. */
+export function SpoolMode() {
+  const { gap, twoPanes, controlsWidth } = useMetrics();
+  const openPage = useOpenPage();
+  const name = useAppState(openSpoolName);
+  const title = useAppState(spoolTitle);
+  const locked = locks(useWanted(name));
+  const entry = useSpoolEntry();
+  const shelf = useOpen();
+  const [editing, setEditing] = useState<Editing | null>(null);
+  const { open } = entry;
+
+  return (
+    <Screen inTabs>
+      <TabHeader
+        title={title}
+        hidden={Boolean(open)}
+        menu={{ testID: 'open-spools', hint: 'Opens your spools', onPress: shelf.open }}
+      >
+        <PrintSpoolButton />
+      </TabHeader>
+      <Panes>
+        <View style={styles.results}>
+          {!locked && <Iso open={open?.leg} />}
+          <TroubleNotice record={name} />
+          {!locked && !open && <LegList last={entry.last} />}
+          <Toast />
+        </View>
+        <View style={[twoPanes ? styles.beside : styles.below, { gap, width: controlsWidth }]}>
+          {open ? (
+            <>
+              <OpenLeg field={open} />
+              <LegTools
+                id={open.leg}
+                entry={entry}
+                onOpen={(page) => setEditing({ id: open.leg, page })}
+              />
+            </>
+          ) : (
+            <SpoolRow onMaterials={() => openPage('materials')}>
+              <OffsetButton entry={entry} />
+            </SpoolRow>
+          )}
+          <Directions entry={entry} />
+          {!open && <CutModes />}
+        </View>
+      </Panes>
+      {editing && <LegPages {...editing} onClose={() => setEditing(null)} />}
+      {shelf.isOpen && <ShelfSheet shelf={SPOOLS} title="Your spools" onClose={shelf.close} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  below: { alignSelf: 'center' },
+  beside: { alignSelf: 'flex-end' },
+});

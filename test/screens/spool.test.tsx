@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { taps } from '../support/jobs';
+import { get, launch, tap } from '../support/launch';
+import { pipe, spool, tab } from '../support/records';
+
+const ON_SPOOL = {
+  ...pipe('butt-weld', '2', { rootGap: 1 / 8 }),
+  ...tab('cut', {}, { cutMode: 'spool' }),
+  settings: { lastTab: 'cut' },
+};
+const go = (script) => tap(...taps(script));
+const cuts = () =>
+  screen
+    .queryAllByTestId(/^spool-cut-/)
+    .map(({ children }) => children.join(''))
+    .join(' ');
+
+test('legs are edited, turned, inserted and deleted, and each change is undone and redone', async () => {
+  await launch(ON_SPOOL);
+  await go(
+    'leg-south leg-north [36] leg-up [24] leg-east [30] key-done spool-leg-2 [20] leg-down key-done',
+  );
+  expect(get('spool-leg-2')).toHaveTextContent(/20″ down/);
+  await go('spool-leg-3 leg-more insert-before [12] key-done');
+  expect(cuts()).toBe('32-7/8″ 13-3/4″ 5-3/4″ 26-7/8″');
+  await go('spool-leg-1 leg-more delete');
+  expect(cuts()).toBe('16-7/8″ 5-3/4″ 26-7/8″');
+  await go('spool-undo spool-undo spool-undo spool-undo');
+  expect(cuts()).toBe('32-7/8″ 17-3/4″ 26-7/8″');
+  await go('spool-undo spool-redo spool-redo');
+  expect(cuts()).toBe('32-7/8″ 13-3/4″ 26-7/8″');
+});
+
+test('+ List again updates the pieces, and points out one that was cut and has changed', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go(
+    'leg-north [36] leg-up [24] leg-more field-allowance [2] key-done sheet-done add-to-list add-to-list',
+  );
+  await go('open-list piece-1 back spool-leg-1 [40] key-done add-to-list');
+  expect(get('message')).toHaveTextContent(/leg 1 was cut to 32-7\/8″. It is now 36-7\/8″/);
+  expect(storage.json('cutlist').pieces).toMatchObject([
+    { name: 'Spool 1, leg 1', length: 36.875, cut: 0 },
+    { name: 'Spool 1, leg 2', length: 22.875 },
+  ]);
+});
+
+test('a spool keeps its own pipe, is saved mid-entry, and comes back after it is deleted', async () => {
+  const device = await launch({ ...ON_SPOOL, ...spool(2), ...pipe('copper', '1') });
+  await screen.findByTestId('spool-leg-1');
+  await go('open-spools duplicate leg-east [18]');
+  device.goToBackground();
+  await go('key-more');
+  expect(device.storage.json('spool:2').legs[2].steps).toEqual([['east', 18, 0]]);
+  await go('key-done open-spools edit-spool-2 delete');
+  expect(cuts()).toBe('26-7/8″ 32-7/8″');
+  await go('undo spools-back');
+  expect(cuts()).toBe('26-7/8″ 29-3/4″ 14-7/8″');
+});
+
+test('a reducer picked at a leg’s start changes the size from there on, and a tee starts a branch', async () => {
+  await launch(ON_SPOOL);
+  await go(
+    'leg-north [30] leg-end group-tee sheet-done leg-north [30] leg-start group-reducer other-size-1 sheet-done',
+  );
+  await go('spool-leg-1 leg-more branch-1 leg-up [20] key-done');
+  expect(get('spool-leg-2')).toHaveTextContent(/1″ · 2″ Tee, run \+ 2×1 reducer to Open end/);
+  expect(cuts()).toBe('27-3/8″ 24-1/4″ 17-3/8″');
+});
+
+test('a damaged spool is not written over, and a full one refuses a leg', async () => {
+  const { storage } = await launch({ ...ON_SPOOL, spool: '{"legs":[', 'spool:2': spool(60).spool });
+  await screen.findByTestId('trouble-spool');
+  await go('leg-north');
+  expect(storage.texts.get('spool')).toBe('{"legs":[');
+  await go('open-spools spool-2 leg-north');
+  expect(get('toast')).toHaveTextContent(/A spool holds 60 legs/);
+});
