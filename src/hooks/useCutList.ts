@@ -1,6 +1,6 @@
 import { useAppStore } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { countOf, formatLength, ok, reasonOf } from '../services/calc';
+import { andThen, countOf, formatLength, ok, reasonOf } from '../services/calc';
 import { isolated, type Pipe } from '../services/catalog';
 import {
   addPieces,
@@ -34,10 +34,12 @@ export function useCutList() {
   const first = () => firstStock(store.shown().settings);
   const edit = (change: (list: CutList) => CutList, name = openListName(store.shown())) =>
     changeList(store, name, (list) => ok(change(list)));
-  const save = (draft: PieceDraft) => {
+  const save = (...drafts: PieceDraft[]) => {
     // An Undo still on offer would be for the piece as it was.
     showToast(null);
-    return changeList(store, openListName(store.shown()), (list) => savePiece(list, draft));
+    return changeList(store, openListName(store.shown()), (list) =>
+      drafts.reduce((saved, draft) => andThen(saved, (now) => savePiece(now, draft)), ok(list)),
+    );
   };
 
   /** Makes a change, and gives the way to undo it: wholly if no piece has changed since, or else by `reverse`. */
@@ -68,14 +70,17 @@ export function useCutList() {
     save,
     clearCut: () => edit(clearCut),
 
-    /** Saves a new piece, and says what went where. */
-    add(draft: PieceDraft) {
+    /** Saves new pieces, and says what went where. */
+    add(...drafts: PieceDraft[]) {
       const state = store.shown();
-      const result = save(draft);
+      const result = save(...drafts);
       const to = listTitle(state) && ` to ${isolated(listTitle(state))}`;
-      const what = `${formatLength(draft.length ?? 0, state.settings)} · ${pipeTitle(draft.pipe, state.settings)}`;
-      if (result.status === 'ok')
-        showToast({ text: `Added #${listOf(state).nextNumber}${to}: ${what}` });
+      const [draft, another] = drafts;
+      const what =
+        draft && !another
+          ? `#${listOf(state).nextNumber}${to}: ${formatLength(draft.length ?? 0, state.settings)} · ${pipeTitle(draft.pipe, state.settings)}`
+          : countOf(countPieces(drafts), 'piece') + to;
+      if (result.status === 'ok') showToast({ text: `Added ${what}` });
       return result;
     },
 

@@ -16,7 +16,8 @@ export function useKeyPress() {
   const tap = useHaptics();
 
   const enterHalfDiameter = () => {
-    const od = outsideDiameter(pipeOf(store.state.getState()));
+    const state = store.shown();
+    const od = outsideDiameter((state.entry?.field.pipe ?? pipeOf)(state));
     if (od.status === 'ok') keypad.enter('½ OD', { value: od.value / 2, feet: false });
     else showToast({ text: reasonOf(od) ?? 'Choose your pipe first, for its ½ OD' });
   };

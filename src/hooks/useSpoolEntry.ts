@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useKeypad } from '../contexts/KeypadContext';
 import { useAppState, useAppStore } from '../contexts/StoreContext';
-import { goWay, openStep, type Offsetting } from '../services/calculators';
+import { cursorOf, goWay, openStep, type Offsetting } from '../services/calculators';
 import type { Way } from '../services/spool';
 import { problemOf, spoolOf } from '../services/store';
 import { useSpool } from './useSpool';
@@ -27,9 +27,10 @@ export function useSpoolEntry() {
     go(way: Way) {
       // Like Next, a direction waits for an invalid entry to be mended.
       if (problemOf(store.shown())) return;
+      const cursor = cursorOf(store.shown());
       keypad.commit();
       const now = spoolOf(store.shown());
-      const next = goWay(now, way, open, offsetting, last);
+      const next = goWay(now, way, cursor, offsetting, last);
       const isBlank = now.legs.find(({ id }) => id === next.leg)?.steps[next.step]?.inches === null;
       if (!spool.change(() => next.spool, isBlank)) return;
       spool.type(next.leg, next.step);

@@ -92,7 +92,7 @@ test('at 360×640 every calculator has its whole diagram in view', async ({ app 
     ...pipe('butt-weld', '2'),
     ...tab('rolling', { set: 12, roll: 16, run: 30 }),
   });
-  for (const id of 'angle-custom angle-from-run tab-simple tab-grade mode-grade tab-cut mode-elbow angle-custom mode-miter welds-3 mode-branch'.split(
+  for (const id of 'angle-custom angle-from-run tab-simple mode-rack mode-jump tab-grade mode-grade tab-cut mode-spool mode-elbow angle-custom mode-miter welds-3 mode-branch'.split(
     ' ',
   )) {
     await app.tap(id);

@@ -19,14 +19,14 @@ const cuts = () =>
 test('legs are edited, turned, inserted and deleted, and each change is undone and redone', async () => {
   await launch(ON_SPOOL);
   await go(
-    'leg-south leg-north [36] leg-up [24] leg-east [30] key-done spool-leg-2 [20] leg-down key-done',
+    'leg-south leg-north [36] leg-up [24] leg-east [30] key-done spool-leg-2 leg-down [20] key-done',
   );
   expect(get('spool-leg-2')).toHaveTextContent(/20″ down/);
   await go('spool-leg-3 leg-more insert-before [12] key-done');
   expect(cuts()).toBe('32-7/8″ 13-3/4″ 5-3/4″ 26-7/8″');
   await go('spool-leg-1 leg-more delete');
   expect(cuts()).toBe('16-7/8″ 5-3/4″ 26-7/8″');
-  await go('spool-undo spool-undo spool-undo spool-undo');
+  await go('spool-undo spool-undo spool-undo');
   expect(cuts()).toBe('32-7/8″ 17-3/4″ 26-7/8″');
   await go('spool-undo spool-redo spool-redo');
   expect(cuts()).toBe('32-7/8″ 13-3/4″ 26-7/8″');
@@ -56,6 +56,8 @@ test('a spool keeps its own pipe, is saved mid-entry, and comes back after it is
   expect(cuts()).toBe('26-7/8″ 32-7/8″');
   await go('undo spools-back');
   expect(cuts()).toBe('26-7/8″ 29-3/4″ 14-7/8″');
+  await go('spool-leg-3 key-add key-more key-half-od');
+  expect(get('field-leg')).toHaveTextContent(/19-3\/16″/);
 });
 
 test('a reducer picked at a leg’s start changes the size from there on, and a tee starts a branch', async () => {

@@ -132,8 +132,61 @@ export const JOBS = [
   },
   {
     name: 'Parallel lines',
-    taps: taps('tab-simple field-offset [12] key-next [8]'),
-    shows: { 'result-advance-main': '3-5/16″', note: 'the third 6-5/8″' },
+    taps: taps('tab-simple mode-rack field-offset [12] key-next [8]'),
+    shows: { 'line-2': 'Stagger 3-5/16″', 'line-3': 'Stagger 6-5/8″' },
+  },
+  {
+    name: 'Rack of three sizes',
+    taps: taps(
+      'tab-simple mode-rack pipe size-2 gap-1/8 sheet-done line-2 size-4 pick-line-3 size-6 sheet-done field-offset [18] key-next [10]',
+    ),
+    shows: {
+      'line-cut-1': '22-7/16″',
+      'line-cut-2': '20-3/16″',
+      'line-cut-3': '17-11/16″',
+      'line-2': '4-1/8″',
+      'line-3': '8-5/16″',
+    },
+  },
+  {
+    name: 'Jump-over, listed',
+    taps: taps(
+      'tab-simple mode-jump pipe family-copper size-3/4 sheet-done field-height [6] key-next [8] key-next [1] add-to-list',
+    ),
+    shows: {
+      'result-trueOffset-main': '7-7/16″',
+      'result-cut-main': '9-13/16″',
+      'result-top-main': '8-1/2″',
+      'result-start-main': '8-1/16″',
+      toast: 'Added 3 pieces',
+    },
+  },
+  {
+    name: 'Out of a tight spot in DWV',
+    taps: taps('tab-simple pipe family-pvc-dwv size-3 sheet-done field-offset [3] use-steepest'),
+    shows: { 'result-cut-main': '6-3/16″' },
+  },
+  {
+    name: 'Two elbows back to back',
+    taps: taps('tab-simple pipe size-5 sheet-done field-offset [4] back-to-back'),
+    shows: { diagram: '42.8°', 'result-centerArc-main': '5-5/8″' },
+  },
+  {
+    name: 'Offset from a wye',
+    taps: taps(
+      'tab-simple pipe family-pvc-dwv size-3 sheet-done field-offset [24] key-done show-equation end-A turn-by-4-3-wye-branch sheet-done',
+    ),
+    shows: { 'result-cut-main': '26-3/16″', pipe: '4×3 wye, branch (typical) and 1/8 bend' },
+  },
+  {
+    name: 'Length of a 3″ on 4″ lateral',
+    taps: taps(LATERAL.replace('open-marks', 'field-length [24]')),
+    shows: { 'result-takeout-main': '4-11/16″', 'result-cut-main': '22-3/8″' },
+  },
+  {
+    name: 'Its hole',
+    taps: taps(`${LATERAL} marks-hole`),
+    shows: { 'station-4': '1-11/16″2-3/4″', 'station-8': '0″4-5/16″' },
   },
   {
     name: 'Drop from grade',

@@ -6,6 +6,7 @@ const LONG_NAME = 'Chilled water return to the west mechanical room mezzanine W'
 const CROWDED = {
   ...tab('rolling', { set: 5727.8125, roll: 5729.9375, run: 9999.6875 }, { feet: ['set', 'roll'] }),
   ...tab('simple', { offset: 4383.9375, spread: 1234.8125 }, { angleDeg: 22.5 }),
+  ...tab('jump', { height: 1383.9375, width: 1234.8125, clearance: 11.0625 }),
   ...tab('grade', {
     run: 11459.8125,
     grade: 11.9375,
@@ -14,7 +15,11 @@ const CROWDED = {
     startHeight: 11999.9375,
   }),
   ...tab('miter', {}, { welds: 6, angleDeg: 90, stations: 32 }),
-  ...tab('branch', { wall: 0.594 }, { branchSize: '22', schedule: 'measured', angleDeg: 33.3 }),
+  ...tab(
+    'branch',
+    { wall: 0.594, length: 1383.9375 },
+    { branchSize: '22', schedule: 'measured', angleDeg: 33.3 },
+  ),
   ...pipe('butt-weld', '24', { rootGap: 3 / 32 }),
   ...fittings(9, () => ({ name: LONG_NAME })),
   ...cutList(4, (i) => ({
@@ -52,6 +57,8 @@ export const TOURS = {
       'new piece': 'type-piece',
       'piece keypad': 'field-length',
       simple: 'key-done cancel back tab-simple',
+      rack: 'mode-rack',
+      jump: 'mode-jump',
       grade: 'tab-grade',
       cut: 'tab-cut',
       calc: 'calc-A fitting-LR90 size-3/4',
@@ -74,7 +81,12 @@ export const TOURS = {
       'from run': 'key-done sheet-done angle-custom angle-from-run',
       'run keypad': 'field-run',
       rack: 'key-done tab-simple',
-      unlisted: 'pipe family-threaded-3000 size-1-1/4 sheet-done',
+      lines: 'line-2',
+      jump: 'sheet-done mode-jump',
+      'jump keypad': 'field-clearance',
+      tight: 'key-done mode-single field-offset key-3',
+      'unlike ends': 'key-done angle-90 show-equation end-A',
+      unlisted: 'sheet-done angle-22.5 pipe family-threaded-3000 size-1-1/4 sheet-done',
       'my fittings': 'measure-takeout',
       'fitting form': 'edit-fitting-1',
     },
@@ -104,7 +116,9 @@ export const TOURS = {
       branch: 'back mode-branch',
       'branch sheet': 'branch',
       'branch marks': 'sheet-done open-marks',
+      hole: 'marks-hole',
       print: 'print',
+      tube: 'cancel back tube',
     },
   ],
   spool: [

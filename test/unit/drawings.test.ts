@@ -5,6 +5,7 @@ import {
   cutElbow,
   cutLength,
   findDrop,
+  jumpOver,
   miter,
   offsetAtAngle,
   STATION_COUNTS,
@@ -13,7 +14,7 @@ import {
 import { fitEnd, FITTING_CODES, STEEL_PIPES } from '../../src/services/catalog';
 import * as drawing from '../../src/services/drawing';
 import { NO_PIPE } from '../../src/services/records';
-import { branchWrap } from '../../src/services/solvers';
+import { branchWrap, holeWrap } from '../../src/services/solvers';
 import { SIZE } from '../../src/services/theme';
 import { angle, between, display, INCHES, tapeLength } from '../support/arbitraries';
 import { labelFaults } from '../support/labelFaults';
@@ -34,12 +35,13 @@ const fitting = fc.option(
     .map((words) => fitEnd(stackOf(words), { pipe: { ...NO_PIPE, size: '4' }, saved: [] }).parts),
   { nil: undefined },
 );
-const branch = from(steel, steel, between(30, 90), (a, b, angleDeg) => {
+const branch = from(steel, steel, between(15, 90), (a, b, angleDeg) => {
   const [small, large] = a.od < b.od ? [a, b] : [b, a];
   return {
-    headerSize: large.size,
+    header: large,
+    toWrapLine: {},
     headerOd: large.od,
-    branchSize: small.size,
+    pipe: small,
     branchOd: small.od,
     branchDiameter: small.od,
     angleDeg,
@@ -60,10 +62,30 @@ const DRAWINGS = {
   rack: from(
     offset,
     tapeLength.map((spread) => [2, 4, 6].map((od, i) => ({ od, across: i * spread }))),
-    fitUp,
+    fitUp.map(({ joint }) => joint),
+    turn,
     display,
     drawing.drawRack,
   ),
+  jump: from(
+    fc.record({
+      height: tapeLength,
+      width: tapeLength,
+      clearance: between(0, 9),
+      round: fc.boolean(),
+    }),
+    steel,
+    angle,
+    fitUp,
+    display,
+    (obstacle, { od }, angleDeg, ...rest) =>
+      drawing.drawJump(
+        jumpOver(obstacle, od, angleDeg, { takeout: od, gap: 0 }).value,
+        obstacle.round,
+        ...rest,
+      ),
+  ),
+  hole: from(branch, display, (job, shown) => drawing.drawHoleGuide(holeWrap(job, shown), 16)),
   grade: from(
     orZero,
     between(0, 12),

@@ -13,6 +13,7 @@ const samples = readdirSync(FOLDER).map((file) => [
 
 /** What reading makes of the fields that it changes, by key and version. */
 const MIGRATED = {
+  'tab:simple 1': { simpleMode: 'rack', inputs: { offset: 10.1875 } },
   'spool:3 1': {
     parts: undefined,
     legs: [
@@ -58,6 +59,16 @@ test.each(samples)('everything in %s opens whole', async (_file, records) => {
     );
     expect(store.state.getState()[key.replace('tab:', '')]).toMatchObject(unstamped);
   }
+});
+
+test('a spread stored in Simple opens in Rack', async () => {
+  const store = createAppStore(fakeStorage(new Map(samples).get('storage-v1.json')));
+  await store.load();
+  expect(store.state.getState().rack).toMatchObject({
+    inputs: { offset: 10.1875, spread: 8 },
+    angleDeg: 33.5,
+    angleMode: 'custom',
+  });
 });
 
 test('every kind of record has a sample', () => {

@@ -38,7 +38,7 @@ describe('a tab record', () => {
     ['too long', good.replace('12', '12001')],
     ['infinite', good.replace('12', '1e999')],
     ['at no angle', good.replace('45', '0')],
-    ['from a newer release', good.replace(':1,', ':2,')],
+    ['from a newer release', good.replace(':1,', ':99,')],
   ])('that is %s empties that tab alone', async (_kind, text) => {
     const { now } = await open({ 'tab:rolling': text, ...tab('simple', { offset: 10 }) });
     expect([now().rolling, now().simple.inputs.offset]).toEqual([null, 10]);

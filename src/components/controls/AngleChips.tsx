@@ -22,7 +22,6 @@ interface Props {
   label: string;
   choice: AngleChoice;
   onChange(choice: AngleChoice): void;
-  angles?: number[];
   idPrefix?: string;
   /** Offers "From run" under Custom, with this as the run. */
   runField?: Field;
@@ -38,7 +37,6 @@ export function AngleChips({
   label,
   choice,
   onChange,
-  angles = FITTING_ANGLES,
   idPrefix = '',
   runField,
   besideRun,
@@ -47,14 +45,14 @@ export function AngleChips({
 }: Props) {
   const [justChosen, setJustChosen] = useState(false);
   const { angleDeg, angleMode, angleText: text } = choice;
-  const custom = isCustom(choice, angles);
+  const custom = isCustom(choice);
   const fromRun = angleMode === 'run' && runField;
   // The chips share the run's row, and would take height from the results.
   const typingRun = useAppState(({ entry }) => entry !== null && entry.field.id === runField?.id);
   const problem = fromRun ? undefined : (reasonOf(chosenAngle(choice)) ?? error);
 
   const chips: Choice<number | 'custom'>[] = [
-    ...angles.map((angle) => ({
+    ...FITTING_ANGLES.map((angle) => ({
       value: angle,
       text: formatAngle(angle),
       testID: `${idPrefix}angle-${angle}`,
@@ -63,7 +61,7 @@ export function AngleChips({
   ];
   const choose = (chip: number | 'custom') => {
     setJustChosen(chip === 'custom');
-    onChange(chipAngle(choice, chip, angles));
+    onChange(chipAngle(choice, chip));
   };
   const runSwitch = runField && (
     <Button

@@ -9,8 +9,8 @@ import { KeypadField } from './KeypadField';
 
 const BUTTON_WIDTH = 76;
 
-/** The share of a row that an open field takes from the one beside it. */
-const OPEN_SHARE = 0.6;
+/** How many times as wide an open field is as one beside it. */
+const OPEN_SHARE = 1.5;
 
 interface Props {
   fields: Field[];
@@ -18,25 +18,27 @@ interface Props {
   oneLine?: boolean;
   /** Shows every term of a sum, on as many lines as that takes. */
   whole?: boolean;
+  /** The width of what is beside the fields, where that is not a button or two. */
+  beside?: number;
 }
 
 const openAmong = (fields: Field[], { entry }: AppState) =>
   fields.findIndex(({ id }) => id === entry?.field.id);
 
-/** One or two keypad fields, then any `children`. A sum takes the whole width. */
-export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren<Props>) {
+/** Keypad fields side by side, then any `children`. A sum takes the whole width. */
+export function FieldRow({ fields, oneLine, whole, beside, children }: PropsWithChildren<Props>) {
   const { controlsWidth, gap, textScale } = useMetrics();
   const { open, sum } = useAppStates((state) => {
     const index = openAmong(fields, state);
     return { open: index, sum: index >= 0 && isSumming(state) };
   });
   const shared =
-    controlsWidth - Children.count(children) * BUTTON_WIDTH - gap * (fields.length - 1);
-  const crowded = Children.count(children) > 1 && textScale > 1.2;
+    controlsWidth - (beside ?? Children.count(children) * BUTTON_WIDTH) - gap * (fields.length - 1);
+  const crowded = fields.length + Children.count(children) > 2 && textScale > 1.2;
   const widthOf = (i: number) => {
     if (sum || crowded) return controlsWidth;
     if (open < 0 || fields.length === 1) return shared / fields.length;
-    return shared * (i === open ? OPEN_SHARE : 1 - OPEN_SHARE);
+    return (shared * (i === open ? OPEN_SHARE : 1)) / (OPEN_SHARE + fields.length - 1);
   };
   return (
     <>
@@ -52,7 +54,7 @@ export function FieldRow({ fields, oneLine, whole, children }: PropsWithChildren
             hidden={sum && open !== i && Boolean(oneLine)}
           />
         ))}
-        {!sum && !(crowded && open >= 0) && children}
+        {!sum && children}
       </Row>
     </>
   );

@@ -59,7 +59,7 @@ export function Terms({ view, room, whole, squeezed, inviting }: Props) {
       />
       {echoes && (
         <LiveText
-          variant={inviting ? 'heading' : 'small'}
+          variant={inviting ? (room > 110 ? 'heading' : 'tag') : 'small'}
           tone={inviting ? 'background' : 'muted'}
           maxScale={CONTROL_SCALE}
           fit={room}

@@ -1,24 +1,26 @@
+import type { PropsWithChildren } from 'react';
+
 import { useAppStates } from '../../contexts/StoreContext';
-import type { OffsetCalculator } from '../../services/calculators';
-import { fitUpName } from '../../services/catalog';
+import { fitUpName, type End } from '../../services/catalog';
+import { pipeOf, type Select } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { PipeButton } from '../pipe/PipeButton';
-import { MathButton } from '../results/MathButton';
 
 interface Props {
-  offset: OffsetCalculator;
+  worked: Select<{ angleDeg: number | null; ends: (End | null)[] }>;
   onMarkElbow(angleDeg: number): void;
 }
 
-/** Names an offset's pipe, fitting and gap, and leads to the math and to the marks for a cut elbow. */
-export function PipeRow({ offset, onMarkElbow }: Props) {
+/** Names an offset's pipe, fittings and gap, and leads to the marks for a cut elbow. */
+export function PipeRow({ worked, onMarkElbow, children }: PropsWithChildren<Props>) {
   const { angleDeg, fitUp, isCutElbow } = useAppStates((state) => {
-    const { pipe, end, ...worked } = offset.worked(state);
+    const [pipe, { ends, ...rest }] = [pipeOf(state), worked(state)];
     return {
-      angleDeg: worked.angleDeg,
-      fitUp: pipe && fitUpName(pipe, end, state.settings),
-      isCutElbow: end?.parts[0]?.part.kind === 'cut-elbow',
+      angleDeg: rest.angleDeg,
+      fitUp:
+        pipe && [...new Set(ends.map((end) => fitUpName(pipe, end, state.settings)))].join(' and '),
+      isCutElbow: ends.some((end) => end?.parts[0]?.part.kind === 'cut-elbow'),
     };
   });
   return (
@@ -32,7 +34,7 @@ export function PipeRow({ offset, onMarkElbow }: Props) {
           onPress={() => onMarkElbow(angleDeg)}
         />
       )}
-      {fitUp !== null && <MathButton worked={offset.worked} />}
+      {children}
     </Row>
   );
 }

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
-import { useAppStates, useAppStore } from '../../contexts/StoreContext';
-import { useShowToast } from '../../contexts/ToastContext';
+import { useAppStates } from '../../contexts/StoreContext';
 import { useAlert } from '../../hooks/useAnnounce';
-import { useCutList } from '../../hooks/useCutList';
-import { answerOf, formatLength, reasonOf } from '../../services/calc';
-import { pieceFrom, type WorkedPiece } from '../../services/solvers';
+import { answerOf, formatLength, type Result } from '../../services/calc';
+import type { NewPiece } from '../../services/cutlist';
 import type { AppState, Select } from '../../services/store';
 import { SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
@@ -15,16 +13,19 @@ import { PADDING } from './fitCard';
 import { LengthCard } from './LengthCard';
 import { useCardStyles } from './ResultCard';
 
+interface Props {
+  label?: string;
+  cut: Select<Result<{ length: number }>>;
+  pieces: Select<NewPiece[]>;
+}
+
 /** The length to cut, with Add to list beside it: yellow, or red when the fittings leave no pipe. */
-export function CutCard({ worked }: { worked: Select<WorkedPiece> }) {
+export function CutCard({ label = 'Cut Length', cut: cutOf, pieces }: Props) {
   const size = useCardSize();
-  const store = useAppStore();
-  const { add } = useCutList();
-  const showToast = useShowToast();
   const beside = size.width - SIZE.target - SPACE.xs;
-  const length = (state: AppState) => answerOf(worked(state).cut)?.length;
+  const length = (state: AppState) => answerOf(cutOf(state))?.length;
   const { reason, hint, hasCut, tooLong } = useAppStates((state) => {
-    const { cut } = worked(state);
+    const cut = cutOf(state);
     const inches = length(state);
     const main = inches === undefined ? '' : formatLength(inches, state.settings);
     return {
@@ -35,18 +36,11 @@ export function CutCard({ worked }: { worked: Select<WorkedPiece> }) {
   });
   if (reason) return <NoPipeLeft reason={reason} hint={hint} />;
 
-  const addToList = () => {
-    const state = store.shown();
-    const cut = answerOf(worked(state).cut);
-    const piece = cut && pieceFrom(cut, worked(state), state.settings);
-    const refusal = piece && reasonOf(add({ ...piece, name: '', quantity: 1 }));
-    if (refusal) showToast({ text: refusal });
-  };
   return (
     <View style={[styles.row, { width: size.width }]}>
-      <AddToListButton disabled={!hasCut} onPress={addToList} />
+      <AddToListButton ready={hasCut} pieces={pieces} />
       <CardSizeContext value={{ ...size, width: tooLong ? size.width : beside }}>
-        <LengthCard name="cut" label="Cut Length" tone="onCut" inches={length} />
+        <LengthCard name="cut" label={label} tone="onCut" inches={length} />
       </CardSizeContext>
     </View>
   );

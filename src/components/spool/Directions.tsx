@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
 import type { SpoolEntry } from '../../hooks/useSpoolEntry';
-import { wouldTurn } from '../../services/calculators';
+import { cursorOf, wouldTurn } from '../../services/calculators';
 import { isoView } from '../../services/drawing';
 import { WAY, WAYS, type Way } from '../../services/spool';
 import { spoolOf } from '../../services/store';
@@ -56,7 +56,9 @@ export function WayButtons({
 
 /** A direction starts the next leg. One is marked where a tap would turn the open leg instead. */
 export function Directions({ entry }: { entry: SpoolEntry }) {
-  const turning = useAppState((state) => wouldTurn(spoolOf(state), entry.open, entry.offsetting));
+  const turning = useAppState((state) =>
+    wouldTurn(spoolOf(state), cursorOf(state), entry.offsetting),
+  );
   return <WayButtons idPrefix="leg" value={turning} onPress={entry.go} />;
 }
 

@@ -1,16 +1,16 @@
 import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useOpen } from '../../hooks/useOpen';
 import { useSpool } from '../../hooks/useSpool';
 import { answerOf, reasonOf } from '../../services/calc';
-import { legsOf, listSpool, spoolOf } from '../../services/store';
+import { isListedStale, legsOf, listSpool, spoolOf } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
-import { AddToListButton } from '../cutlist/AddToListButton';
+import { PlusList } from '../cutlist/AddToListButton';
 import { PipeName } from '../pipe/PipeName';
 import { PipePage } from '../pipe/PipePage';
 import { DoneButton } from '../sheets/DoneButton';
@@ -26,8 +26,9 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
   const showToast = useShowToast();
   const picking = useOpen();
   const [spoiled, setSpoiled] = useState<string[]>([]);
-  const { pipe, hasCut } = useAppStates((state) => ({
+  const { pipe, hasCut, stale } = useAppStates((state) => ({
     pipe: spoolOf(state).pipe,
+    stale: isListedStale(state),
     hasCut: legsOf(state).some(({ cut }) => cut.status === 'ok'),
   }));
   const list = () => {
@@ -38,6 +39,11 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
 
   return (
     <Row wrap>
+      {stale && (
+        <View style={styles.line}>
+          <Message reason="The cut list has older lengths. Tap + List." />
+        </View>
+      )}
       <PipeName
         testID="pipe"
         pipe={pipe}
@@ -54,7 +60,7 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
         style={styles.narrow}
       />
       {children}
-      <AddToListButton disabled={!hasCut} onPress={list} />
+      <PlusList disabled={!hasCut} onPress={list} />
       {picking.isOpen && (
         <Sheet steady label="Pipe" onClose={picking.close}>
           <PipePage
@@ -81,6 +87,7 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
 }
 
 const styles = StyleSheet.create({
+  line: { width: '100%' },
   pipe: { flexBasis: 110, paddingHorizontal: 8 },
   narrow: { paddingHorizontal: 6 },
 });

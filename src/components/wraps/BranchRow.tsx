@@ -1,8 +1,16 @@
 import { useCalculator } from '../../hooks/useCalculator';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
-import { scheduleName, SCHEDULES, sizeName, SIZES } from '../../services/catalog';
-import { wallName } from '../../services/solvers';
+import { usePipeChoice } from '../../hooks/usePipe';
+import {
+  diameterOf,
+  FAMILY,
+  scheduleName,
+  SCHEDULES,
+  sizeName,
+  SIZES,
+} from '../../services/catalog';
+import { measuresWall } from '../../services/solvers';
 import { Message } from '../content/Message';
 import { TitledChoices } from '../controls/Choices';
 import { RowButton } from '../controls/RowButton';
@@ -25,18 +33,21 @@ const DIAMETERS = [
 export function BranchRow({ fault }: { fault?: string }) {
   const { choices, edit } = useCalculator('branch');
   const display = useDisplay();
+  const pipe = usePipeChoice();
   const sheet = useOpen();
   const { branchSize, laidOutOn } = choices;
   const message = fault ? <Message reason={fault} /> : null;
   return (
     <>
-      {!sheet.isOpen && message}
       <RowButton
+        grow
         testID="branch"
         icon="expand"
         title={branchSize ? `${sizeName(branchSize, display)} branch` : 'Choose the branch'}
         detail={
-          laidOutOn === 'inside' ? `Inside diameter · ${wallName(choices)}` : 'Outside diameter'
+          laidOutOn === 'inside'
+            ? `Inside · ${measuresWall(choices, pipe) ? 'measured' : scheduleName(choices.schedule)} wall`
+            : 'Outside diameter'
         }
         onPress={sheet.open}
       />
@@ -46,7 +57,7 @@ export function BranchRow({ fault }: { fault?: string }) {
             <SizeChoices
               label="Size"
               idPrefix="branch-size"
-              sizes={SIZES}
+              sizes={SIZES.filter((size) => diameterOf({ ...pipe, size }))}
               value={branchSize}
               onChange={(size) => edit({ branchSize: size })}
             />
@@ -56,7 +67,7 @@ export function BranchRow({ fault }: { fault?: string }) {
               value={laidOutOn}
               onChange={(side) => edit({ laidOutOn: side })}
             />
-            {laidOutOn === 'inside' && (
+            {laidOutOn === 'inside' && FAMILY[pipe.family].pipe === 'steel' && (
               <TitledChoices
                 look="grid"
                 label="Wall"

@@ -5,7 +5,7 @@ import { themed } from '../../contexts/ThemeContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { formatShort, spoken } from '../../services/calc';
 import { drawUnwrapped } from '../../services/drawing';
-import { markInWords, marksOf, type Wrap } from '../../services/solvers';
+import { listedMarks, markInWords, type Wrap } from '../../services/solvers';
 import { Text } from '../content/Text';
 import { Picture } from '../diagrams/Picture';
 
@@ -30,7 +30,7 @@ export function MarksTable({ wrap, stations }: { wrap: Wrap; stations: number })
             </Text>
           ))}
         </View>
-        {marksOf(wrap, stations).map((mark) => (
+        {listedMarks(wrap, stations).map((mark) => (
           <View
             key={mark.station}
             accessible
@@ -51,9 +51,15 @@ export function MarksTable({ wrap, stations }: { wrap: Wrap; stations: number })
           </View>
         ))}
       </View>
-      <View style={frame}>
-        <Picture testID="unwrapped" drawing={drawUnwrapped(wrap, stations)(frame)} frame={frame} />
-      </View>
+      {!wrap.around && (
+        <View style={frame}>
+          <Picture
+            testID="unwrapped"
+            drawing={drawUnwrapped(wrap, stations)(frame)}
+            frame={frame}
+          />
+        </View>
+      )}
     </View>
   );
 }

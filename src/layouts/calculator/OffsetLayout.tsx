@@ -1,19 +1,23 @@
+import type { ReactNode } from 'react';
+
 import { TroubleNotice } from '../../components/content/TroubleNotice';
 import { MeasureNote } from '../../components/offsets/MeasureNote';
+import { OffsetEnds } from '../../components/offsets/OffsetEnds';
 import { PipeRow } from '../../components/offsets/PipeRow';
 import { StockAngleButton } from '../../components/offsets/StockAngleButton';
+import { TightWays } from '../../components/offsets/TightWays';
 import { TurnButtons } from '../../components/offsets/TurnButtons';
 import { CutCard } from '../../components/results/CutCard';
 import { LengthCard, type LengthCardProps } from '../../components/results/LengthCard';
-import { Note } from '../../components/results/Note';
+import { MathButton } from '../../components/results/MathButton';
 import { ResultCard } from '../../components/results/ResultCard';
-import { useAppStates } from '../../contexts/StoreContext';
+import { useAppState } from '../../contexts/StoreContext';
 import { useCalculator } from '../../hooks/useCalculator';
 import { usePipe } from '../../hooks/usePipe';
 import { showAngle } from '../../services/calc';
 import type { OffsetCalculator } from '../../services/calculators';
 import type { Draw } from '../../services/drawing';
-import { exactAngle, OFFSET_TITLE } from '../../services/solvers';
+import { exactAngle, listed, OFFSET_TITLE } from '../../services/solvers';
 import type { AppState, Select } from '../../services/store';
 import { useOpenElbow } from '../navigation/routes';
 import { angleRow } from './angleRow';
@@ -22,26 +26,22 @@ import { CalculatorLayout } from './CalculatorLayout';
 interface Props {
   offset: OffsetCalculator;
   draw: Select<Draw>;
-  /** The tab's own cards, before and after Travel and Run. */
+  /** The tab's own card, before Travel and Run. */
   firstCard?: LengthCardProps;
-  lastCard?: LengthCardProps;
-  note?: Select<string>;
+  modes?: ReactNode;
 }
 
 /** All that Rolling and Simple share: the angle, the pipe, and the way from travel to a cut. */
-export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props) {
+export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
   const { tab, worked } = offset;
   const { choices, edit } = useCalculator(tab);
   const pipe = usePipe();
   const hasPipe = pipe !== null;
   const openElbow = useOpenElbow();
-  const { unlisted, hasNote } = useAppStates((state) => {
-    const { angleDeg, end } = worked(state);
-    return {
-      unlisted: !end && angleDeg,
-      hasNote: Boolean(note?.(state)),
-    };
-  });
+  const unlisted = useAppState(
+    (state) => worked(state).ends.includes(null) && worked(state).angleDeg,
+  );
+  const takeAngle = (angleDeg: number) => edit(exactAngle(angleDeg));
   const fromRun = choices.angleMode === 'run';
   const angle = (state: AppState) => {
     const { job } = worked(state);
@@ -52,7 +52,7 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
     <CalculatorLayout
       tab={tab}
       title={OFFSET_TITLE[tab]}
-      cardCount={2 + [firstCard, lastCard, hasPipe].filter(Boolean).length}
+      cardCount={2 + [firstCard, hasPipe].filter(Boolean).length}
       favorLastCard={hasPipe}
       cards={
         <>
@@ -75,32 +75,47 @@ export function OffsetLayout({ offset, draw, firstCard, lastCard, note }: Props)
               inches={(state) => worked(state).job?.run}
             />
           )}
-          {lastCard && <LengthCard {...lastCard} />}
-          {hasPipe && <CutCard worked={worked} />}
+
+          {hasPipe && (
+            <CutCard
+              cut={(state) => worked(state).cut}
+              pieces={(state) => listed(worked(state), state.settings)}
+            />
+          )}
         </>
       }
-      overDiagram={!hasNote && <TurnButtons tab={tab} />}
+      overDiagram={<TurnButtons tab={tab} />}
       notes={
         <>
           {pipe && unlisted ? <MeasureNote pipe={pipe} angleDeg={unlisted} /> : null}
 
-          {hasNote && note && <Note testID="note" text={note} />}
+          <TightWays ways={offset.ways} onAngle={takeAngle} onElbows={openElbow} />
           {hasPipe && <TroubleNotice record="fittings" />}
         </>
       }
       announcement={offset.announcement}
       draw={draw}
+      modes={modes}
       rows={[
-        { key: 'pipe', node: <PipeRow offset={offset} onMarkElbow={openElbow} /> },
+        {
+          key: 'pipe',
+          node: (
+            <PipeRow worked={worked} onMarkElbow={openElbow}>
+              {hasPipe && (
+                <MathButton worked={worked}>
+                  <OffsetEnds offset={offset} />
+                </MathButton>
+              )}
+            </PipeRow>
+          ),
+        },
         { key: 'fields', fields: offset.fields },
         angleRow({
           label: 'Angle',
           choice: choices,
           onChange: edit,
           runField: offset.run,
-          besideRun: (
-            <StockAngleButton offset={offset} onUse={(stock) => edit(exactAngle(stock))} />
-          ),
+          besideRun: <StockAngleButton offset={offset} onUse={takeAngle} />,
         }),
       ]}
     />

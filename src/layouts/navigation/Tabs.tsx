@@ -15,7 +15,7 @@ import { CutScreen } from '../screens/cut/CutScreen';
 import { GradeScreen } from '../screens/GradeScreen';
 import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
 import { RollingScreen } from '../screens/RollingScreen';
-import { SimpleScreen } from '../screens/SimpleScreen';
+import { SimpleScreen } from '../screens/simple/SimpleScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

@@ -12,7 +12,7 @@ import { pipeInWords, recall } from '../../services/recent';
 import type { Calculation, TabName } from '../../services/records';
 import type { ArticleName } from '../../services/reference';
 import { exactAngle } from '../../services/solvers';
-import { showJob, type JobName } from '../../services/store';
+import { showJob, tabOf, type JobName } from '../../services/store';
 
 type PageName =
   | 'recent'
@@ -48,7 +48,10 @@ export function useOpenPage() {
 export function useOpenJob() {
   const navigation = useNavigation<NavigationProp<TabRoutes>>();
   const store = useAppStore();
-  return (job: JobName) => navigation.navigate(showJob(store, job));
+  return (job: JobName) => {
+    showJob(store, job);
+    navigation.navigate(tabOf(job));
+  };
 }
 
 /** Goes to Elbow, with an unrounded angle filled in. */

@@ -1,6 +1,6 @@
 import { radians } from './units';
 
-export const MIN_BRANCH_ANGLE = 30;
+export const MIN_BRANCH_ANGLE = 15;
 
 /** A branch that sits on a header, their center lines meeting. */
 export interface Saddle {
@@ -30,3 +30,20 @@ export function branchOrdinate({ headerOd, branchDiameter, angleDeg }: Saddle) {
  */
 export const wrapTakeout = ({ headerOd, branchDiameter, angleDeg }: Saddle) =>
   (headerOd + branchDiameter * Math.cos(radians(angleDeg))) / 2 / Math.sin(radians(angleDeg));
+
+/**
+ * The edge of the header's hole at an angle φ round the branch: R · asin(r sin φ / R) around, and
+ * √(R² − r² sin² φ) / tan θ + r cos φ / sin θ along from where the center lines meet.
+ * A 202.7 mm bore on a 323.9 mm header reaches 109.5 mm around each way.
+ */
+export function holeEdge({ headerOd, branchDiameter, angleDeg }: Saddle) {
+  const [header, branch, lean] = [headerOd / 2, branchDiameter / 2, radians(90 - angleDeg)];
+  return (angle: number) => {
+    const round = Math.asin((branch * Math.sin(angle)) / header);
+    return {
+      around: header * round,
+      along:
+        header * Math.cos(round) * Math.tan(lean) + (branch * Math.cos(angle)) / Math.cos(lean),
+    };
+  };
+}

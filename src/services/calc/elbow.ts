@@ -1,4 +1,4 @@
-import { radians } from './units';
+import { degrees, radians } from './units';
 
 /** Tape marks from one face of a 90° elbow, in the unit of its dimensions. */
 export interface ElbowCut {
@@ -26,4 +26,14 @@ export function cutElbow(elbow: { radius: number; od: number; angleDeg: number }
     centerArc: radius * angle,
     innerArc: (radius - od / 2) * angle,
   };
+}
+
+/**
+ * The angle of two equal elbows that make an offset back to back: offset = 2R (1 − cos θ) + gap · sin θ.
+ * Two 5″ LR elbows (R = 7.5) offset 4 at 42.8°. Null where two whole 90s fall short.
+ */
+export function backToBackAngle(offset: number, radius: number, gap: number): number | null {
+  const angle =
+    Math.acos((2 * radius - offset) / Math.hypot(2 * radius, gap)) - Math.atan2(gap, 2 * radius);
+  return offset <= 2 * radius + gap && degrees(angle) >= 0.1 ? Math.min(90, degrees(angle)) : null;
 }

@@ -10,6 +10,7 @@ export * from './format';
 export * from './grade';
 export * from './gradeScales';
 export * from './hangers';
+export * from './jump';
 export * from './miter';
 export * from './offset';
 export * from './parse';

@@ -16,44 +16,58 @@ interface MiterBend {
   welds: number;
   /** The bend's center-line radius. One weld makes a sharp corner, and has no use for it. */
   radius: number;
+  /** With one weld, from the corner to each piece's square end. */
+  leg?: number | null;
+  gap?: number;
 }
 
 export interface Miter extends MiterBend {
+  gap: number;
   cutAngleDeg: number;
   /** From the center line to the long or the short point. */
   cutback: number;
-  /** With several welds: two end pieces, each square at the bend's tangent, and `welds` − 1 middle ones. */
-  pieces: { end: MiterPiece; middle: MiterPiece } | null;
+  /** Two end pieces, each square at the bend's tangent or its leg's end, and `welds` − 1 middle ones. */
+  pieces: { end: MiterPiece; middle?: MiterPiece } | null;
 }
 
 /**
  * Each cut is turn / (2 · welds) off square, and its cutback OD/2 · tan(cut). An end piece is
- * R · tan(cut) long on its center line, and a middle piece twice that.
+ * R · tan(cut) long on its center line, and a middle piece twice that, less half a gap at each cut.
  * A 6″ pipe (OD 6.625) turning 45° in one weld is cut at 22.5°, with a cutback of 1.37.
  */
 export function miter(bend: MiterBend): Result<Miter> {
-  const { od, turnDeg, welds, radius } = bend;
+  const { od, turnDeg, welds, radius, leg, gap = 0 } = bend;
   const cutAngleDeg = turnDeg / (2 * welds);
   const slope = Math.tan(radians(cutAngleDeg));
   const cutback = (od / 2) * slope;
-  if (welds === 1) return ok({ ...bend, cutAngleDeg, cutback, pieces: null });
+  const piece = (toWeld: number, cuts = 1) => {
+    const center = toWeld - gap / 2 / Math.cos(radians(cutAngleDeg));
+    return {
+      long: cuts * (center + cutback),
+      center: cuts * center,
+      short: cuts * (center - cutback),
+    };
+  };
+  const cut = { ...bend, gap, cutAngleDeg, cutback };
+  if (welds === 1) {
+    const end = typeof leg === 'number' ? piece(leg) : null;
+    return end && toSixteenths(end.short) <= 0
+      ? invalid('Too short: it must be longer than the cutback')
+      : ok({ ...cut, pieces: end && { end } });
+  }
 
-  const piece = (cuts: number) => ({
-    long: cuts * (radius * slope + cutback),
-    center: cuts * radius * slope,
-    short: cuts * (radius * slope - cutback),
-  });
+  const pieces = { end: piece(radius * slope), middle: piece(radius * slope, 2) };
   if (radius <= od / 2) {
     return invalid(
       'Radius is too tight: the cuts would cross at the throat. It must be over half the pipe’s outside diameter',
     );
   }
-  if (toSixteenths(piece(2).short) === 0) {
+  if (toSixteenths(pieces.middle.short) <= 0) {
     return invalid(
       'Radius is too tight: no pipe is left between welds at the throat. Use a larger radius or fewer welds',
     );
   }
-  return ok({ ...bend, cutAngleDeg, cutback, pieces: { end: piece(1), middle: piece(2) } });
+  return ok({ ...cut, pieces });
 }
 
 /** How far past the throat, where the piece is shortest, it reaches at an angle φ round: cutback · (1 − cos φ). */

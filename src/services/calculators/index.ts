@@ -5,3 +5,5 @@ export * from './shapedCuts';
 export * from './tape';
 export * from './spool';
 export * from './spoolEntry';
+export * from './jump';
+export * from './rack';

@@ -1,56 +1,54 @@
-import {
-  answerOf,
-  cutLength,
-  formatLength,
-  rackAdvance,
-  reasonOf,
-  showAngle,
-  withHint,
-} from '../calc';
+import { answerOf, cutLength, formatLength, reasonOf, showAngle, withHint } from '../calc';
 import { FAMILY, offsetEnd } from '../catalog';
-import { chosenAngle, elbowAngle, leastInWords, solveOffset, type OffsetTab } from '../solvers';
+import {
+  chosenAngle,
+  elbowAngle,
+  leastInWords,
+  SIDES,
+  solveOffset,
+  waysOut,
+  type OffsetTab,
+} from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
-/** An offset's triangle, and on the shared pipe its fitting and its cut. */
-function workOffset(state: AppState, tab: OffsetTab) {
+/** An offset's triangle, and the angle of the fitting that it takes on the shared pipe. */
+export function workTriangle(state: AppState, tab: OffsetTab | 'rack') {
   const record = calculatorOf(state, tab);
   const pipe = pipeOf(state);
   const result = live(state, solveOffset(record));
   const job = answerOf(result);
   const fromRun = record.angleMode === 'run';
-  const saved = state.fittings.items;
   const angleDeg = fromRun
-    ? job && elbowAngle(job, pipe, saved, state.settings)
+    ? job && elbowAngle(job, pipe, state.fittings.items, state.settings)
     : answerOf(chosenAngle(record));
-  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, saved) : null;
+  return { job, pipe, fromRun, angleDeg, runError: reasonOf(result) };
+}
+
+function workOffset(state: AppState, tab: OffsetTab) {
+  const triangle = workTriangle(state, tab);
+  const { job, pipe, fromRun, angleDeg } = triangle;
+  const ends = SIDES.map((side) =>
+    pipe && angleDeg
+      ? offsetEnd(pipe, angleDeg, state.fittings.items, calculatorOf(state, tab)[`end${side}`])
+      : null,
+  );
+  const [a = null, b = null] = ends;
+  const least = fromRun ? 'travel' : tab === 'rolling' ? 'true offset' : 'offset';
   const cut = withHint(
-    cutLength(job?.travel ?? null, end, end),
+    cutLength(job?.travel ?? null, a, b),
     () =>
       job &&
-      end &&
-      (fromRun
-        ? leastInWords('travel', end, end, state.settings)
-        : leastInWords(
-            tab === 'rolling' ? 'true offset' : 'offset',
-            end,
-            end,
-            state.settings,
-            job.offset / job.travel,
-          )),
+      a &&
+      b &&
+      leastInWords(least, a, b, state.settings, fromRun ? 1 : job.offset / job.travel),
   );
-  const fitUp = { joint: FAMILY[state.pipe.family].joint, tooTight: cut.status === 'invalid' };
-  return {
-    job,
-    fitUp,
-    runError: reasonOf(result),
-    fromRun,
-    pipe,
-    angleDeg,
-    end,
-    ends: [end, end],
-    cut,
+  const fitUp = {
+    joint: FAMILY[state.pipe.family].joint,
+    tooTight: cut.status === 'invalid',
+    parts: ends.map((end) => end?.parts.find(({ shape }) => shape === 'tee')),
   };
+  return { ...triangle, ends, cut, fitUp };
 }
 
 function offsetCalculator(tab: OffsetTab, lengths: Field[]) {
@@ -71,7 +69,14 @@ function offsetCalculator(tab: OffsetTab, lengths: Field[]) {
     );
   }
 
-  return { tab, fields, run, worked, announcement };
+  function ways(state: AppState) {
+    const { job, pipe, cut } = worked(state);
+    return job && pipe && cut.status === 'invalid'
+      ? waysOut(job.offset, pipe, state.fittings.items)
+      : null;
+  }
+
+  return { tab, fields, run, worked, ways, announcement };
 }
 
 export type OffsetCalculator = ReturnType<typeof offsetCalculator>;
@@ -83,15 +88,4 @@ export const ROLLING = offsetCalculator('rolling', [
 
 export const SIMPLE = offsetCalculator('simple', [
   inputField('simple', 'offset', 'Offset', { kind: 'distance' }),
-  inputField('simple', 'spread', 'Spread (optional)', {
-    optional: true,
-    placeholder: () => 'Center to center',
-  }),
 ]);
-
-/** How much further along each next line of Simple's rack turns. */
-export function advanceOf(state: AppState) {
-  const { job } = SIMPLE.worked(state);
-  const { spread } = calculatorOf(state, 'simple').inputs;
-  return job && spread ? rackAdvance(spread, job.angleDeg) : undefined;
-}

@@ -1,9 +1,11 @@
-import { answerOf, formatLength, incomplete, reasonOf } from '../calc';
+import { answerOf, formatLength, reasonOf } from '../calc';
+import { wallKey } from '../records';
 import {
   branchFaults,
   branchWrap,
   chosenAngle,
-  depthOf,
+  measuredWall,
+  measuresWall,
   miterWrap,
   outsideDiameter,
   solveBranch,
@@ -11,7 +13,15 @@ import {
   solveMiter,
   usualRadius,
 } from '../solvers';
-import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import {
+  calculatorOf,
+  live,
+  patched,
+  pipeOf,
+  remembered,
+  type AppState,
+  type Field,
+} from '../store';
 import { inputField } from './inputField';
 
 export const ELBOW = {
@@ -27,24 +37,22 @@ export const ELBOW = {
 
 const workedMiter = remembered((state: AppState) => {
   const record = calculatorOf(state, 'miter');
-  const pipe = pipeOf(state);
-  const result = live(state, pipe ? solveMiter(record, pipe) : incomplete);
+  const result = live(state, solveMiter(record, state.pipe));
   const job = answerOf(result);
-  const restIsSound = [outsideDiameter(pipe), chosenAngle(record)].every(
-    ({ status }) => status === 'ok',
-  );
+  const restIsSound =
+    !reasonOf(chosenAngle(record)) && (record.tube || !reasonOf(outsideDiameter(pipeOf(state))));
   return {
     job,
-    wrap: job && pipe && miterWrap(job, pipe, state.settings),
-    radiusError: restIsSound ? reasonOf(result) : undefined,
+    wrap: job && miterWrap(job, state.settings),
+    lengthError: restIsSound ? reasonOf(result) : undefined,
   };
 });
 
 const typedRadius = inputField('miter', 'radius', 'Bend radius');
 
 function assumedRadius(state: AppState) {
-  const pipe = pipeOf(state);
-  return pipe && !typedRadius.read(state) ? { value: usualRadius(pipe), feet: false } : undefined;
+  const value = usualRadius(calculatorOf(state, 'miter'), state.pipe);
+  return value && !typedRadius.read(state) ? { value, feet: false } : undefined;
 }
 
 const radius: Field = {
@@ -55,29 +63,72 @@ const radius: Field = {
     const assumed = assumedRadius(state);
     return assumed && formatLength(assumed.value, state.settings);
   },
-  error: (state) => workedMiter(state).radiusError,
+  error: (state) => workedMiter(state).lengthError,
 };
 
-export const MITER = { radius, worked: workedMiter };
+const miterOd: Field = inputField('miter', 'od', 'Outside diameter', {
+  kind: 'wall',
+  round: () => [miterOd],
+});
+
+export const MITER = {
+  radius,
+  od: miterOd,
+  length: inputField('miter', 'length', 'Center to end', { optional: true, error: radius.error }),
+  worked: workedMiter,
+};
 
 /** The shared pipe is the header. */
 const workedBranch = remembered((state: AppState) => {
   const record = calculatorOf(state, 'branch');
-  const pipe = pipeOf(state);
-  const job = answerOf(live(state, solveBranch(record, pipe)));
-  const wrap = job && branchWrap(job, state.settings);
+  const job = answerOf(live(state, solveBranch(record, state.pipe)));
   return {
     job,
-    wrap,
-    depth: wrap ? depthOf(wrap) : undefined,
-    faults: branchFaults(record, pipe),
+    wrap: job && branchWrap(job, state.settings),
+    faults: branchFaults(record, state.pipe),
   };
 });
 
+/** The fields that Branch has as it is set now. */
+function round(state: AppState): Field[] {
+  const record = calculatorOf(state, 'branch');
+  const { od, branchOd, wall, length } = BRANCH;
+  return record.tube
+    ? [od, branchOd, wall, length]
+    : measuresWall(record, state.pipe)
+      ? [wall, length]
+      : [length];
+}
+
 export const BRANCH = {
+  round,
+  worked: workedBranch,
+  od: inputField('branch', 'od', 'Header OD', { round, kind: 'wall' }),
+  branchOd: inputField('branch', 'branchOd', 'Branch OD', {
+    round,
+    kind: 'wall',
+    error: (state) => workedBranch(state).faults.branch,
+  }),
+  length: inputField('branch', 'length', 'Center to end', {
+    round,
+    optional: true,
+    error(state) {
+      const { job } = workedBranch(state);
+      return job ? reasonOf(job.toWrapLine) : undefined;
+    },
+  }),
   wall: inputField('branch', 'wall', 'Branch wall', {
+    round,
     kind: 'wall',
     error: (state) => workedBranch(state).faults.wall,
+    read(state) {
+      const value = measuredWall(calculatorOf(state, 'branch'), state.pipe);
+      return value === null ? null : { value, feet: false };
+    },
+    write: (state, measure) =>
+      patched(state, 'branch', {
+        inputs: { wall: measure?.value ?? null },
+        wallFor: wallKey(calculatorOf(state, 'branch'), state.pipe),
+      }),
   }),
-  worked: workedBranch,
 };

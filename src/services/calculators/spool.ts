@@ -19,6 +19,7 @@ export function stepField(id: number, at: number): StepField {
     leg: id,
     step: at,
     scale: ({ settings }) => lengthScale(settings, 'distance'),
+    pipe: (state) => workedLeg(state, id)?.pipe ?? null,
     title: (state) => `Leg ${workedLeg(state, id)?.route.number} · ${legIn(state)?.steps[at]?.way}`,
     source(state) {
       const others = stepsInWords(

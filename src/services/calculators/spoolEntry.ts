@@ -9,19 +9,27 @@ import {
   type Spool,
   type Way,
 } from '../spool';
-import type { StepField } from './spool';
+import type { AppState } from '../store';
+import { openStep, type StepField } from './spool';
 
 /** Offset has been tapped and its leg has yet to start, or the leg of this id is taking its steps. */
 export type Offsetting = 'armed' | number | null;
 
-type Cursor = Pick<StepField, 'leg' | 'step'>;
+/** The open step, and whether a key has been pressed in it. */
+type Cursor = Pick<StepField, 'leg' | 'step'> & { typed?: boolean };
 
-/** Whether a direction would turn the open step. It does while that has no length, and on a leg in mid-line. */
+export function cursorOf(state: AppState): Cursor | undefined {
+  const open = openStep(state);
+  return open && { leg: open.leg, step: open.step, typed: Boolean(state.entry?.draft) };
+}
+
+/** Whether a direction would turn the open step. It does while that has no length, and on a leg in mid-line that was only just opened. */
 export function wouldTurn(spool: Spool, open: Cursor | undefined, offsetting: Offsetting) {
   const leg = spool.legs.find(({ id }) => id === open?.leg);
   const step = leg?.steps[open?.step ?? 0];
   return step &&
-    ((!step.inches && !leg.tight) || (offsetting === null && endOfLine(spool, leg.id) !== leg))
+    ((!step.inches && !leg.tight) ||
+      (offsetting === null && !open?.typed && endOfLine(spool, leg.id) !== leg))
     ? step.way
     : undefined;
 }

@@ -1,11 +1,12 @@
 import { formatAngle, type Display } from '../calc';
 import { fitEnd, type End } from './ends';
 import { FAMILY, pipeName, type Pipe } from './families';
-import { tableTakeout } from './fittings';
+import { outletsOf, tableTakeout } from './fittings';
 import { gapAt, type Gaps } from './joints';
 import { FITTING, FITTING_CODES } from './kinds';
 import { slotOf, standInFor, type MyFitting } from './myFittings';
-import type { Part } from './part';
+import type { Part, Setting } from './part';
+import { groupOf, otherSizes, partsOf, teePorts } from './stack';
 import { endName, gapName } from './wording';
 
 /** The patterns that a 90 comes in, each family's usual one first. */
@@ -61,10 +62,38 @@ export function elbowFor(pipe: PipeSetup, angleDeg: number, saved: MyFitting[]):
   return mine ? { kind: 'mine', id: mine.id, name: mine.name } : catalogElbow(pipe, angleDeg);
 }
 
-export function offsetEnd(pipe: PipeSetup, angleDeg: number, saved: MyFitting[]): End | null {
+const turns = ({ parts: [part] }: End, angleDeg: number) =>
+  part !== undefined && outletsOf(part).some(({ turn }) => turn === angleDeg);
+
+/** An offset's end: the part that was `picked`, for as long as that turns this angle on this pipe, or else the elbow. */
+export function offsetEnd(
+  pipe: PipeSetup,
+  angleDeg: number,
+  saved: MyFitting[],
+  picked?: Part | null,
+): End | null {
+  const own = picked && fitEnd([picked], { pipe, saved });
+  if (own && turns(own, angleDeg)) return own;
   const elbow = elbowFor(pipe, angleDeg, saved);
   return elbow && fitEnd([elbow], { pipe, saved });
 }
+
+/** Every catalog part that turns a pipe through an angle, by each port and in each size that does. */
+export const partsTurning = (setting: Setting, angleDeg: number) =>
+  partsOf(setting.pipe.family)
+    .flatMap((part): Part[] =>
+      part.kind === 'fitting' && groupOf(part) === 'tee'
+        ? teePorts([], part, setting)
+            .map((port) => ({ ...part, port }))
+            .flatMap((tee) => [
+              tee,
+              ...otherSizes([], tee, setting).flatMap((other) =>
+                other === setting.pipe.size ? [] : { ...tee, other },
+              ),
+            ])
+        : [part],
+    )
+    .filter((part) => turns(fitEnd([part], setting), angleDeg));
 
 export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
   `No ${formatAngle(angleDeg)} fitting is listed for ${pipeName(pipe, display)}.`;

@@ -56,14 +56,18 @@ export const drawBranch =
 
     return compose(
       frame,
-      `${named('Branch', job?.branchSize)[0]} seated on its header${job ? ` at ${formatAngle(angleDeg)}` : ''}. Station 0 is in the crotch.`,
+      `${named('Branch', job?.pipe?.size)[0]} seated on its header${job ? ` at ${formatAngle(angleDeg)}` : ''}. Station 0 is in the crotch.`,
       strokes,
       [
         ...pipe.stations,
         label('Wrap line', beside(pipe.on(Math.PI, 0), heelSide)),
-        label('Cut line', beside(pipe.cut(Math.PI), [-1, -0.5]), 'error'),
         label(
-          named('Header', job?.headerSize),
+          'Cut line',
+          [beside(pipe.cut(Math.PI), [-1, -0.5]), beside(pipe.cut(0), [1, -0.5])],
+          'error',
+        ),
+        label(
+          named('Header', job?.header?.size),
           sample(2, (share) =>
             beside(place([(from + to) / 2 + (to - from) * share * 0.5, header]), DOWN),
           ),

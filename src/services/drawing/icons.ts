@@ -1,11 +1,11 @@
 import { unit, type Vector } from '../calc';
 import { drawBranch } from './branch';
-import { fit, inset } from './geometry';
+import { fit, inset, rectangle } from './geometry';
 import { drawMiter } from './miter';
 import { pipeLine } from './pipe/line';
 import { drawStack, elbowLook } from './pipe/parts';
 import { bend, paint, tube } from './pipe/solids';
-import { line, tint } from './strokes';
+import { line, shape, tint } from './strokes';
 import type { Draw, Stroke } from './types';
 
 const RADIUS = 5;
@@ -43,6 +43,14 @@ const ICONS = {
     ...run([-17, -5, -12], [0, 0, 0], [40, -24, 0], [57, -19, 12]),
   ],
   single: () => run([-22, 0, 0], [0, 0, 0], [30, -30, 0], [52, -30, 0]),
+  rack: () =>
+    [0, 1, 2].flatMap((n) =>
+      run([-20, n * 13, 0], [n * 5, n * 13, 0], [30 + n * 5, n * 13 - 20, 0], [60, n * 13 - 20, 0]),
+    ),
+  jump: () => [
+    shape(rectangle([30, -14], [50, 6]), 'outline', 0.3),
+    ...run([-12, 0, 0], [0, 0, 0], [24, -24, 0], [56, -24, 0], [80, 0, 0], [92, 0, 0]),
+  ],
   grade: () => [
     ...[16, 56].map((x) =>
       line(

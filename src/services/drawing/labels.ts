@@ -33,7 +33,7 @@ const AIR = 1.5;
 /** With more labels than this, none is moved once it is placed. */
 const FEW = 12;
 
-const GAPS = [4, 9, LABEL_REACH];
+const GAPS = [3, 8, LABEL_REACH];
 const TURNS = [0, 0.7, -0.7, 1.57, -1.57];
 const SHARES = [0.5, 0.35, 0.65, 0.2, 0.8, 0, 1];
 
@@ -161,8 +161,8 @@ export const caption = (text: string | string[], { width, height }: Frame, tone:
   label(
     text,
     [
-      { from: [0, height + 3], to: [width, height + 3], side: [0, -1] },
-      { from: [0, -3], to: [width, -3], side: [0, 1] },
+      { from: [0, height], to: [width, height], side: [0, -1] },
+      { from: [0, 0], to: [width, 0], side: [0, 1] },
     ],
     tone,
   );

@@ -1,12 +1,11 @@
-import { MM_PER_INCH, type Display } from '../calc';
-import type { Point } from '../drawing';
-import { curveOf, girthOf, marksOf, wrapSummary, type Wrap } from '../solvers';
+import { MM_PER_INCH } from '../calc';
+import { rectangle, type Point } from '../drawing';
+import { marksOf, type Wrap } from '../solvers';
 import { PAPERS, printDocument, type Paper } from './document';
 import { markup } from './markup';
 import { path, pt, text } from './svg';
-import { KEEP_BAND, TILE_MARGIN, tilesOf, type Tile } from './tiles';
+import { outlineOf, TILE_MARGIN, tilesOf, type Tile } from './tiles';
 
-const CURVE_POINTS = 256;
 const HATCH_PITCH = 0.25;
 
 /** Left off the foot of each page, so that rounding cannot spill it onto a blank one. */
@@ -14,13 +13,13 @@ const PAGE_SLACK = 0.25;
 
 const STYLE = markup`body > svg { display: block; max-width: 100%; break-inside: avoid } body > svg + svg { break-before: page }
 path, circle { fill: none; stroke: #000; stroke-width: .5 } text { font-size: 9px }
-.hatch { stroke: #777 } .kept { fill: #fff; stroke: none } .cut { stroke-width: 1.4 } .wrap { stroke: #00565e; stroke-width: 1.2 }
+.hatch { stroke: #777 } .kept { fill: #fff; fill-rule: evenodd; stroke: none } .cut { stroke-width: 1.4 } .wrap { stroke: #00565e; stroke-width: 1.2 }
 .title { font-size: 13px; font-weight: bold } .mid { text-anchor: middle } .tiny { font-size: 6px }
 .halo { font-weight: bold; paint-order: stroke; stroke: #fff; stroke-width: 4px }`;
 
 /** The part of the template that shows in one tile, in the template's own coordinates. */
 function drawTile(wrap: Wrap, stations: number, { x, y, width, height }: Tile) {
-  const curve = curveOf(wrap, CURVE_POINTS);
+  const { curve, scrap, depth, sheet } = outlineOf(wrap);
   const hatch = Array.from(
     { length: Math.ceil((width + height) / HATCH_PITCH) },
     (_, i): Point[] => [
@@ -29,11 +28,10 @@ function drawTile(wrap: Wrap, stations: number, { x, y, width, height }: Tile) {
     ],
   );
   const marks = marksOf(wrap, stations);
-  const numberEvery = 2 ** Math.max(0, Math.ceil(Math.log2((0.2 * stations) / girthOf(wrap))));
-  const bottom = Math.max(...curve.map(([, ordinate]) => ordinate));
+  const numberEvery = 2 ** Math.max(0, Math.ceil(Math.log2((0.2 * stations) / sheet.width)));
   return [
     path('hatch', ...hatch),
-    path('kept', [...curve, [girthOf(wrap), -KEEP_BAND], [0, -KEEP_BAND]]),
+    path('kept', rectangle([x - 1, y - 1], [x + width + 1, y + height + 1]), scrap),
     path(
       'station',
       ...marks.map(({ around, ordinate }): Point[] => [
@@ -52,9 +50,11 @@ function drawTile(wrap: Wrap, stations: number, { x, y, width, height }: Tile) {
     path('cut', curve),
     ...marks
       .filter(({ station }) => station % numberEvery === 0)
-      .map(({ station, around }) => text('', [around + 0.03, -0.1], station)),
-    text('mid', [x + width / 2, -0.5], 'KEEP. The numbered line is the wrap line.'),
-    text('mid halo', [x + width / 2, bottom + 0.35], 'SCRAP'),
+      .map(({ station, around, ordinate }) =>
+        text('halo', [around + 0.03, (wrap.around ? ordinate : 0) - 0.1], station),
+      ),
+    text('mid', [x + width / 2, -0.5], 'KEEP. The line below is the wrap line.'),
+    text('mid halo', wrap.around ? [0, depth / 2] : [x + width / 2, depth + 0.35], 'SCRAP'),
   ];
 }
 
@@ -113,31 +113,37 @@ function drawScaleBar() {
     ]),
     ...ticks(6, 1, -0.1, (i) => `${i} in`),
     ...ticks(6, 25 / MM_PER_INCH, 0.1, (i) => `${i * 25} mm`),
-    text('', [6.35, -0.04], 'Check this scale bar with a tape before you cut.'),
-    text('', [6.35, 0.13], 'If it is off, print again at 100%, not “fit to page”.'),
+    text(
+      '',
+      [0, 0.36],
+      'Check this scale bar with a tape before you cut. If it is off, print again at 100%, not “fit to page”.',
+    ),
   ];
 }
 
-/** A full-size wrap template. Each page is drawn on its side, so the pipe's girth runs the long way. */
-export function templateDocument(wrap: Wrap, stations: number, paper: Paper, display: Display) {
+/** A full-size wrap template. */
+export function templateDocument(wrap: Wrap, stations: number, paper: Paper) {
   const { width, height } = PAPERS[paper];
-  const tiles = tilesOf(wrap, paper);
+  const { tiles, turned } = tilesOf(wrap, paper);
   const notes = [
-    wrapSummary(wrap, display),
-    'Trim on the border and tape matching marks together. Cut away the hatching, and wrap with the print outward and the curve toward the scrap end.',
+    ...wrap.facts,
+    `Trim on the border, tape matching marks together and cut away the hatching. ${wrap.around ? 'Lay the line through 0 on the center line.' : 'Wrap it print side out.'}`,
   ];
+  const onPage = turned
+    ? `translate(${pt(width)} ${pt(TILE_MARGIN.left)}) rotate(90)`
+    : `translate(${pt(TILE_MARGIN.left)} 0)`;
   const pages = tiles.map(
     (
       tile,
       i,
     ) => markup`<svg width="${width}in" viewBox="0 0 ${pt(width)} ${pt(height - PAGE_SLACK)}">
-<g transform="translate(${pt(width)} ${pt(TILE_MARGIN.left)}) rotate(90)">
-${text('title', [0, 0.65], `${wrap.title} · page ${i + 1} of ${tiles.length}`)}
-${notes.map((note, line) => text('', [0, 0.88 + line * 0.18], note))}
+<g transform="${onPage}">
+${text('title', [0, 0.6], `${wrap.title} · page ${i + 1} of ${tiles.length}`)}
+${notes.map((note, line) => text('', [0, 0.8 + line * 0.15], note))}
 <g transform="translate(0 ${pt(TILE_MARGIN.top)})">
 <svg width="${pt(tile.width)}" height="${pt(tile.height)}" viewBox="${pt(tile.x)} ${pt(tile.y)} ${pt(tile.width)} ${pt(tile.height)}">${drawTile(wrap, stations, tile)}</svg>
 ${drawBorder(tile)}</g>
-<g transform="translate(0 ${pt(width - 0.75)})">${drawScaleBar()}</g></g></svg>`,
+<g transform="translate(0 ${pt((turned ? width : height) - 0.85)})">${drawScaleBar()}</g></g></svg>`,
   );
   return printDocument(wrap.title, paper, 0, STYLE, pages);
 }

@@ -4,7 +4,9 @@ import {
   CUT,
   ELBOW,
   GRADE,
+  JUMP,
   MITER,
+  RACK,
   ROLLING,
   SIMPLE,
   TAPE,
@@ -28,13 +30,13 @@ interface Account {
 const offsetAccount =
   ({ tab, worked, fields, run }: OffsetCalculator) =>
   (state: AppState): Account => {
-    const { job, cut, fromRun, end, pipe } = worked(state);
+    const { job, cut, fromRun, ends, pipe } = worked(state);
     return {
       title: OFFSET_TITLE[tab],
       lengths: fromRun ? [...fields, run] : fields,
       choices: [
         job && formatAngle(job.angleDeg),
-        end && partsName(end, state.settings, pipe?.size),
+        ...new Set(ends.map((end) => end && partsName(end, state.settings, pipe?.size))),
         reasonOf(cut),
       ],
       answer: cut.status === 'ok' ? ['Cut', cut.value.length] : ['Travel', job?.travel],
@@ -44,6 +46,30 @@ const offsetAccount =
 const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   rolling: offsetAccount(ROLLING),
   simple: offsetAccount(SIMPLE),
+  rack(state) {
+    const { job, lines, fromRun } = RACK.worked(state);
+    const cut = lines[0] && answerOf(lines[0].cut);
+    return {
+      title: 'Rack',
+      lengths: [
+        ...RACK.fields,
+        ...(fromRun ? [RACK.run] : []),
+        ...RACK.spreads.slice(0, lines.length - 1),
+        ...RACK.leads,
+      ],
+      choices: [job && formatAngle(job.angleDeg), countOf(lines.length, 'line')],
+      answer: cut ? ['First cut', cut.length] : ['Stagger', lines[1]?.stagger],
+    };
+  },
+  jump(state) {
+    const { job } = JUMP.worked(state);
+    return {
+      title: 'Jump-over',
+      lengths: JUMP.fields,
+      choices: [job && formatAngle(job.angleDeg), job?.round ? 'round' : null],
+      answer: ['Start', job?.start],
+    };
+  },
   grade(state) {
     const { mode, slope, unit } = GRADE.worked(state);
     const grade = slope && formatGrade(slope.inPerFt, unit);
@@ -77,9 +103,13 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   },
   miter(state) {
     const { job } = MITER.worked(state);
+    const { tube, welds, inputs } = calculatorOf(state, 'miter');
     return {
       title: 'Miter',
-      lengths: job?.pieces && calculatorOf(state, 'miter').inputs.radius ? [MITER.radius] : [],
+      lengths: [
+        ...(tube ? [MITER.od] : []),
+        ...(welds === 1 ? [MITER.length] : inputs.radius ? [MITER.radius] : []),
+      ],
       choices: job
         ? [
             `${formatAngle(job.turnDeg)} turn`,
@@ -91,12 +121,12 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     };
   },
   branch(state) {
-    const { wrap, depth } = BRANCH.worked(state);
+    const { wrap, job } = BRANCH.worked(state);
     return {
       title: 'Branch',
-      lengths: calculatorOf(state, 'branch').schedule === 'measured' ? [BRANCH.wall] : [],
+      lengths: BRANCH.round(state),
       choices: [wrap?.title],
-      answer: ['Ordinate', depth],
+      answer: ['Takeout', job?.takeout],
     };
   },
   tape: (state) => ({

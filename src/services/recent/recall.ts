@@ -1,21 +1,20 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { CUT_MODES, TABS, type Calculation, type TabName } from '../records';
-import { patched, type AppStore } from '../store';
+import type { Calculation } from '../records';
+import { jobOf, showJob, tabOf, type AppStore } from '../store';
 
 /** Puts a calculation back whole. Gives the tab that it is on, and whether the shared pipe changed. */
 export function recall(store: AppStore, { record, pipe }: Calculation) {
-  const cutMode = CUT_MODES.find((mode) => mode === record.tab);
-  const tab: TabName = TABS.find((name) => name === record.tab) ?? (cutMode ? 'cut' : 'reference');
+  const job = record.tab === 'tape' ? null : jobOf(record.tab);
+  const tab = job ? tabOf(job) : 'reference';
   // First, or the calculator being left would be kept again under the new pipe.
   store.changeSettings({ lastTab: tab });
+  if (job) showJob(store, job);
 
   const before = store.state.getState();
-  store.put({
-    ...(cutMode && patched(before, 'cut', { cutMode })),
-    [record.tab]: record.tab === 'cut' ? { ...record, cutMode: 'length' } : record,
-    ...(pipe && { pipe }),
-  });
+  store.put({ [record.tab]: record, ...(pipe && { pipe }) });
+  // A tab's mode is part of its first calculator's record.
+  if (job) showJob(store, job);
   store.flush();
   return { tab, pipeChanged: pipe !== null && !shallow(pipe, before.pipe) };
 }

@@ -1,12 +1,13 @@
 import { ok } from '../calc';
-import { CALCULATOR_NAMES, type Calculation, type CalculatorName } from '../records';
-import { locks, withDraft, type AppState, type AppStore } from '../store';
+import { CALCULATOR_NAMES, type Calculation } from '../records';
+import { jobOf, locks, modeOf, withDraft, type AppState, type AppStore } from '../store';
 import { calculationIn } from './describe';
 import { isSameCalculation, withCalculation } from './rows';
 
-function onScreen({ settings: { lastTab }, cut }: AppState): CalculatorName | undefined {
-  const shown = lastTab === 'cut' && cut && cut.cutMode !== 'length' ? cut.cutMode : lastTab;
-  return CALCULATOR_NAMES.find((name) => name === shown);
+function onScreen(state: AppState) {
+  const tab = state.settings.lastTab;
+  const job = tab === 'simple' || tab === 'cut' ? modeOf(state, tab) : tab;
+  return CALCULATOR_NAMES.find((name) => name !== 'tape' && jobOf(name) === job);
 }
 
 /** Whether the keypad closed, or went back round to an earlier field to start the next job. */

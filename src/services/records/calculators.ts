@@ -3,13 +3,31 @@ import * as v from 'valibot';
 import { GRADE_UNITS, MAX_GRADE, MIN_BRANCH_ANGLE, STATION_COUNTS, WELD_COUNTS } from '../calc';
 import { SCHEDULES } from '../catalog';
 import { formerPart, toStackedEnds } from './cutEnds';
-import { wholeFormat, type Format } from './format';
-import { angle, between, blank, inches, size, stack } from './shapes';
+import { gainedDefaults, wholeFormat, type Format } from './format';
+import type { PipeChoice } from './pipe';
+import { angle, between, blank, inches, part, size, stack } from './shapes';
 
 export const CUT_MODES = ['length', 'spool', 'elbow', 'miter', 'branch'] as const;
 
+export const SIMPLE_MODES = ['single', 'rack', 'jump'] as const;
+
+/** The inputs for the spread before each line of a rack, from the second on, where it has its own. */
+export const SPREADS = [
+  'spread2',
+  'spread3',
+  'spread4',
+  'spread5',
+  'spread6',
+  'spread7',
+  'spread8',
+] as const;
+
 const length = blank(inches);
 const stations = v.optional(v.picklist(STATION_COUNTS), 16);
+
+const no = v.optional(v.boolean(), false);
+/** The part at each end of an offset, where that is not the elbow. */
+const ends = { endA: blank(part), endB: blank(part) };
 
 const calculator = <
   const Tab extends string,
@@ -41,8 +59,33 @@ const calculator = <
 
 /** Each calculator's stored inputs. Validation, Reset and saving all work from this table. */
 export const CALCULATORS = {
-  rolling: calculator('rolling', { set: length, roll: length, run: length }, {}),
-  simple: calculator('simple', { offset: length, spread: length, run: length }, {}),
+  rolling: calculator('rolling', { set: length, roll: length, run: length }, ends, gainedDefaults),
+  // A spread is only ever version 1's, on its way to `rack`.
+  simple: calculator(
+    'simple',
+    { offset: length, spread: length, run: length },
+    { ...ends, simpleMode: v.optional(v.picklist(SIMPLE_MODES), 'single') },
+    gainedDefaults,
+  ),
+  rack: calculator(
+    'rack',
+    {
+      offset: length,
+      spread: length,
+      run: length,
+      leadIn: length,
+      leadOut: length,
+      ...v.entriesFromList(SPREADS, length),
+    },
+    // The first line is the shared pipe. These are the others, null where one is too.
+    {
+      sizes: v.optional(
+        v.pipe(v.array(v.nullable(size)), v.minLength(1), v.maxLength(SPREADS.length)),
+        [null, null],
+      ),
+    },
+  ),
+  jump: calculator('jump', { height: length, width: length, clearance: length }, { round: no }),
   grade: calculator(
     'grade',
     {
@@ -71,18 +114,23 @@ export const CALCULATORS = {
   elbow: calculator('elbow', {}, {}),
   miter: calculator(
     'miter',
-    { radius: length },
-    { welds: v.optional(v.picklist(WELD_COUNTS), 1), stations },
+    { radius: length, length, od: length },
+    { welds: v.optional(v.picklist(WELD_COUNTS), 1), stations, tube: no },
+    gainedDefaults,
   ),
   branch: calculator(
     'branch',
-    { wall: length },
+    { wall: length, length, od: length, branchOd: length },
     {
       branchSize: blank(size),
       schedule: v.optional(v.picklist([...SCHEDULES, 'measured']), 'STD'),
       laidOutOn: v.optional(v.picklist(['inside', 'outside']), 'inside'),
       stations,
+      tube: no,
+      /** The pipe that the wall was measured on. */
+      wallFor: blank(v.string()),
     },
+    gainedDefaults,
   ),
   tape: calculator('tape', { tape: length }, {}),
 };
@@ -109,3 +157,8 @@ export const freshCalculator = <Name extends CalculatorName>(tab: Name, angleDeg
     },
     () => {},
   ) as CalculatorStates[Name];
+
+export const wallKey = (
+  { tube, branchSize, inputs }: CalculatorStates['branch'],
+  { family }: PipeChoice,
+) => (tube ? `${inputs.branchOd}` : `${family} ${branchSize}`);

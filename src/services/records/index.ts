@@ -6,7 +6,6 @@ import {
   type CalculatorName,
   type CalculatorStates,
 } from './calculators';
-import { regainedEnd } from './cutEnds';
 import { CUT_LIST } from './cutlist';
 import { FITTINGS } from './fittings';
 import type { Format } from './format';
@@ -16,6 +15,7 @@ import { FIRST_SETTINGS, SETTINGS } from './settings';
 import { SPOOL } from './spool';
 
 export * from './calculators';
+export { finishMigrations } from './acrossRecords';
 export { decode, encode, versionOf } from './format';
 export { NO_PIPE, type PipeChoice } from './pipe';
 export type { Calculation, RecentItem } from './recent';
@@ -90,17 +90,3 @@ export const FRESH_RECORDS: Records = {
   settings: FIRST_SETTINGS,
   fittings: { items: [], nextId: 1 },
 };
-
-/** What is left of a migration once every record is in, because it needs more than one of them. */
-export function finishMigrations({ cut, pipe, fittings }: Records): Partial<Records> {
-  if (!cut?.formerA && !cut?.formerB) return {};
-  const { formerA, formerB, ...rest } = cut;
-  const setting = { pipe, saved: fittings.items };
-  return {
-    cut: {
-      ...rest,
-      endA: regainedEnd(cut.endA, formerA, setting),
-      endB: regainedEnd(cut.endB, formerB, setting),
-    },
-  };
-}

@@ -22,8 +22,8 @@ export function chosenAngle(choice: AngleChoice): Result<number> {
 /** What the Custom field shows. An angle from another calculator is rounded here only. */
 export const customText = (choice: AngleChoice) => typedText(choice) ?? angleText(choice.angleDeg);
 
-export const isCustom = ({ angleDeg, angleMode }: AngleChoice, chips = FITTING_ANGLES) =>
-  angleMode !== 'stock' || !chips.includes(angleDeg);
+export const isCustom = ({ angleDeg, angleMode }: AngleChoice) =>
+  angleMode !== 'stock' || !FITTING_ANGLES.includes(angleDeg);
 
 /** An angle from another calculator. One that has no chip shows under Custom. */
 export const exactAngle = (angleDeg: number): AngleChoice => ({
@@ -39,13 +39,9 @@ export const typedAngle = (before: AngleChoice, text: string): AngleChoice => ({
 });
 
 /** A tap on a chip. A custom angle waits behind the others, and Custom brings it back. */
-export function chipAngle(
-  before: AngleChoice,
-  chip: number | 'custom',
-  chips: number[],
-): AngleChoice {
+export function chipAngle(before: AngleChoice, chip: number | 'custom'): AngleChoice {
   const { angleDeg, angleMode, angleText: kept } = before;
-  const custom = isCustom(before, chips);
+  const custom = isCustom(before);
   if (chip !== 'custom')
     return { ...exactAngle(chip), angleText: custom ? customText(before) : kept };
   return custom ? { angleDeg, angleMode, angleText: kept } : typedAngle(before, kept ?? '');

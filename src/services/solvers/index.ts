@@ -1,5 +1,6 @@
 export * from './angleChoice';
 export * from './branch';
+export * from './branchLayout';
 export * from './cut';
 export * from './elbow';
 export * from './grade';
@@ -7,4 +8,5 @@ export * from './hangers';
 export * from './miter';
 export * from './offsets';
 export * from './pieces';
+export * from './waysOut';
 export * from './wrap';

@@ -3,47 +3,93 @@ import {
   countOf,
   formatAngle,
   formatLength,
+  incomplete,
   miter,
   miterOrdinate,
+  ok,
+  roundAsShown,
   trimmed,
   type Display,
   type Miter,
-  type MiterPiece,
   type Result,
 } from '../calc';
-import { sizeName, timesSize, type Pipe } from '../catalog';
-import type { CalculatorStates } from '../records';
+import { barePipe, timesSize, type Pipe } from '../catalog';
+import type { NewPiece } from '../cutlist';
+import type { CalculatorStates, PipeChoice } from '../records';
 import { chosenAngle } from './angleChoice';
-import { outsideDiameter, type Wrap } from './wrap';
+import {
+  gapInWords,
+  outsideDiameter,
+  rootGapOf,
+  shapedEnd,
+  sizeOrDiameter,
+  type Wrap,
+} from './wrap';
+
+type MiterState = CalculatorStates['miter'];
+
+/** Tube is of no listed pipe. */
+export type MiterJob = Miter & { pipe: Pipe | null };
 
 /** The bend radius until the user types one. */
-export const usualRadius = ({ size }: Pipe) => timesSize(1.5, size);
+export const usualRadius = ({ tube, inputs }: MiterState, { size }: PipeChoice) =>
+  tube ? inputs.od && 1.5 * inputs.od : size === null ? null : timesSize(1.5, size);
 
 export const formatCutAngle = ({ cutAngleDeg }: Miter) => `${trimmed(cutAngleDeg, 2)}°`;
 
-export function solveMiter(state: CalculatorStates['miter'], pipe: Pipe): Result<Miter> {
-  const radius = state.inputs.radius ?? usualRadius(pipe);
-  return andThen(outsideDiameter(pipe), (od) =>
-    andThen(chosenAngle(state), (turnDeg) => miter({ od, turnDeg, welds: state.welds, radius })),
+export function solveMiter(state: MiterState, choice: PipeChoice): Result<MiterJob> {
+  const { tube, welds, inputs } = state;
+  const pipe = tube ? null : barePipe(choice);
+  const bend = {
+    welds,
+    leg: inputs.length,
+    gap: rootGapOf(choice),
+    radius: inputs.radius ?? usualRadius(state, choice) ?? 0,
+  };
+  return andThen(tube ? (inputs.od ? ok(inputs.od) : incomplete) : outsideDiameter(pipe), (od) =>
+    andThen(chosenAngle(state), (turnDeg) =>
+      andThen(miter({ ...bend, od, turnDeg }), (job) => ok({ ...job, pipe })),
+    ),
   );
 }
 
-/** A line for each kind of piece in a bend of several welds. */
-export function piecesInWords(job: Miter | null, display: Display): string[] {
-  const line = (name: string, piece: MiterPiece) =>
-    `${name}: ${(['long', 'center', 'short'] as const).map((side) => `${formatLength(piece[side], display)} ${side}`).join(', ')}`;
-  return job?.pieces
-    ? [line('2 end', job.pieces.end), line(`${job.welds - 1} middle`, job.pieces.middle)]
-    : [];
-}
+const kindsOf = ({ pieces, welds }: Miter) =>
+  [
+    pieces && { kind: 'end', quantity: 2, ...pieces.end },
+    pieces?.middle && { kind: 'middle', quantity: welds - 1, ...pieces.middle },
+  ].flatMap((kind) => kind ?? []);
 
-export const miterWrap = (job: Miter, pipe: Pipe, display: Display): Wrap => ({
-  title: `${sizeName(pipe.size, display)} miter, ${formatAngle(job.turnDeg)} turn`,
-  detail: `${countOf(job.welds, 'weld')} · cut angle ${formatCutAngle(job)}`,
-  od: job.od,
-  zeroAt: 'at the throat, inside the bend',
-  howToCut: job.pieces
-    ? 'On a middle piece, set the two wrap lines its short length apart, with both 0s in line.'
-    : 'Cut both pipes the same, with the torch in the plane of the cut.',
+/** A line for each kind of piece in a bend. */
+export const piecesInWords = (job: Miter, display: Display) =>
+  kindsOf(job).map(
+    (piece) =>
+      `${piece.quantity} ${piece.kind}: ${(['long', 'center', 'short'] as const).map((side) => `${formatLength(piece[side], display)} ${side}`).join(', ')}`,
+  );
+
+export const miterPieces = (job: MiterJob, display: Display): NewPiece[] =>
+  kindsOf(job).map(({ kind, quantity, long }) => ({
+    quantity,
+    name: `${job.pipe ? 'Miter' : `${sizeOrDiameter(null, job.od, display)} miter`}, ${kind}`,
+    length: roundAsShown(long, display),
+    pipe: job.pipe,
+    ends: `To the long point. ${kind === 'end' ? 'One end' : 'Both ends'} cut at ${formatCutAngle(job)} · ${gapInWords(job.gap, display)}`,
+    equation: '',
+    cut: 0,
+  }));
+
+export const miterWrap = (job: MiterJob, display: Display): Wrap => ({
+  title: `${sizeOrDiameter(job.pipe?.size, job.od, display)} miter, ${formatAngle(job.turnDeg)} turn`,
   ordinate: miterOrdinate(job),
+  ...shapedEnd(
+    job.od,
+    [
+      `${countOf(job.welds, 'weld')} · cut angle ${formatCutAngle(job)}${job.welds > 1 ? ` · radius ${formatLength(job.radius, display)}` : ''} · ${gapInWords(job.gap, display)}`,
+      ...piecesInWords(job, display),
+    ],
+    'at the throat, inside the bend',
+    job.welds > 1
+      ? 'On a middle piece, set the two wrap lines its short length apart, with both 0s in line.'
+      : 'Cut both pipes the same, with the torch in the plane of the cut.',
+    display,
+  ),
 });

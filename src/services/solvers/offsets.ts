@@ -18,13 +18,13 @@ export type OffsetTab = 'rolling' | 'simple';
 
 export const OFFSET_TITLE: Record<OffsetTab, string> = { rolling: 'Rolling', simple: 'Simple' };
 
-function offsetOf(state: CalculatorStates[OffsetTab]): number | null {
-  if (state.tab === 'simple') return state.inputs.offset;
+function offsetOf(state: CalculatorStates[OffsetTab | 'rack']): number | null {
+  if (state.tab !== 'rolling') return state.inputs.offset;
   const { set, roll } = state.inputs;
   return set === null || roll === null ? null : trueOffset(set, roll);
 }
 
-export function solveOffset(state: CalculatorStates[OffsetTab]): Result<Offset> {
+export function solveOffset(state: CalculatorStates[OffsetTab | 'rack']): Result<Offset> {
   if (state.angleMode === 'run') return offsetInRun(offsetOf(state), state.inputs.run);
   return andThen(chosenAngle(state), (angleDeg) => offsetAtAngle(offsetOf(state), angleDeg));
 }

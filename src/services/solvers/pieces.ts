@@ -7,7 +7,7 @@ import {
   type Result,
 } from '../calc';
 import { barePipe, endName, type End, type Pipe } from '../catalog';
-import type { PieceFacts } from '../cutlist';
+import type { NewPiece, PieceFacts } from '../cutlist';
 
 /** A length between two ends. An end is null where its takeout was typed. */
 export interface WorkedPiece {
@@ -32,3 +32,14 @@ export function pieceFrom(
     equation: writeEquation(cut, display),
   };
 }
+
+/** A worked piece for the cut list, in a list that is empty if it has no cut. */
+export const listed = (
+  worked: WorkedPiece,
+  display: Display,
+  name = '',
+  quantity = 1,
+): NewPiece[] =>
+  worked.cut.status === 'ok'
+    ? [{ ...pieceFrom(worked.cut.value, worked, display), name, quantity, cut: 0 }]
+    : [];

@@ -51,6 +51,7 @@ function outletFor(part: Placed, { turn, taken = [] }: Corner) {
     turns
       ? `The legs turn ${formatAngle(turn)}, and their fitting ${turns}`
       : 'Its tee has no outlet left',
+    part.shape === 'tee' ? 'Pick the port that the pipe goes into' : undefined,
   );
 }
 

@@ -32,9 +32,11 @@ export const piecesOf = (
     };
   });
 
+export const isFrom = ({ stamp }: Spool, { source }: NewPiece) => source?.startsWith(`${stamp}/`);
+
 /** Brings a list's pieces of one spool up to date. `spoiled` are those already cut that will no longer do. */
-export function relisted(list: CutList, { stamp }: Spool, pieces: NewPiece[], display: Display) {
-  const ours = list.pieces.filter(({ source }) => source?.startsWith(`${stamp}/`));
+export function relisted(list: CutList, spool: Spool, pieces: NewPiece[], display: Display) {
+  const ours = list.pieces.filter((piece) => isFrom(spool, piece));
   if (ours.length === 0) return { list, spoiled: [] };
   const latest = new Map(pieces.map((piece) => [piece.source, piece]));
   const gone = ours.filter(({ source, cut }) => !latest.has(source) && cut === 0);

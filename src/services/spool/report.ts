@@ -46,7 +46,8 @@ export const reportAsText = ({ title, summary, warning, legs, sections }: SpoolR
     [
       [`Spool: ${title}`, summary, warning],
       legs.map(
-        (leg) => `Leg ${leg.number}, ${leg.title}: cut ${leg.cut} (${leg.details.join('. ')})`,
+        (leg) =>
+          `Leg ${leg.number}, ${leg.title}: ${leg.cut.replace(/^\d/, 'cut $&')} (${leg.details.join('. ')})`,
       ),
       ...sections.map(({ heading, facts }) => [
         heading,

@@ -12,13 +12,13 @@ export const stepsInWords = (steps: Step[], display: Display) =>
     .join(' and ');
 
 /** `3'-6″ north`, `12″ up and 16″ north, at 45°`. */
-export function legTitle({ route: { leg }, length }: WorkedLeg, display: Display): string {
+export function legTitle({ route: { leg, parent }, length }: WorkedLeg, display: Display): string {
   const ways = leg.steps.map(({ way }) => way).join(' and ');
   if (leg.tight)
     return `${length === null ? 'Going' : formatLength(length, display)} ${ways}, fitting to fitting`;
   const typed = stepsInWords(leg.steps, display);
   return typed
-    ? `${typed}${leg.angleDeg ? `, at ${formatAngle(leg.angleDeg)}` : ''}`
+    ? `${typed}${leg.angleDeg ? `, ${formatAngle(leg.angleDeg)} off leg ${parent?.number}` : ''}`
     : `Going ${ways}, with no length yet`;
 }
 
@@ -89,7 +89,7 @@ export function legNotes(worked: WorkedLeg, display: Display): string[] {
       ? `Plus ${formatLength(allowance, display)} for field fit: ${formatLength(cut.length + allowance, display)} in all`
       : '',
     roll
-      ? `Roll the far bend ${formatAngle(Math.abs(roll))} ${roll > 0 ? '' : 'counter'}clockwise, looking along the leg`
+      ? `Roll the far bend ${formatAngle(Math.abs(roll))} ${roll > 0 ? '' : 'counter'}clockwise of the near one, looking along the leg`
       : '',
     elbowMarks(worked, display),
   ].filter(Boolean);

@@ -1,13 +1,33 @@
-import { CUT_MODES, type TabName } from '../records';
+import { CUT_MODES, SIMPLE_MODES, type CalculatorName, type TabName } from '../records';
 import type { AppStore } from './appStore';
+import type { AppState } from './state';
+
+export const MODES = { simple: SIMPLE_MODES, cut: CUT_MODES };
+export type Mode = (typeof MODES)[keyof typeof MODES][number];
 
 /** A tab that is one calculator, or a mode of one that has several. */
-export type JobName = 'rolling' | 'grade' | 'single' | (typeof CUT_MODES)[number];
+export type JobName = 'rolling' | 'grade' | Mode;
 
-/** Puts a job's tab in its mode, and gives that tab. */
-export function showJob(store: AppStore, job: JobName): TabName {
-  if (job === 'rolling' || job === 'grade') return job;
-  if (job === 'single') return 'simple';
-  store.edit('cut', { cutMode: job });
-  return 'cut';
+export const modeOf = ({ simple, cut }: AppState, tab: keyof typeof MODES): Mode =>
+  tab === 'simple' ? (simple?.simpleMode ?? 'single') : (cut?.cutMode ?? 'length');
+
+/** A tab's first mode is the calculator of that tab's own name. */
+export const jobOf = (calculator: Exclude<CalculatorName, 'tape'>): JobName =>
+  calculator === 'simple' || calculator === 'cut' ? MODES[calculator][0] : calculator;
+
+export const tabOf = (job: JobName): TabName =>
+  job === 'rolling' || job === 'grade'
+    ? job
+    : SIMPLE_MODES.some((mode) => mode === job)
+      ? 'simple'
+      : 'cut';
+
+/** Puts a job's tab in its mode. */
+export function showJob(store: AppStore, job: JobName) {
+  const [simpleMode, cutMode] = [
+    SIMPLE_MODES.find((mode) => mode === job),
+    CUT_MODES.find((mode) => mode === job),
+  ];
+  if (simpleMode) store.edit('simple', { simpleMode });
+  if (cutMode) store.edit('cut', { cutMode });
 }

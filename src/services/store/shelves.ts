@@ -55,10 +55,11 @@ export const SPOOLS: Shelf<SpoolName> = {
     return `${countOf(legs.length, 'leg')} · ${pipeTitle(barePipe(pipe), state.settings)}`;
   },
   open: (store, name) => store.changeSettings({ openSpool: numberOf(name) }),
-  add: (store, title) =>
-    andThen(cleanName(title), (name) =>
-      addSpool(store, { ...emptySpool(store.shown().pipe), name }),
-    ),
+  add(store, title) {
+    const state = store.shown();
+    const { pipe } = state.pipe.size ? state : spoolOf(state);
+    return andThen(cleanName(title), (name) => addSpool(store, { ...emptySpool(pipe), name }));
+  },
   duplicate(store, name) {
     const copy = `${spoolTitle(store.shown(), name).slice(0, MAX_NAME - 5)} copy`;
     return addSpool(store, { ...spoolOf(store.shown(), name), stamp: '', name: copy });

@@ -1,8 +1,9 @@
-import { andThen, countOf, invalid, ok, type Result } from '../calc';
+import { andThen, countOf, invalid, ok, roundAsShown, type Result } from '../calc';
 import { isolated } from '../catalog';
 import { addPieces } from '../cutlist';
 import { documentName, numberOf, type SpoolName } from '../records';
 import {
+  isFrom,
   MAX_SPOOLS,
   piecesOf,
   relisted,
@@ -118,14 +119,29 @@ export function addSpool(store: AppStore, spool: Spool, name?: SpoolName): Resul
   );
 }
 
+const allPieces = (state: AppState) =>
+  listNames(state).flatMap((name) => listOf(state, name).pieces);
+
+/** Whether a list has a piece of the open spool, still to cut, at a length that its leg no longer has. */
+export function isListedStale(state: AppState) {
+  const spool = spoolOf(state);
+  const listed = allPieces(state).filter(
+    (piece) => isFrom(spool, piece) && piece.cut < piece.quantity,
+  );
+  const latest = listed.length > 0 ? piecesOf('', spool, legsOf(state), state.settings) : [];
+  return listed.some(
+    ({ source, length }) =>
+      latest.find((piece) => piece.source === source)?.length !==
+      roundAsShown(length, state.settings),
+  );
+}
+
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
 export function listSpool(store: AppStore) {
   const state = store.shown();
   const [spool, legs] = [spoolOf(state), legsOf(state)];
   const pieces = piecesOf(spoolTitle(state), spool, legs, state.settings);
-  const listed = new Set(
-    listNames(state).flatMap((name) => listOf(state, name).pieces.map(({ source }) => source)),
-  );
+  const listed = new Set(allPieces(state).map(({ source }) => source));
   const added = pieces.filter(({ source }) => !listed.has(source));
   const uncut = legs.filter(({ cut }) => cut.status !== 'ok').length;
 
@@ -135,10 +151,12 @@ export function listSpool(store: AppStore) {
       changeList(store, name, () => ok(update.list));
       return update.spoiled;
     });
+    const removed = allPieces(state).length - allPieces(store.shown()).length;
     const said = [
       added.length > 0 &&
         `Added ${countOf(added.length, 'piece')}${listTitle(state) && ` to ${isolated(listTitle(state))}`}`,
       pieces.length > added.length && `Updated ${countOf(pieces.length - added.length, 'piece')}`,
+      removed > 0 && `Removed ${removed}`,
       uncut > 0 && `No cut for ${countOf(uncut, 'leg')}`,
     ];
     return andThen(

@@ -1,4 +1,5 @@
 import type { Draft, Measure, Scale } from '../calc';
+import type { Pipe } from '../catalog';
 import type { CalculatorName, KeptName, Records, Settings } from '../records';
 import type { Spool } from '../spool';
 
@@ -38,6 +39,8 @@ export interface Field {
   onNext?(measure: Measure | null): boolean;
   /** The fields that Next goes round, this one among them. */
   round?: Select<Field[]>;
+  /** The pipe whose ½ OD it takes, where that is not the shared one. */
+  pipe?: Select<Pipe | null>;
   /** Shown in place of the label. */
   title?: Select<string>;
   /** Where the value came from, written after the label. */

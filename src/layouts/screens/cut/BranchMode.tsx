@@ -1,63 +1,101 @@
+import { Message } from '../../../components/content/Message';
+import { FieldRow } from '../../../components/fields/FieldRow';
+import { CutCard } from '../../../components/results/CutCard';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { BranchRow } from '../../../components/wraps/BranchRow';
 import { useAppStates } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
-import { formatLength } from '../../../services/calc';
+import { formatLength, incomplete, ok } from '../../../services/calc';
 import { BRANCH } from '../../../services/calculators';
 import { drawBranch, faintUnless } from '../../../services/drawing';
+import { branchLength, branchPieces } from '../../../services/solvers';
 import { calculatorOf, type AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
-import { CutModes } from './CutModes';
-import { MarksRow } from './MarksRow';
+import { ModeSwitch } from '../../calculator/Modes';
+import { marksRow } from './MarksRow';
 
-const ANGLES = [30, 45, 60, 90];
-
-const depth = (state: AppState) => BRANCH.worked(state).depth;
-const basis = (state: AppState) => BRANCH.worked(state).wrap?.detail ?? '';
+const jobOf = (state: AppState) => BRANCH.worked(state).job;
+const note = (state: AppState) => BRANCH.worked(state).wrap?.facts[0] ?? '';
 const draw = (state: AppState) =>
   faintUnless(
-    BRANCH.worked(state).job,
-    drawBranch(BRANCH.worked(state).job, calculatorOf(state, 'branch').stations, state.settings),
+    jobOf(state),
+    drawBranch(jobOf(state), calculatorOf(state, 'branch').stations, state.settings),
   );
 
+function cut(state: AppState) {
+  const job = jobOf(state);
+  const length = job && branchLength(job);
+  return length ? ok({ length }) : incomplete;
+}
+
+function pieces(state: AppState) {
+  const job = jobOf(state);
+  return job ? branchPieces(job, state.settings) : [];
+}
+
 function announcement(state: AppState) {
-  const longest = depth(state);
-  return longest === undefined
-    ? null
-    : `Longest ordinate, ${formatLength(longest, state.settings)}`;
+  const job = jobOf(state);
+  const length = job && branchLength(job);
+  return (
+    job &&
+    `${length ? 'Cut length' : 'Takeout'}, ${formatLength(length ?? job.takeout, state.settings)}`
+  );
 }
 
 export function BranchMode() {
   const { choices, edit } = useCalculator('branch');
-  const [branchFault, angleFault] = useAppStates((state) => {
-    const { faults } = BRANCH.worked(state);
-    return [faults.branch, faults.angle];
-  });
-  const measured = choices.schedule === 'measured' && choices.laidOutOn === 'inside';
+  const { branch, angle, hasWall } = useAppStates((state) => ({
+    ...BRANCH.worked(state).faults,
+    hasWall: BRANCH.round(state).includes(BRANCH.wall),
+  }));
+  const { branchOd, wall, length } = BRANCH;
+  const listedBranch = (
+    <>
+      {branch ? <Message reason={branch} /> : null}
+      <FieldRow fields={[length]} beside={170}>
+        <BranchRow fault={branch} />
+      </FieldRow>
+    </>
+  );
   return (
     <CalculatorLayout
       tab="branch"
       title="Branch"
-      cardCount={1}
-      cards={<LengthCard name="cutback" label="Longest Ordinate" tone="travel" inches={depth} />}
-      notes={<Note testID="note" text={basis} />}
+      cardCount={3}
+      favorLastCard
+      cards={
+        <>
+          <LengthCard
+            name="takeout"
+            label="Takeout to wrap line"
+            tone="ink"
+            inches={(state) => jobOf(state)?.takeout}
+          />
+          <LengthCard
+            name="cutback"
+            label="Longest Ordinate"
+            tone="travel"
+            inches={(state) => jobOf(state)?.depth}
+          />
+          <CutCard cut={cut} pieces={pieces} />
+        </>
+      }
+      notes={<Note testID="note" text={note} />}
       announcement={announcement}
       draw={draw}
       rows={[
-        { key: 'pipe', node: <MarksRow part="Header" worked={BRANCH.worked} /> },
-        { key: 'branch', node: <BranchRow fault={branchFault} /> },
-        ...(measured ? [{ key: 'wall', fields: [BRANCH.wall] }] : []),
-        angleRow({
-          label: 'Branch angle',
-          choice: choices,
-          onChange: edit,
-          angles: ANGLES,
-          error: angleFault,
-        }),
+        marksRow('branch', choices.tube),
+        ...(choices.tube
+          ? [{ key: 'tube', fields: [branchOd, wall, length] }]
+          : [
+              ...(hasWall ? [{ key: 'wall', fields: [wall] }] : []),
+              { key: 'branch', fields: [length], node: listedBranch },
+            ]),
+        angleRow({ label: 'Branch angle', choice: choices, onChange: edit, error: angle }),
       ]}
-      modes={<CutModes />}
+      modes={<ModeSwitch tab="cut" />}
     />
   );
 }

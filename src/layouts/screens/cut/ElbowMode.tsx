@@ -11,7 +11,7 @@ import { describeElbow, drawElbow, ELBOW_MARKS, faintUnless } from '../../../ser
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
-import { CutModes } from './CutModes';
+import { ModeSwitch } from '../../calculator/Modes';
 
 const elbowOf = (state: AppState) => ELBOW.worked(state).job;
 
@@ -68,7 +68,7 @@ export function ElbowMode() {
         { key: 'pipe', node: pipeRow },
         angleRow({ label: 'Angle', choice: choices, onChange: edit }),
       ]}
-      modes={<CutModes />}
+      modes={<ModeSwitch tab="cut" />}
     />
   );
 }

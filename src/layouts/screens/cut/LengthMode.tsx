@@ -15,11 +15,11 @@ import { CUT } from '../../../services/calculators';
 import type { Part } from '../../../services/catalog';
 import { drawCut } from '../../../services/drawing';
 import type { PipeChoice } from '../../../services/records';
-import { fillEnd, SIDES, type Side } from '../../../services/solvers';
+import { fillEnd, listed, SIDES, type Side } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import type { ControlRow } from '../../calculator/ControlsPane';
-import { CutModes } from './CutModes';
+import { ModeSwitch } from '../../calculator/Modes';
 
 function draw(state: AppState) {
   const { cut, ends } = CUT.worked(state);
@@ -87,7 +87,12 @@ export function LengthMode() {
         tab="cut"
         title="Cut"
         cardCount={1}
-        cards={<CutCard worked={CUT.worked} />}
+        cards={
+          <CutCard
+            cut={(state) => CUT.worked(state).cut}
+            pieces={(state) => listed(CUT.worked(state), state.settings)}
+          />
+        }
         notes={<CutEquation />}
         announcement={CUT.announcement}
         draw={draw}
@@ -113,7 +118,7 @@ export function LengthMode() {
           },
           ...SIDES.map(takeoutRow),
         ]}
-        modes={<CutModes />}
+        modes={<ModeSwitch tab="cut" />}
       />
       {calcSide && <CalcSheet side={calcSide} onClose={() => setCalcSide(null)} />}
     </>

@@ -1,4 +1,6 @@
 import { Choices } from '../../../components/controls/Choices';
+import { AddToListButton } from '../../../components/cutlist/AddToListButton';
+import { FieldRow } from '../../../components/fields/FieldRow';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { ResultCard } from '../../../components/results/ResultCard';
@@ -6,12 +8,12 @@ import { useCalculator } from '../../../hooks/useCalculator';
 import { countOf, fixed, formatLength, WELD_COUNTS } from '../../../services/calc';
 import { MITER } from '../../../services/calculators';
 import { drawMiter, faintUnless } from '../../../services/drawing';
-import { formatCutAngle, piecesInWords } from '../../../services/solvers';
+import { formatCutAngle, miterPieces, piecesInWords } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
-import { CutModes } from './CutModes';
-import { MarksRow } from './MarksRow';
+import { ModeSwitch } from '../../calculator/Modes';
+import { marksRow } from './MarksRow';
 
 const WELDS = WELD_COUNTS.map((value) => ({
   value,
@@ -35,10 +37,19 @@ function announcement(state: AppState) {
   );
 }
 
-const pieces = (state: AppState) => piecesInWords(miterOf(state), state.settings).join('\n');
+function note(state: AppState) {
+  const job = miterOf(state);
+  return job ? piecesInWords(job, state.settings).join('\n') : '';
+}
+
+function pieces(state: AppState) {
+  const job = miterOf(state);
+  return job ? miterPieces(job, state.settings) : [];
+}
 
 export function MiterMode() {
   const { choices, edit } = useCalculator('miter');
+  const fields = [choices.welds > 1 ? MITER.radius : MITER.length];
   return (
     <CalculatorLayout
       tab="miter"
@@ -56,14 +67,22 @@ export function MiterMode() {
           />
         </>
       }
-      notes={<Note testID="note" text={pieces} />}
+      notes={<Note testID="note" text={note} />}
       announcement={announcement}
       draw={(state) =>
         faintUnless(miterOf(state), drawMiter(miterOf(state), choices.stations, state.settings))
       }
       rows={[
-        { key: 'pipe', node: <MarksRow part="Pipe to miter" worked={MITER.worked} /> },
-        ...(choices.welds > 1 ? [{ key: 'radius', fields: [MITER.radius] }] : []),
+        marksRow('miter', choices.tube),
+        {
+          key: 'length',
+          fields,
+          node: (
+            <FieldRow fields={fields}>
+              <AddToListButton pieces={pieces} />
+            </FieldRow>
+          ),
+        },
         {
           key: 'welds',
           node: (
@@ -77,7 +96,7 @@ export function MiterMode() {
         },
         angleRow({ label: 'Total turn', choice: choices, onChange: edit }),
       ]}
-      modes={<CutModes />}
+      modes={<ModeSwitch tab="cut" />}
     />
   );
 }

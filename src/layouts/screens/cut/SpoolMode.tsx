@@ -19,12 +19,13 @@ import { useOpen } from '../../../hooks/useOpen';
 import { useSpoolEntry } from '../../../hooks/useSpoolEntry';
 import { useWanted } from '../../../hooks/useWanted';
 import { workedLeg } from '../../../services/calculators';
+import type { SpoolName } from '../../../services/records';
 import { locks, openSpoolName, SPOOLS, spoolTitle } from '../../../services/store';
+import { ModeSwitch } from '../../calculator/Modes';
 import { Panes } from '../../calculator/Panes';
 import { TabHeader } from '../../Header';
 import { useOpenPage } from '../../navigation/routes';
 import { Screen } from '../../Screen';
-import { CutModes } from './CutModes';
 
 interface Editing {
   id: number;
@@ -42,14 +43,12 @@ function LegPages({ id, page, onClose }: Editing & { onClose(): void }) {
 }
 
 /** The iso, pinned above the legs, or above the one leg that is being typed. */
-export function SpoolMode() {
+function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
   const { gap, twoPanes, controlsWidth } = useMetrics();
   const openPage = useOpenPage();
-  const name = useAppState(openSpoolName);
   const title = useAppState(spoolTitle);
   const locked = locks(useWanted(name));
   const entry = useSpoolEntry();
-  const shelf = useOpen();
   const [editing, setEditing] = useState<Editing | null>(null);
   const { open } = entry;
 
@@ -58,7 +57,7 @@ export function SpoolMode() {
       <TabHeader
         title={title}
         hidden={Boolean(open)}
-        menu={{ testID: 'open-spools', hint: 'Opens your spools', onPress: shelf.open }}
+        menu={{ testID: 'open-spools', hint: 'Opens your spools', onPress: onShelf }}
       >
         <PrintSpoolButton />
       </TabHeader>
@@ -85,11 +84,10 @@ export function SpoolMode() {
             </SpoolRow>
           )}
           <Directions entry={entry} />
-          {!open && <CutModes />}
+          {!open && <ModeSwitch tab="cut" />}
         </View>
       </Panes>
       {editing && <LegPages {...editing} onClose={() => setEditing(null)} />}
-      {shelf.isOpen && <ShelfSheet shelf={SPOOLS} title="Your spools" onClose={shelf.close} />}
     </Screen>
   );
 }
@@ -99,3 +97,14 @@ const styles = StyleSheet.create({
   below: { alignSelf: 'center' },
   beside: { alignSelf: 'flex-end' },
 });
+
+export function SpoolMode() {
+  const name = useAppState(openSpoolName);
+  const shelf = useOpen();
+  return (
+    <>
+      <OpenSpool key={name} name={name} onShelf={shelf.open} />
+      {shelf.isOpen && <ShelfSheet shelf={SPOOLS} title="Your spools" onClose={shelf.close} />}
+    </>
+  );
+}

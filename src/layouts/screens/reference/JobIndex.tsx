@@ -15,6 +15,8 @@ import { useOpenJob, useOpenPage } from '../../navigation/routes';
 const JOBS: Record<JobIcon, string> = {
   rolling: 'Rolling offset',
   single: 'Simple offset',
+  rack: 'Rack of lines',
+  jump: 'Jump-over',
   grade: 'Grade and hangers',
   length: 'Cut between fittings',
   spool: 'Spool and iso',

@@ -1,0 +1,77 @@
+import {
+  andThen,
+  answerOf,
+  cutLength,
+  formatLength,
+  incomplete,
+  jumpOver,
+  reasonOf,
+} from '../calc';
+import { offsetEnd } from '../catalog';
+import { chosenAngle, listed, outsideDiameter, waysOut } from '../solvers';
+import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import { inputField } from './inputField';
+
+const worked = remembered((state: AppState) => {
+  const record = calculatorOf(state, 'jump');
+  const { height, width, clearance } = record.inputs;
+  const pipe = pipeOf(state);
+  const angleDeg = answerOf(chosenAngle(record));
+  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
+  const result = andThen(outsideDiameter(pipe), (od) =>
+    end && angleDeg && height !== null && width !== null && clearance !== null
+      ? jumpOver({ height, width, clearance, round: record.round }, od, angleDeg, end)
+      : incomplete,
+  );
+  const job = answerOf(live(state, result));
+  const ends = [end, end];
+  const piece = (travel: number | null = null) => ({
+    pipe,
+    ends,
+    cut: cutLength(travel, end, end),
+  });
+  return {
+    job,
+    pipe,
+    angleDeg,
+    ends,
+    fault: reasonOf(result),
+    slant: piece(job?.travel),
+    top: piece(job?.top),
+  };
+});
+
+const round = () => fields;
+const fields: Field[] = [
+  inputField('jump', 'height', 'Height', { round, kind: 'distance' }),
+  inputField('jump', 'width', 'Width', { round, kind: 'distance' }),
+  inputField('jump', 'clearance', 'Clearance', { round }),
+];
+
+export const JUMP = {
+  fields,
+  worked,
+
+  pieces: (state: AppState) => [
+    ...listed(worked(state).slant, state.settings, 'Jump-over, slant', 2),
+    ...listed(worked(state).top, state.settings, 'Jump-over, top'),
+  ],
+
+  /** Elbows back to back leave no pipe to measure the top from, so only another angle is offered. */
+  ways(state: AppState) {
+    const { job, pipe, slant } = worked(state);
+    return job && pipe && slant.cut.status === 'invalid'
+      ? { ...waysOut(job.offset, pipe, state.fittings.items), backToBack: null }
+      : null;
+  },
+
+  announcement(state: AppState) {
+    const { job, slant, top } = worked(state);
+    const [two, one, start] = [
+      answerOf(slant.cut)?.length,
+      answerOf(top.cut)?.length,
+      job?.start,
+    ].map((inches) => inches && formatLength(inches, state.settings));
+    return two ? `Cut two of ${two} and one of ${one}. Start ${start} back` : null;
+  },
+};

@@ -1,0 +1,99 @@
+import { answerOf, cutLength, formatLength, HAIR, rackAdvance } from '../calc';
+import { diameterOf, fitEnd, offsetEnd } from '../catalog';
+import { SPREADS } from '../records';
+import { listed } from '../solvers';
+import { calculatorOf, remembered, settingOf, type AppState, type Field } from '../store';
+import { inputField } from './inputField';
+import { workTriangle } from './offsets';
+
+const worked = remembered((state: AppState) => {
+  const triangle = workTriangle(state, 'rack');
+  const { job, angleDeg } = triangle;
+  const { inputs, sizes } = calculatorOf(state, 'rack');
+  // The first line is the shared pipe, and so is any other with no size of its own.
+  const pipes = [null, ...sizes].map(
+    (size) => triangle.pipe && { ...triangle.pipe, size: size ?? triangle.pipe.size },
+  );
+  const ods = pipes.map((pipe) => (pipe && diameterOf(pipe)) ?? 0);
+  const spreads = SPREADS.slice(0, sizes.length).map((name) => inputs[name] ?? inputs.spread);
+  const least = (i: number) => ((ods[i] ?? 0) + (ods[i + 1] ?? 0)) / 2;
+  const touches = spreads.findIndex((spread, i) => spread !== null && spread <= least(i) + HAIR);
+  const sound = job !== null && touches < 0 && !spreads.includes(null);
+  const open = fitEnd([], settingOf(state));
+
+  const lines = pipes.map((pipe, i) => {
+    const across = spreads.slice(0, i).reduce<number>((sum, spread) => sum + (spread ?? 0), 0);
+    const stagger = sound ? rackAdvance(across, job.angleDeg) : null;
+    const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
+    // Every line starts, and ends, level with the first.
+    const lead = (first: number | null, way: number) =>
+      first === null
+        ? null
+        : {
+            pipe,
+            ends: [open, end],
+            cut: cutLength(stagger === null ? null : first + way * stagger, open, end),
+          };
+    return {
+      pipe,
+      across,
+      stagger,
+      od: ods[i] ?? 0,
+      ends: [end, end],
+      cut: cutLength(sound ? job.travel : null, end, end),
+      leads: { 'Lead-in': lead(inputs.leadIn, 1), 'Lead-out': lead(inputs.leadOut, -1) },
+    };
+  });
+  const touching =
+    touches < 0
+      ? undefined
+      : `Lines ${touches + 1} and ${touches + 2} would touch. Their spread must be over ${formatLength(least(touches), state.settings)}`;
+  return { ...triangle, lines, sound, touching };
+});
+
+export type RackLine = ReturnType<typeof worked>['lines'][number];
+
+const round = (state: AppState): Field[] => (worked(state).fromRun ? [...fields, run] : fields);
+const spread = inputField('rack', 'spread', 'Spread', {
+  round,
+  placeholder: () => 'Center to center',
+  error: (state) => worked(state).touching,
+});
+const fields = [inputField('rack', 'offset', 'Offset', { round, kind: 'distance' }), spread];
+const run = inputField('rack', 'run', 'Run', { round, error: (state) => worked(state).runError });
+const leads: Field[] = [
+  inputField('rack', 'leadIn', 'Lead-in', { optional: true, round: () => leads }),
+  inputField('rack', 'leadOut', 'Lead-out', { optional: true, round: () => leads }),
+];
+
+export const RACK = {
+  worked,
+  fields,
+  run,
+  leads,
+
+  /** For each line after the first. */
+  spreads: SPREADS.map((name, i) =>
+    inputField('rack', name, `Spread from line ${i + 1}`, {
+      optional: true,
+      placeholder: () => 'The same as the others',
+    }),
+  ),
+
+  /** Every line's pieces, or none if any cannot be cut. */
+  pieces(state: AppState) {
+    const all = worked(state).lines.flatMap((line, i) =>
+      Object.entries({ offset: line, ...line.leads }).flatMap(([name, piece]) =>
+        piece ? [listed(piece, state.settings, `Line ${i + 1}, ${name.toLowerCase()}`)] : [],
+      ),
+    );
+    return all.every(({ length }) => length > 0) ? all.flat() : [];
+  },
+
+  announcement(state: AppState) {
+    const cuts = worked(state).lines.flatMap(({ cut }) => answerOf(cut) ?? []);
+    return cuts.length > 0
+      ? `Cut lengths, ${cuts.map(({ length }) => formatLength(length, state.settings)).join(', ')}`
+      : null;
+  },
+};
