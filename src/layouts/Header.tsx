@@ -11,7 +11,7 @@ import { useKeypad } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { useBack } from '../hooks/useBack';
-import { SIZE, SPACE } from '../services/theme';
+import { SIZE, SPACE, textWidth } from '../services/theme';
 import { useOpenPage } from './navigation/routes';
 
 /** Makes a title the button that opens a choice of what the screen shows. */
@@ -20,7 +20,7 @@ export type Menu = Pick<TouchableProps, 'testID' | 'hint' | 'onPress'>;
 function Title({ text, buttons, menu }: { text: string; buttons: number; menu?: Menu }) {
   const { innerWidth } = useMetrics();
   const look = {
-    variant: 'title',
+    variant: textWidth(text, 'title') > innerWidth - buttons * 56 ? 'heading' : 'title',
     maxScale: CONTROL_SCALE,
     fit: innerWidth - buttons * 60,
   } as const;

@@ -104,7 +104,8 @@ test('11. reset', async ({ app }) => {
 
 test('12. dark theme', async ({ app }) => {
   await app.tap('open-settings', 'setting-theme-dark', 'back');
-  await expect(app.get('field-roll')).toHaveCSS('background-color', 'rgb(28, 34, 40)');
+  await app.enter({ set: 12, roll: 16 });
+  await expect(app.get('result-travel')).toHaveCSS('background-color', 'rgb(28, 34, 40)');
   await expect(app.result('travel')).toHaveCSS('color', 'rgb(255, 170, 102)');
   for (const tab of ['simple', 'grade', 'cut', 'rolling']) {
     await app.tap(`tab-${tab}`);

@@ -39,6 +39,11 @@ export function layoutFaults(insets) {
         bottom: line.bottom - line.height * 0.2,
       };
       if (
+        getComputedStyle(owner).textOverflow === 'ellipsis' &&
+        owner.scrollWidth > owner.clientWidth
+      )
+        break;
+      if (
         ink.left < bounds.left ||
         ink.right > bounds.right ||
         (holder !== root && (ink.top < bounds.top || ink.bottom > bounds.bottom))

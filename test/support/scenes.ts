@@ -183,6 +183,7 @@ export const TOURS = {
       sixteenths: 'back reference-sixteenths',
       settings: 'back open-settings',
       about: 'open-about',
+      licenses: 'open-licenses',
     },
   ],
 };

@@ -1,5 +1,5 @@
 import { useAnnounce } from '../../hooks/useAnnounce';
-import { useSettledState } from '../../hooks/useSettledState';
+import { useSettled } from '../../hooks/useSettled';
 import type { Select } from '../../services/store';
 
 /** Lets a screen reader finish naming the control that was tapped. */
@@ -7,7 +7,7 @@ const AFTER_THE_TAP_MS = 300;
 
 /** Has a screen reader say the answer to a number, and not to each of its digits. */
 export function Announcer({ text }: { text: Select<string | null> }) {
-  const state = useSettledState();
-  useAnnounce(state && text(state), AFTER_THE_TAP_MS);
+  const [words, outdated] = useSettled(text);
+  useAnnounce(outdated ? null : (words ?? null), AFTER_THE_TAP_MS);
   return null;
 }

@@ -5,7 +5,7 @@ import { KeypadHostContext, useKeypad } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState, useAppStates } from '../../contexts/StoreContext';
 import type { AppState, Field, KeypadPage } from '../../services/store';
-import { SIZE } from '../../services/theme';
+import { SIZE, textWidth } from '../../services/theme';
 import { LiveText } from '../content/LiveText';
 import { Button, CONTROL_SCALE } from '../controls/Button';
 import { LiveTouchable } from '../controls/LiveTouchable';
@@ -17,6 +17,10 @@ import { Terms } from './Terms';
 const PADDING = 22;
 /** What Cancel takes from an open field's text. The rest of its width lies over the padding. */
 const CANCEL_WIDTH = 28;
+
+/** The width under which a long value would break at its hyphen. */
+const leastWidth = ({ last, open }: ReturnType<FieldView>) =>
+  last.length > 11 ? textWidth(last, 'chip') + PADDING + (open ? CANCEL_WIDTH : 0) : undefined;
 
 interface Props {
   field: Field;
@@ -33,12 +37,16 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   const keypad = useKeypad();
   const host = use(KeypadHostContext);
   const view = fieldView(field);
-  const [open, invalid, sum, inviting] = useAppStates((state) => [
-    view(state).open,
-    view(state).invalid,
-    view(state).earlier.length > 0,
-    view(state).inviting,
-  ]);
+  const [open, invalid, sum, inviting, least] = useAppStates(
+    (state) =>
+      [
+        view(state).open,
+        view(state).invalid,
+        view(state).earlier.length > 0,
+        view(state).inviting,
+        leastWidth(view(state)),
+      ] as const,
+  );
   const room = width - PADDING - (open ? CANCEL_WIDTH : 0);
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
 
@@ -64,7 +72,7 @@ export function KeypadField({ field, width, whole, squeezed, hidden }: Props) {
   };
 
   return (
-    <View style={hidden ? styles.hidden : [styles.frame, { flexBasis: width }]}>
+    <View style={hidden ? styles.hidden : [styles.frame, { flexBasis: width, minWidth: least }]}>
       <LiveTouchable
         testID={`field-${id.replace(/^\w+\./, '')}`}
         name={name}

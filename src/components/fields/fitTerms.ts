@@ -7,7 +7,11 @@ export const SIGN = { size: 24, margin: 5 };
 /** The type that a field's terms are set in, and how many of the oldest there is no room for. */
 export function fitTerms({ earlier, last }: ReturnType<FieldView>, room: number, scale: number) {
   if (earlier.length === 0)
-    return { variant: textWidth(last, 'title') > room ? 'label' : 'title', dropped: 0 } as const;
+    return {
+      variant:
+        (['title', 'label'] as const).find((variant) => textWidth(last, variant) <= room) ?? 'chip',
+      dropped: 0,
+    } as const;
   const fits = (from: number, variant: 'title' | 'heading') =>
     earlier
       .slice(from)

@@ -27,12 +27,12 @@ export function RackSheet({ first, onClose }: { first: number; onClose(): void }
   const { choices, edit } = useCalculator('rack');
   const touching = useAppState((state) => RACK.worked(state).touching);
   const [picked, setPicked] = useState(first);
-  const { sizes } = choices;
-  const line = Math.min(picked, sizes.length);
+  const { sizes, count } = choices;
+  const line = Math.min(picked, count - 1);
   const pickSize = (size: string) =>
     line === 0
       ? store.choosePipe({ size })
-      : edit({ sizes: sizes.map((other, i) => (i === line - 1 ? size : other)) });
+      : edit({ sizes: SPREADS.map((_, i) => (i === line - 1 ? size : (sizes[i] ?? null))) });
 
   return (
     <Sheet steady label="Lines" onClose={onClose}>
@@ -51,15 +51,13 @@ export function RackSheet({ first, onClose }: { first: number; onClose(): void }
           look="dense"
           label="How many"
           choices={numbered('lines', 2, SPREADS.length)}
-          value={sizes.length - 1}
-          onChange={(more) =>
-            edit({ sizes: Array.from({ length: more + 1 }, (_, i) => sizes[i] ?? null) })
-          }
+          value={count - 2}
+          onChange={(more) => edit({ count: more + 2 })}
         />
         <TitledChoices
           look="dense"
           label="Which one"
-          choices={numbered('pick-line', 1, sizes.length + 1)}
+          choices={numbered('pick-line', 1, count)}
           value={line}
           onChange={setPicked}
         />

@@ -7,7 +7,7 @@ import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 
 interface Props {
-  ways: Select<WaysOut | null>;
+  ways: Select<WaysOut | undefined>;
   onAngle(angleDeg: number): void;
   onElbows?(angleDeg: number): void;
 }

@@ -5,6 +5,7 @@ import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useSpool } from '../../hooks/useSpool';
 import { drawSpool } from '../../services/drawing';
+import type { SpoolName } from '../../services/records';
 import {
   historyOf,
   legsOf,
@@ -12,6 +13,7 @@ import {
   stepThroughHistory,
   type AppState,
 } from '../../services/store';
+import { SIZE } from '../../services/theme';
 import { Button } from '../controls/Button';
 import { LiveDiagram } from '../diagrams/LiveDiagram';
 
@@ -19,9 +21,9 @@ import { LiveDiagram } from '../diagrams/LiveDiagram';
 const IN_VIEW = 4;
 
 /** The spool's drawing, with Undo, Redo and the turn in its corners. */
-export function Iso({ open }: { open?: number }) {
+export function Iso({ name, open }: { name: SpoolName; open?: number }) {
   const spool = useSpool();
-  const { safeHeight } = useMetrics();
+  const { safeHeight, textScale } = useMetrics();
   const draw = (state: AppState) => {
     const legs = legsOf(state);
     const from = Math.max(
@@ -36,16 +38,16 @@ export function Iso({ open }: { open?: number }) {
     );
   };
   return (
-    <View style={[styles.room, !open && { minHeight: safeHeight * 0.27 }]}>
-      <LiveDiagram draw={draw} onPick={spool.type}>
-        {open && <Corners />}
+    <View style={[styles.room, !open && { minHeight: (safeHeight * 0.27) / textScale }]}>
+      <LiveDiagram of={name} draw={draw} onPick={spool.type}>
+        {open && <Corners typing />}
       </LiveDiagram>
       {!open && <Corners />}
     </View>
   );
 }
 
-function Corners() {
+function Corners({ typing }: { typing?: boolean }) {
   const store = useAppStore();
   const keypad = useKeypad();
   const spool = useSpool();
@@ -75,7 +77,7 @@ function Corners() {
         label="Redo"
         disabled={!canRedo}
         onPress={() => step('future')}
-        style={styles.redo}
+        style={[styles.redo, typing && styles.hidden]}
       />
       <Button
         testID="spool-turn"
@@ -92,6 +94,7 @@ function Corners() {
 const styles = StyleSheet.create({
   room: { flexGrow: 1 },
   undo: { position: 'absolute', top: 0, left: 0 },
-  redo: { position: 'absolute', top: 0, right: 0 },
+  redo: { position: 'absolute', top: 0, left: SIZE.target },
+  hidden: { display: 'none' },
   turn: { position: 'absolute', bottom: 0, right: 0 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppStates } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
 import { answerOf } from '../../services/calc';
@@ -72,13 +73,14 @@ export function OpenLeg({ field }: { field: StepField }) {
     hasCut: cut(state) !== null,
     summing: isSumming(state),
   }));
+  const { controlsWidth } = useMetrics();
   const tone = hasCut ? 'onCut' : 'muted';
   return (
     <View>
       <Earlier id={field.leg} />
       <Row style={styles.row}>
         <View style={[styles.field, summing && styles.whole]}>
-          <FieldRow fields={[field]} />
+          <FieldRow fields={[field]} beside={controlsWidth * 0.62} />
         </View>
         <View style={[styles.cut, hasCut && styles.yellow]}>
           <Text variant="tag" tone={tone} maxScale={1}>
@@ -110,7 +112,7 @@ const useStyles = themed((colors) =>
     },
     hidden: { display: 'none' },
     row: { flexWrap: 'wrap-reverse' },
-    field: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+    field: { flexGrow: 1, flexShrink: 1, flexBasis: '36%' },
     whole: { flexBasis: '100%' },
     cut: {
       flexDirection: 'row',

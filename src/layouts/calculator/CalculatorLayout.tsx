@@ -69,6 +69,7 @@ export function CalculatorLayout({
       <Panes>
         <CardSizeContext value={cardSize(cardCount, metrics)}>
           <ResultsPane
+            tab={tab}
             cards={cards}
             notes={notes}
             draw={draw}

@@ -8,11 +8,13 @@ import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import type { Measure } from '../../hooks/useHeights';
 import type { Draw } from '../../services/drawing';
+import type { CalculatorName } from '../../services/records';
 import type { Select } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { CARD_GAP } from './verticalBudget';
 
 interface Props {
+  tab: CalculatorName;
   cards: ReactNode;
   notes?: ReactNode;
   draw: Select<Draw>;
@@ -22,7 +24,15 @@ interface Props {
 }
 
 /** Cards, notes and the diagram. Where they do not fit, they scroll. */
-export function ResultsPane({ cards, notes, draw, overDiagram, favorLastCard, measure }: Props) {
+export function ResultsPane({
+  tab,
+  cards,
+  notes,
+  draw,
+  overDiagram,
+  favorLastCard,
+  measure,
+}: Props) {
   const [roomy, setRoomy] = useState(false);
   const typing = useTyping();
   const { twoPanes, insets, keypadHeight } = useMetrics();
@@ -58,7 +68,7 @@ export function ResultsPane({ cards, notes, draw, overDiagram, favorLastCard, me
           <View style={styles.cards}>{cards}</View>
           {notes}
         </View>
-        <LiveDiagram draw={draw} kept={!typing}>
+        <LiveDiagram of={tab} draw={draw} kept={!typing}>
           {overDiagram}
         </LiveDiagram>
       </Scroller>

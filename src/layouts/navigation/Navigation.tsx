@@ -12,6 +12,7 @@ import { MarksScreen } from '../screens/cut/MarksScreen';
 import { MaterialsScreen } from '../screens/cut/MaterialsScreen';
 import { CutListScreen } from '../screens/CutListScreen';
 import { HangersScreen } from '../screens/HangersScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
 import { RecentScreen } from '../screens/RecentScreen';
 import { ArticleScreen } from '../screens/reference/ArticleScreen';
 import { SixteenthsScreen } from '../screens/reference/SixteenthsScreen';
@@ -46,17 +47,18 @@ export function Navigation() {
         }}
       >
         <Stack.Screen name="tabs" component={Tabs} />
-        <Stack.Screen name="recent" component={RecentScreen} />
-        <Stack.Screen name="settings" component={SettingsScreen} />
-        <Stack.Screen name="about" component={AboutScreen} />
-        <Stack.Screen name="cutList" component={CutListScreen} />
-        <Stack.Screen name="marks" component={MarksScreen} />
-        <Stack.Screen name="materials" component={MaterialsScreen} />
-        <Stack.Screen name="hangers" component={HangersScreen} />
-        <Stack.Screen name="sixteenths" component={SixteenthsScreen} />
-        <Stack.Screen name="size" component={SizeScreen} />
-        <Stack.Screen name="tapeMath" component={TapeMathScreen} />
-        <Stack.Screen name="takeoutTables" component={TakeoutTablesScreen} />
+        <Stack.Screen name="recent" getComponent={() => RecentScreen} />
+        <Stack.Screen name="settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="about" getComponent={() => AboutScreen} />
+        <Stack.Screen name="licenses" getComponent={() => LicensesScreen} />
+        <Stack.Screen name="cutList" getComponent={() => CutListScreen} />
+        <Stack.Screen name="marks" getComponent={() => MarksScreen} />
+        <Stack.Screen name="materials" getComponent={() => MaterialsScreen} />
+        <Stack.Screen name="hangers" getComponent={() => HangersScreen} />
+        <Stack.Screen name="sixteenths" getComponent={() => SixteenthsScreen} />
+        <Stack.Screen name="size" getComponent={() => SizeScreen} />
+        <Stack.Screen name="tapeMath" getComponent={() => TapeMathScreen} />
+        <Stack.Screen name="takeoutTables" getComponent={() => TakeoutTablesScreen} />
         {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (
           <Stack.Screen key={name} name={name}>
             {() => <ArticleScreen article={ARTICLES[name]} />}

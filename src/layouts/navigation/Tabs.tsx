@@ -21,12 +21,12 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const SCREENS: Record<TabName, ComponentType> = {
-  rolling: RollingScreen,
-  simple: SimpleScreen,
-  grade: GradeScreen,
-  cut: CutScreen,
-  reference: ReferenceScreen,
+const SCREENS: Record<TabName, () => ComponentType> = {
+  rolling: () => RollingScreen,
+  simple: () => SimpleScreen,
+  grade: () => GradeScreen,
+  cut: () => CutScreen,
+  reference: () => ReferenceScreen,
 };
 
 const SelectedContext = createContext<string | undefined>(undefined);
@@ -62,7 +62,7 @@ export function Tabs() {
       })}
     >
       {TABS.map((name) => (
-        <Tab.Screen key={name} name={name} component={SCREENS[name]} />
+        <Tab.Screen key={name} name={name} getComponent={SCREENS[name]} />
       ))}
     </Tab.Navigator>
   );

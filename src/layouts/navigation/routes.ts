@@ -18,6 +18,7 @@ type PageName =
   | 'recent'
   | 'settings'
   | 'about'
+  | 'licenses'
   | 'hangers'
   | 'marks'
   | 'materials'

@@ -36,7 +36,7 @@ export function HangersScreen() {
     HANGERS.worked(state).table !== null,
     HANGERS.fields.some(({ error }) => error?.(state)),
   ]);
-  const diagram = !typing && <LiveDiagram height={2 * SIZE.diagram} draw={drawSlope} />;
+  const diagram = !typing && <LiveDiagram of="grade" height={2 * SIZE.diagram} draw={drawSlope} />;
   const copyTable = () => {
     const state = store.shown();
     const { table } = HANGERS.worked(state);

@@ -8,7 +8,7 @@ import {
   reasonOf,
 } from '../calc';
 import { offsetEnd } from '../catalog';
-import { chosenAngle, listed, outsideDiameter, waysOut } from '../solvers';
+import { chosenAngle, listed, outsideDiameter, steepestFit } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
@@ -57,12 +57,11 @@ export const JUMP = {
     ...listed(worked(state).top, state.settings, 'Jump-over, top'),
   ],
 
-  /** Elbows back to back leave no pipe to measure the top from, so only another angle is offered. */
   ways(state: AppState) {
     const { job, pipe, slant } = worked(state);
-    return job && pipe && slant.cut.status === 'invalid'
-      ? { ...waysOut(job.offset, pipe, state.fittings.items), backToBack: null }
-      : null;
+    return job && slant.cut.status === 'invalid'
+      ? steepestFit(job.offset, [pipe], state.fittings.items)
+      : undefined;
   },
 
   announcement(state: AppState) {

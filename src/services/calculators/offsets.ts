@@ -1,12 +1,13 @@
 import { answerOf, cutLength, formatLength, reasonOf, showAngle, withHint } from '../calc';
 import { FAMILY, offsetEnd } from '../catalog';
 import {
+  backToBack,
   chosenAngle,
   elbowAngle,
   leastInWords,
   SIDES,
   solveOffset,
-  waysOut,
+  steepestFit,
   type OffsetTab,
 } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
@@ -71,9 +72,12 @@ function offsetCalculator(tab: OffsetTab, lengths: Field[]) {
 
   function ways(state: AppState) {
     const { job, pipe, cut } = worked(state);
-    return job && pipe && cut.status === 'invalid'
-      ? waysOut(job.offset, pipe, state.fittings.items)
-      : null;
+    if (!job || !pipe || cut.status !== 'invalid') return undefined;
+    const { endA, endB } = calculatorOf(state, tab);
+    return {
+      ...steepestFit(job.offset, [pipe], state.fittings.items, [endA, endB]),
+      backToBack: backToBack(job.offset, pipe),
+    };
   }
 
   return { tab, fields, run, worked, ways, announcement };

@@ -1,7 +1,7 @@
 import { answerOf, cutLength, formatLength, HAIR, rackAdvance } from '../calc';
 import { diameterOf, fitEnd, offsetEnd } from '../catalog';
 import { SPREADS } from '../records';
-import { listed } from '../solvers';
+import { listed, steepestFit } from '../solvers';
 import { calculatorOf, remembered, settingOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 import { workTriangle } from './offsets';
@@ -9,7 +9,8 @@ import { workTriangle } from './offsets';
 const worked = remembered((state: AppState) => {
   const triangle = workTriangle(state, 'rack');
   const { job, angleDeg } = triangle;
-  const { inputs, sizes } = calculatorOf(state, 'rack');
+  const { inputs, count, ...record } = calculatorOf(state, 'rack');
+  const sizes = Array.from({ length: count - 1 }, (_, i) => record.sizes[i]);
   // The first line is the shared pipe, and so is any other with no size of its own.
   const pipes = [null, ...sizes].map(
     (size) => triangle.pipe && { ...triangle.pipe, size: size ?? triangle.pipe.size },
@@ -88,6 +89,14 @@ export const RACK = {
       ),
     );
     return all.every(({ length }) => length > 0) ? all.flat() : [];
+  },
+
+  ways(state: AppState) {
+    const { job, lines } = worked(state);
+    const pipes = lines.map(({ pipe }) => pipe);
+    return job && lines.some(({ cut }) => cut.status === 'invalid')
+      ? steepestFit(job.offset, pipes, state.fittings.items)
+      : undefined;
   },
 
   announcement(state: AppState) {

@@ -4,6 +4,8 @@ import {
   branchFaults,
   branchWrap,
   chosenAngle,
+  gapInWords,
+  rootGapOf,
   measuredWall,
   measuresWall,
   miterWrap,
@@ -66,9 +68,13 @@ const radius: Field = {
   error: (state) => workedMiter(state).lengthError,
 };
 
-const miterOd: Field = inputField('miter', 'od', 'Outside diameter', {
+/** A typed diameter takes the place of the pipe's row, which is what names the gap. */
+const gapOfThePipe = ({ pipe, settings }: AppState) => gapInWords(rootGapOf(pipe), settings);
+
+const miterOd: Field = inputField('miter', 'od', 'Tube OD', {
   kind: 'wall',
   round: () => [miterOd],
+  source: gapOfThePipe,
 });
 
 export const MITER = {
@@ -103,7 +109,7 @@ function round(state: AppState): Field[] {
 export const BRANCH = {
   round,
   worked: workedBranch,
-  od: inputField('branch', 'od', 'Header OD', { round, kind: 'wall' }),
+  od: inputField('branch', 'od', 'Header OD', { round, source: gapOfThePipe, kind: 'wall' }),
   branchOd: inputField('branch', 'branchOd', 'Branch OD', {
     round,
     kind: 'wall',

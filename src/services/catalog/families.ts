@@ -1,4 +1,4 @@
-import type { Display } from '../calc';
+import { formatFine, roundTo, type Display } from '../calc';
 import { figureOf } from './dimensions';
 import type { Joint } from './joints';
 import { isolated } from './names';
@@ -118,11 +118,19 @@ export interface Pipe {
   /** These two change no figure. They only keep pipes that differ off one stick. */
   schedule?: (typeof WALL_NAMES)[number];
   material?: string;
+  /** Only for tube, which goes by this in place of its family and size. */
+  od?: number;
 }
 
-export const pipeName = ({ family, size, schedule, material = '' }: Pipe, display: Display) =>
+export const tubeOf = (od: number): Pipe => ({
+  family: 'butt-weld',
+  size: '1',
+  od: roundTo(od, 3),
+});
+
+export const pipeName = ({ family, size, schedule, od, material = '' }: Pipe, display: Display) =>
   [
-    `${sizeName(size, display)} ${FAMILY[family].name}`,
+    od ? `${formatFine(od, display)} OD tube` : `${sizeName(size, display)} ${FAMILY[family].name}`,
     schedule && scheduleName(schedule),
     isolated(material.trim()),
   ]
@@ -132,7 +140,7 @@ export const pipeName = ({ family, size, schedule, material = '' }: Pipe, displa
 /** Equal for two pipes exactly when they can share a stick. */
 export const pipeKey = (pipe: Pipe | null) =>
   pipe
-    ? [pipe.family, pipe.size, pipe.schedule, pipe.material?.trim().toLowerCase()]
+    ? [pipe.family, pipe.size, pipe.schedule, pipe.material?.trim().toLowerCase(), pipe.od]
         .join('|')
         .replace(/\|+$/, '')
     : 'none';

@@ -17,7 +17,7 @@ import { squareTo } from './pipe/line';
 import { drawStack, elbowLook, measureStack, reachOf, widening, type PartLook } from './pipe/parts';
 import { flat, paint, tube } from './pipe/solids';
 import { arrow, hairline, line, tint } from './strokes';
-import { cornerButtons } from './turns';
+import { turnButtons } from './turns';
 import type { Draw } from './types';
 
 const [ACROSS, SLANT, RISE, TOWARD] = [
@@ -189,7 +189,10 @@ export const drawSpool =
     const north = flat(seen(WAY.north));
     const compass: Point = [34, frame.height - 24];
     const tip = move(compass, north, 16);
-    const [, ...buttons] = cornerButtons(frame);
+    const buttons = [
+      ...turnButtons(frame).slice(1),
+      { x: 0, y: 0, width: open ? 40 : 88, height: 40 },
+    ];
     return {
       ...compose(
         frame,

@@ -11,14 +11,9 @@ export interface Turn {
 
 const BUTTON = 40;
 
-/** Where buttons can lie over a drawing: bottom left and right, then top left and right. */
-export const cornerButtons = ({ width, height }: Frame) =>
-  [height - BUTTON / 2, BUTTON / 2].flatMap((y) =>
-    [BUTTON / 2, width - BUTTON / 2].map((x) => boxAround([x, y], BUTTON, BUTTON)),
-  );
-
-/** The two that turn an offset. */
-export const turnButtons = (frame: Frame) => cornerButtons(frame).slice(0, 2);
+/** The bottom corners, where the buttons that turn a picture are. */
+export const turnButtons = ({ width, height }: Frame) =>
+  [BUTTON / 2, width - BUTTON / 2].map((x) => boxAround([x, height - BUTTON / 2], BUTTON, BUTTON));
 
 export const mirrored =
   (across: boolean, down: boolean) =>

@@ -1,10 +1,11 @@
-import { answerOf, parseNumber } from '../calc';
+import { answerOf, parseNumber, readLength } from '../calc';
 import {
   FAMILIES,
   FAMILY,
   MAX_MATERIAL,
   STEEL_PIPES,
   timesSize,
+  tubeOf,
   WALL_NAMES,
   type Family,
   type Pipe,
@@ -32,6 +33,10 @@ const WALL = /\b(?:(?:sch(?:edule)?\.?|type) ?\w+|std|x?xs)\b/i;
 /** A pipe as the app names it, or nearly: `2″ butt-weld · Sch 80 · A106`, `3/4" type L copper pipe`. */
 export function readPipe(text: string): Pipe | undefined {
   const [head = '', ...more] = text.split(' · ');
+  const od = answerOf(
+    readLength(/^(.*) OD tube$/i.exec(head)?.[1] ?? '', { bareUnit: 'inches', fine: true }),
+  );
+  if (od?.value) return tubeOf(od.value);
   const [, sizeWords = '', words = ''] = SIZE_THEN_WORDS.exec(head.slice(0, 60)) ?? [];
   const size = readSize(sizeWords.trim());
   const kind = squeezed(words.replace(WALL, '').replace(/\b(?:pipe|tube)\b/i, ''));

@@ -3,7 +3,7 @@ import { curveOf, type Wrap } from '../solvers';
 import { PAPERS, type Paper } from './document';
 
 /** Paper kept on the good side of the wrap line, and beyond the deepest cut, in inches. */
-export const KEEP_BAND = 0.9;
+const KEEP_BAND = 0.9;
 const BEYOND = 0.6;
 
 /** Where a tile sits on its page, in inches. */

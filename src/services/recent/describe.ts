@@ -12,7 +12,7 @@ import {
   TAPE,
   type OffsetCalculator,
 } from '../calculators';
-import { fitUpName, partsName, pipeName } from '../catalog';
+import { fitUpName, partsName, pipeName, sizeName } from '../catalog';
 import { NO_PIPE, type Calculation, type CalculatorName } from '../records';
 import { formatCutAngle, OFFSET_TITLE, SIDES } from '../solvers';
 import { calculatorOf, pipeOf, type AppState, type Field } from '../store';
@@ -57,7 +57,11 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
         ...RACK.spreads.slice(0, lines.length - 1),
         ...RACK.leads,
       ],
-      choices: [job && formatAngle(job.angleDeg), countOf(lines.length, 'line')],
+      choices: [
+        job && formatAngle(job.angleDeg),
+        countOf(lines.length, 'line'),
+        ...new Set(lines.map(({ pipe }) => pipe && sizeName(pipe.size, state.settings))),
+      ],
       answer: cut ? ['First cut', cut.length] : ['Stagger', lines[1]?.stagger],
     };
   },

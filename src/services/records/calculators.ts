@@ -77,12 +77,10 @@ export const CALCULATORS = {
       leadOut: length,
       ...v.entriesFromList(SPREADS, length),
     },
-    // The first line is the shared pipe. These are the others, null where one is too.
     {
-      sizes: v.optional(
-        v.pipe(v.array(v.nullable(size)), v.minLength(1), v.maxLength(SPREADS.length)),
-        [null, null],
-      ),
+      count: v.optional(v.pipe(between(2, SPREADS.length + 1), v.integer()), 3),
+      /** Of the lines after the first, null where one is the shared pipe too. */
+      sizes: v.optional(v.array(v.nullable(size)), []),
     },
   ),
   jump: calculator('jump', { height: length, width: length, clearance: length }, { round: no }),

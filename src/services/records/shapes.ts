@@ -36,7 +36,7 @@ export const pipeSpec = {
   schedule: v.optional(v.picklist(WALL_NAMES)),
   material: v.optional(v.pipe(v.string(), v.maxLength(MAX_MATERIAL))),
 };
-export const pipe = v.object({ family, size, ...pipeSpec });
+export const pipe = v.object({ family, size, ...pipeSpec, od: v.optional(inches) });
 
 const code = v.picklist(FITTING_CODES);
 const rating = v.picklist(RATINGS);

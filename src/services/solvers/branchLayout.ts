@@ -8,6 +8,7 @@ import {
   roundAsShown,
   type Display,
 } from '../calc';
+import { tubeOf } from '../catalog';
 import type { NewPiece } from '../cutlist';
 import type { Branch } from './branch';
 import { gapInWords, shapedEnd, sizeOrDiameter, type Wrap } from './wrap';
@@ -75,7 +76,7 @@ export function branchPieces(job: Branch, display: Display): NewPiece[] {
         {
           name: titleOf(job, display),
           length: roundAsShown(length, display),
-          pipe: job.pipe,
+          pipe: job.pipe ?? tubeOf(job.branchOd),
           ends,
           equation: '',
           quantity: 1,

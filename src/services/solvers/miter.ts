@@ -13,7 +13,7 @@ import {
   type Miter,
   type Result,
 } from '../calc';
-import { barePipe, timesSize, type Pipe } from '../catalog';
+import { barePipe, timesSize, tubeOf, type Pipe } from '../catalog';
 import type { NewPiece } from '../cutlist';
 import type { CalculatorStates, PipeChoice } from '../records';
 import { chosenAngle } from './angleChoice';
@@ -69,9 +69,9 @@ export const piecesInWords = (job: Miter, display: Display) =>
 export const miterPieces = (job: MiterJob, display: Display): NewPiece[] =>
   kindsOf(job).map(({ kind, quantity, long }) => ({
     quantity,
-    name: `${job.pipe ? 'Miter' : `${sizeOrDiameter(null, job.od, display)} miter`}, ${kind}`,
+    name: `Miter, ${kind}`,
     length: roundAsShown(long, display),
-    pipe: job.pipe,
+    pipe: job.pipe ?? tubeOf(job.od),
     ends: `To the long point. ${kind === 'end' ? 'One end' : 'Both ends'} cut at ${formatCutAngle(job)} · ${gapInWords(job.gap, display)}`,
     equation: '',
     cut: 0,

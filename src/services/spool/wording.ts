@@ -65,7 +65,7 @@ export const faultInWords = ({ cut }: WorkedLeg) =>
     : '';
 
 /** The tape marks of the elbow at a leg's far end, if that is cut from a 90. */
-export function elbowMarks({ ends }: WorkedLeg, display: Display): string {
+function elbowMarks({ ends }: WorkedLeg, display: Display): string {
   const { part, near } = ends[1].parts.at(-1) ?? {};
   if (part?.kind !== 'cut-elbow' || !near?.size) return '';
   const radius = tableTakeout({ family: ends[1].family, size: near.size }, part.code) ?? 0;

@@ -17,15 +17,17 @@ import { createSaving } from './saving';
 import { patched, withDraft } from './select';
 import { locks, type AppState } from './state';
 
+export const FIRST_STATE: AppState = {
+  ...FRESH_RECORDS,
+  loaded: false,
+  surveyed: false,
+  trouble: { fittings: 'unread', cutlist: 'unread', recent: 'unread' },
+  setAside: {},
+  entry: null,
+};
+
 export function createAppStore(storage: KeyValueStorage) {
-  const state = createStore<AppState>(() => ({
-    ...FRESH_RECORDS,
-    loaded: false,
-    surveyed: false,
-    trouble: { fittings: 'unread', cutlist: 'unread', recent: 'unread' },
-    setAside: {},
-    entry: null,
-  }));
+  const state = createStore<AppState>(() => FIRST_STATE);
   const saving = createSaving(state, storage);
   const { read, put, flush } = saving;
 

@@ -37,7 +37,7 @@ export const spoolTitle = (state: AppState, name = openSpoolName(state)) =>
 
 const lastWorked = remembered((_pipe: Spool['pipe']) => ({
   fittings: {},
-  settings: {},
+  lengths: '',
   spool: {},
   legs: [] as WorkedLeg[],
 }));
@@ -46,14 +46,14 @@ const lastWorked = remembered((_pipe: Spool['pipe']) => ({
 export function legsOf(state: AppState) {
   const [spool, { fittings, settings }] = [spoolOf(state), state];
   const last = lastWorked(spool.pipe);
-  const sameShop = last.fittings === fittings && last.settings === settings;
+  const sameShop = last.fittings === fittings && last.lengths === settings.lengths;
   if (sameShop && last.spool === spool) return last.legs;
   const legs = workSpool(
     spool,
     { saved: fittings.items, display: settings },
     sameShop ? last.legs : [],
   );
-  return Object.assign(last, { fittings, settings, spool, legs }).legs;
+  return Object.assign(last, { fittings, lengths: settings.lengths, spool, legs }).legs;
 }
 
 export const spoolReport = remembered((state: AppState) =>

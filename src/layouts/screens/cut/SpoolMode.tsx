@@ -63,7 +63,7 @@ function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
       </TabHeader>
       <Panes>
         <View style={styles.results}>
-          {!locked && <Iso open={open?.leg} />}
+          {!locked && <Iso name={name} open={open?.leg} />}
           <TroubleNotice record={name} />
           {!locked && !open && <LegList last={entry.last} />}
           <Toast />

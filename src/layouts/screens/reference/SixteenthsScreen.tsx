@@ -8,11 +8,11 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { TextField } from '../../../components/fields/TextField';
 import { ResultCard } from '../../../components/results/ResultCard';
 import { CardSizeContext } from '../../../contexts/CardSizeContext';
+import { TYPING_PAUSE_MS } from '../../../contexts/KeypadContext';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { useAnnounce } from '../../../hooks/useAnnounce';
 import { useCopy } from '../../../hooks/useCopy';
-import { TYPING_PAUSE_MS } from '../../../hooks/useSettledState';
 import {
   answerOf,
   fixed,

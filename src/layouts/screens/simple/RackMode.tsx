@@ -5,6 +5,7 @@ import { AddToListButton } from '../../../components/cutlist/AddToListButton';
 import { PipeRow } from '../../../components/offsets/PipeRow';
 import { RackRow } from '../../../components/offsets/RackRow';
 import { RackSheet } from '../../../components/offsets/RackSheet';
+import { TightWays } from '../../../components/offsets/TightWays';
 import { TurnButtons } from '../../../components/offsets/TurnButtons';
 import { Note } from '../../../components/results/Note';
 import { useCalculator } from '../../../hooks/useCalculator';
@@ -12,6 +13,7 @@ import { formatAngle, formatLength } from '../../../services/calc';
 import { RACK } from '../../../services/calculators';
 import { FAMILY } from '../../../services/catalog';
 import { drawRack } from '../../../services/drawing';
+import { exactAngle } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -45,7 +47,7 @@ export function RackMode() {
   const { choices, edit } = useCalculator('rack');
   const openElbow = useOpenElbow();
   const [editing, setEditing] = useState<number | null>(null);
-  const lines = [null, ...choices.sizes];
+  const lines = Array.from({ length: choices.count });
   return (
     <>
       <CalculatorLayout
@@ -55,7 +57,12 @@ export function RackMode() {
         cards={lines.map((_, line) => (
           <RackRow key={line} line={line} onPress={() => setEditing(line)} />
         ))}
-        notes={<Note testID="note" text={triangle} />}
+        notes={
+          <>
+            <Note testID="note" text={triangle} />
+            <TightWays ways={RACK.ways} onAngle={(angleDeg) => edit(exactAngle(angleDeg))} />
+          </>
+        }
         announcement={RACK.announcement}
         draw={draw}
         overDiagram={<TurnButtons tab="simple" />}

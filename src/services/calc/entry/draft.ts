@@ -6,7 +6,7 @@ import { HAIR, type Measure } from '../units';
 export const OPERATORS = { add: '+', subtract: '−', multiply: '×', divide: '÷' };
 export type Operator = keyof typeof OPERATORS;
 
-export const MAX_TERMS = 20;
+const MAX_TERMS = 20;
 
 export interface Term {
   operator: Operator;

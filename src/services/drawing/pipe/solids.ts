@@ -42,7 +42,7 @@ function headingOf([x, y]: Vector): Point {
 }
 
 /** The point at `angle` round a ring, 0 being its left edge. It is an ellipse as far as the axis tilts. */
-export function onRing({ at, axis, radius }: Ring, angle: number): Point {
+function onRing({ at, axis, radius }: Ring, angle: number): Point {
   const [x, y] = headingOf(axis);
   const across = move(flat(at), [y, -x], radius * Math.cos(angle));
   return move(across, [x, y], radius * Math.abs(axis[2]) * Math.sin(angle));
