@@ -13,10 +13,17 @@ function phone(platform) {
     ...preset,
     testMatch: ['<rootDir>/test/screens/*.test.ts?(x)'],
     transform: Object.fromEntries(Object.entries(preset.transform).map(withCompiler)),
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@shopify|'),
+    ),
+    // A timer then fires only while a test waits, and so inside `act`.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: 'off' },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
       '<rootDir>/test/support/nativeSetup.js',
     ],
   };

@@ -1,8 +1,9 @@
 import { ok } from '../../src/services/calc';
-import { nameSetAside } from '../../src/services/records';
+import { encode, formatOf, nameSetAside } from '../../src/services/records';
 import { createAppStore } from '../../src/services/store';
 import { allow, fakeStorage, refuse, stall } from '../fakes/storage';
 import { listOf } from '../support/lists';
+import { spoolFrom } from '../support/spools';
 import { cutList, fittings, tab } from '../support/records';
 
 jest.useFakeTimers();
@@ -15,6 +16,7 @@ async function open(records, onRead = allow) {
   const storage = Object.assign(fakeStorage(records), { onRead });
   const store = createAppStore(storage);
   await Promise.all([store.load(), wait(2000)]);
+  if (records?.spool) await Promise.all([store.want('spool'), wait(2000)]);
   return {
     storage,
     store,
@@ -202,8 +204,9 @@ const mine = (count) => ({
 describe.each([
   ['fittings', mine(2), mine(3), { items: 7 }],
   ['cutlist', listOf({}, {}), listOf({}, {}, {}), { pieces: null }],
+  ['spool', spoolFrom(['30 up']), spoolFrom(['30 up', 'WN150 > 9 up']), { legs: null }],
 ])('the %s record', (key, saved, grown, impossible) => {
-  const good = JSON.stringify({ version: 1, ...saved });
+  const good = encode(formatOf(key), saved);
   const grow = (store) => store.changeKept(key, () => ok(grown));
 
   test.each([
@@ -211,7 +214,7 @@ describe.each([
     ['unreadable', good, stall],
     ['corrupt', good.slice(0, -9), allow],
     ['corrupt', JSON.stringify(impossible), allow],
-    ['newer', good.replace(':1,', ':99,'), allow],
+    ['newer', good.replace(/:\d,/, ':99,'), allow],
   ])('is never written over while %s (case %#)', async (trouble, text, onRead) => {
     const { store, storage, now } = await open({ [key]: text }, onRead);
     expect(now().trouble[key]).toBe(trouble);
@@ -242,8 +245,8 @@ describe.each([
     storage.onWrite = allow;
     store.flush();
     await wait(0);
-    expect([storage.json(key), now().trouble[key]]).toEqual([
-      { version: expect.any(Number), ...grown },
+    expect([storage.texts.get(key), now().trouble[key]]).toEqual([
+      encode(formatOf(key), grown),
       undefined,
     ]);
   });

@@ -10,7 +10,7 @@ import type { Select } from '../../services/store';
 import { RADIUS, SIZE, type Tone } from '../../services/theme';
 import { LiveText, LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
-import { SettledTouchable } from '../controls/LiveTouchable';
+import { LiveTouchable } from '../controls/LiveTouchable';
 import { Badge } from './Badge';
 import { cardView } from './cardView';
 import { GAP, PADDING } from './fitCard';
@@ -50,7 +50,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   };
 
   return (
-    <SettledTouchable
+    <LiveTouchable
       silent
       testID={`result-${name}`}
       name={(state) => view(state).name}
@@ -84,7 +84,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
         text={(state) => view(state).main}
       />
       {long && smallLine}
-    </SettledTouchable>
+    </LiveTouchable>
   );
 }
 

@@ -17,10 +17,10 @@ export interface ControlRow {
 
 interface Props {
   rows: ControlRow[];
-  rowsShown: boolean[];
-  oneLine: boolean;
+  rowsShown?: boolean[];
+  oneLine?: boolean;
   modes?: ReactNode;
-  measure: Measure;
+  measure?: Measure;
 }
 
 /** The controls, which stay put. Only at the largest text on the smallest phones do they scroll. */
@@ -36,8 +36,8 @@ export function ControlsPane({ rows, rowsShown, oneLine, modes, measure }: Props
       {rows.map(({ key, fields = [], node }, i) => (
         <View
           key={key}
-          onLayout={(event) => measure(key, event)}
-          style={rowsShown[i] ? { gap } : styles.hidden}
+          onLayout={measure && ((event) => measure(key, event))}
+          style={rowsShown?.[i] === false ? styles.hidden : { gap }}
         >
           {node ?? <FieldRow fields={fields} oneLine={oneLine} />}
         </View>

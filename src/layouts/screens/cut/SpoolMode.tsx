@@ -13,7 +13,6 @@ import { LegTools, type LegPage } from '../../../components/spool/LegTools';
 import { OpenLeg } from '../../../components/spool/OpenLeg';
 import { PrintSpoolButton } from '../../../components/spool/PrintSpoolButton';
 import { SpoolRow } from '../../../components/spool/SpoolRow';
-import { useMetrics } from '../../../contexts/MetricsContext';
 import { useAppState } from '../../../contexts/StoreContext';
 import { useOpen } from '../../../hooks/useOpen';
 import { useSpoolEntry } from '../../../hooks/useSpoolEntry';
@@ -22,6 +21,7 @@ import { workedLeg } from '../../../services/calculators';
 import type { SpoolName } from '../../../services/records';
 import { locks, openSpoolName, SPOOLS, spoolTitle } from '../../../services/store';
 import { ModeSwitch } from '../../calculator/Modes';
+import { ControlsPane } from '../../calculator/ControlsPane';
 import { Panes } from '../../calculator/Panes';
 import { TabHeader } from '../../Header';
 import { useOpenPage } from '../../navigation/routes';
@@ -44,13 +44,22 @@ function LegPages({ id, page, onClose }: Editing & { onClose(): void }) {
 
 /** The iso, pinned above the legs, or above the one leg that is being typed. */
 function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
-  const { gap, twoPanes, controlsWidth } = useMetrics();
   const openPage = useOpenPage();
   const title = useAppState(spoolTitle);
   const locked = locks(useWanted(name));
   const entry = useSpoolEntry();
   const [editing, setEditing] = useState<Editing | null>(null);
   const { open } = entry;
+  const controls = open ? (
+    <>
+      <OpenLeg field={open} />
+      <LegTools id={open.leg} entry={entry} onOpen={(page) => setEditing({ id: open.leg, page })} />
+    </>
+  ) : (
+    <SpoolRow onMaterials={() => openPage('materials')}>
+      <OffsetButton entry={entry} />
+    </SpoolRow>
+  );
 
   return (
     <Screen inTabs>
@@ -62,30 +71,19 @@ function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
         <PrintSpoolButton />
       </TabHeader>
       <Panes>
-        <View style={styles.results}>
+        <View style={[styles.results, !open && styles.listing]}>
           {!locked && <Iso name={name} open={open?.leg} />}
           <TroubleNotice record={name} />
           {!locked && !open && <LegList last={entry.last} />}
           <Toast />
         </View>
-        <View style={[twoPanes ? styles.beside : styles.below, { gap, width: controlsWidth }]}>
-          {open ? (
-            <>
-              <OpenLeg field={open} />
-              <LegTools
-                id={open.leg}
-                entry={entry}
-                onOpen={(page) => setEditing({ id: open.leg, page })}
-              />
-            </>
-          ) : (
-            <SpoolRow onMaterials={() => openPage('materials')}>
-              <OffsetButton entry={entry} />
-            </SpoolRow>
-          )}
-          <Directions entry={entry} />
-          {!open && <ModeSwitch tab="cut" />}
-        </View>
+        <ControlsPane
+          rows={[
+            { key: 'leg', node: controls },
+            { key: 'directions', node: <Directions entry={entry} /> },
+          ]}
+          modes={<ModeSwitch tab="cut" />}
+        />
       </Panes>
       {editing && <LegPages {...editing} onClose={() => setEditing(null)} />}
     </Screen>
@@ -94,8 +92,7 @@ function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
 
 const styles = StyleSheet.create({
   results: { flex: 1 },
-  below: { alignSelf: 'center' },
-  beside: { alignSelf: 'flex-end' },
+  listing: { minHeight: 190 },
 });
 
 export function SpoolMode() {
