@@ -8,8 +8,8 @@ import { SAMPLES } from './samples';
 const SHOTS = {
   rolling: ['light', []],
   keypad: ['dark', ['field-roll']],
-  sticks: ['light', ['open-list', 'view-plan', 'cut-2-1']],
-  marks: ['dark', ['tab-cut', 'mode-branch', 'open-marks']],
+  sticks: ['dark', ['open-list', 'view-plan', 'cut-2-1']],
+  spool: ['light', ['tab-cut', 'mode-spool']],
 };
 
 async function main() {

@@ -1,7 +1,7 @@
 import { useAppStore } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { andThen, countOf, formatLength, ok, reasonOf } from '../services/calc';
-import { isolated, type Pipe } from '../services/catalog';
+import { countOf, formatLength, ok, reasonOf } from '../services/calc';
+import type { Pipe } from '../services/catalog';
 import {
   addPieces,
   clearCut,
@@ -10,7 +10,7 @@ import {
   firstStock,
   movePieces,
   pipeTitle,
-  savePiece,
+  savePieces,
   setStock,
   tick,
   withoutLeftovers,
@@ -20,7 +20,7 @@ import {
   type Stock,
 } from '../services/cutlist';
 import type { ListName } from '../services/records';
-import { changeList, listOf, listTitle, openListName } from '../services/store';
+import { changeList, listOf, openListName, toList } from '../services/store';
 
 const numbersOf = (pieces: Piece[]) => new Set(pieces.map(({ number }) => number));
 
@@ -37,12 +37,10 @@ export function useCutList() {
   const save = (...drafts: PieceDraft[]) => {
     // An Undo still on offer would be for the piece as it was.
     showToast(null);
-    return changeList(store, openListName(store.shown()), (list) =>
-      drafts.reduce((saved, draft) => andThen(saved, (now) => savePiece(now, draft)), ok(list)),
-    );
+    return changeList(store, openListName(store.shown()), (list) => savePieces(list, drafts));
   };
 
-  /** Makes a change, and gives the way to undo it: wholly if no piece has changed since, or else by `reverse`. */
+  /** Makes a change, and gives the way to undo it: wholly if nothing has changed since, or else by `reverse`. */
   function reversibly(
     change: (list: CutList) => CutList,
     reverse?: (list: CutList) => CutList,
@@ -50,9 +48,12 @@ export function useCutList() {
   ) {
     const before = listOf(store.shown(), name);
     edit(change, name);
-    const { pieces } = listOf(store.shown(), name);
+    const after = listOf(store.shown(), name);
     return () => {
-      const back = listOf(store.shown(), name).pieces === pieces ? () => before : reverse;
+      const now = listOf(store.shown(), name);
+      const back = (['pieces', 'stock', 'name'] as const).every((part) => now[part] === after[part])
+        ? () => before
+        : reverse;
       const refusal = back
         ? reasonOf(edit(back, name))
         : 'The list has changed since, so that stays';
@@ -74,7 +75,7 @@ export function useCutList() {
     add(...drafts: PieceDraft[]) {
       const state = store.shown();
       const result = save(...drafts);
-      const to = listTitle(state) && ` to ${isolated(listTitle(state))}`;
+      const to = toList(state);
       const [draft, another] = drafts;
       const what =
         draft && !another
@@ -105,7 +106,7 @@ export function useCutList() {
       const putBack = takeOut(pieces);
       const takeBack = reversibly((list) => addPieces(list, pieces), undefined, target);
       showToast({
-        text: `Moved ${named(pieces)} to ${listTitle(store.shown(), target)}`,
+        text: `Moved ${named(pieces)}${toList(store.shown(), target)}`,
         undo() {
           takeBack();
           putBack();

@@ -28,7 +28,7 @@ test('legs are edited, turned, inserted and deleted, and each change is undone a
   expect(cuts()).toBe('16-7/8″ 5-3/4″ 26-7/8″');
   await go('spool-undo spool-undo spool-undo');
   expect(cuts()).toBe('32-7/8″ 17-3/4″ 26-7/8″');
-  await go('spool-undo spool-redo spool-redo');
+  await go('spool-undo spool-turn spool-redo spool-redo');
   expect(cuts()).toBe('32-7/8″ 13-3/4″ 26-7/8″');
 });
 
@@ -43,6 +43,13 @@ test('+ List again updates the pieces, and points out one that was cut and has c
     { name: 'Spool 1, leg 1', length: 36.875, cut: 0 },
     { name: 'Spool 1, leg 2', length: 22.875 },
   ]);
+});
+
+test('other units spoil no listed piece', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go('leg-north [20.03] key-done add-to-list open-list piece-1 back');
+  await go('open-settings setting-lengths-mm back add-to-list');
+  expect(storage.json('cutlist').pieces).toMatchObject([{ length: 20, cut: 1 }]);
 });
 
 test('a spool keeps its own pipe, is saved mid-entry, and comes back after it is deleted', async () => {

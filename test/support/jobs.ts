@@ -189,6 +189,23 @@ export const JOBS = [
     shows: { 'station-4': '1-11/16″2-3/4″', 'station-8': '0″4-5/16″' },
   },
   {
+    name: 'Grade from a drop',
+    taps: taps('tab-grade mode-grade field-run [120] key-next [1 1/4]'),
+    shows: {
+      'result-gradeInPerFt-main': '1/8 in/ft',
+      'result-gradePercent': '0.6°',
+      'result-gradeRatio-main': '1:96',
+    },
+  },
+  {
+    name: 'Three typed pieces, planned with a drop',
+    records: pipe('butt-weld', '2'),
+    taps: taps(
+      'open-list type-piece field-length [25 5/16] key-next [110 1/8] key-next [138 7/16] key-done save view-plan stock add-drop [120] key-done sheet-done',
+    ),
+    shows: { 'plan-headline': 'Pull 1 stick, fewest possible' },
+  },
+  {
     name: 'Drop from grade',
     taps: taps("tab-grade preset-1/4 field-run [20']"),
     shows: { 'result-drop-main': '5″' },

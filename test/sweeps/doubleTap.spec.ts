@@ -5,6 +5,21 @@ import { TOURS } from '../support/scenes';
 
 const REPEATS = /^key-(\d|\d\/[248]|dot|feet|sep|back|plus|minus)$|^quantity-/;
 
+const EVERYWHERE = /^(tab-|mode-|open-(recent|list|settings)$)/;
+const GRID = /^(?:.*size|family|wall|sixteenth|job)(?=-)/;
+
+/** The bars that all screens share are tried in one tour, and of a grid of like choices, its first and last. */
+function worthTrying(ids, tour) {
+  const gridOf = (id) => GRID.exec(id)?.[0] ?? id;
+  const grids = ids.map(gridOf);
+  return ids.filter(
+    (id, i) =>
+      !REPEATS.test(id) &&
+      (tour === 'fresh' || !EVERYWHERE.test(id)) &&
+      [grids.indexOf(gridOf(id)), grids.lastIndexOf(gridOf(id))].includes(i),
+  );
+}
+
 /** Runs in the page: the test id of each control that can be touched. */
 function controls() {
   const root = document.querySelector('[aria-modal]') ?? document.getElementById('root');
@@ -21,7 +36,7 @@ async function outcome() {
     return JSON.stringify([
       Object.entries(localStorage)
         .sort()
-        .map((entry) => entry.join().replace(/"updatedAt":".*?"/, '')),
+        .map((entry) => entry.join().replace(/"(updatedAt|at)":".*?"/g, '')),
       [...document.querySelectorAll(places)]
         .filter((place) => place.checkVisibility())
         .map((place) => place.ariaLabel ?? place.textContent),
@@ -81,7 +96,7 @@ for (const [tour, [records, stops]] of Object.entries(TOURS)) {
       const scene = await page.evaluate(controls);
       expect(scene.length).toBeGreaterThan(0);
       let clock = Date.now();
-      for (const id of new Set(scene.filter((each) => !REPEATS.test(each)))) {
+      for (const id of worthTrying(scene, tour)) {
         if (String(await page.evaluate(controls)) !== String(scene)) await arrive();
         const point = await app.centerOf(id);
         clock = Math.max(clock + 500, Date.now());

@@ -3,8 +3,8 @@ import { encode, formatOf, nameSetAside } from '../../src/services/records';
 import { createAppStore } from '../../src/services/store';
 import { allow, fakeStorage, refuse, stall } from '../fakes/storage';
 import { listOf } from '../support/lists';
-import { spoolFrom } from '../support/spools';
 import { cutList, fittings, tab } from '../support/records';
+import { spoolFrom } from '../support/spools';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -115,6 +115,22 @@ test('a wye starts a branch, and an angle with no fitting asks to be measured', 
   );
 });
 
+test('a leg inserted and deleted again leaves the parts and branches at that start', () => {
+  const spool = spoolFrom([
+    'TEE > 30 north',
+    ['30 up', { branchOf: { leg: 1, end: 'start', index: 0 } }],
+  ]);
+  expect(spools.deleteLeg(spools.insertBefore(spool, 1), 3)).toEqual(spool);
+});
+
+test('fitting to fitting takes its angle', () => {
+  expect(said(['30 north', ['0 up', { tight: true, angleDeg: 45 }], '30 north'])).toEqual([
+    '27-3/8″',
+    'No pipe',
+    '27-3/8″',
+  ]);
+});
+
 test('materials count each fitting and weld once', () => {
   expect(report(VALVED).split('\n')).toEqual(
     expect.arrayContaining([

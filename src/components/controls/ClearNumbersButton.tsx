@@ -10,7 +10,7 @@ export function ClearNumbersButton({ onCleared }: { onCleared?(): void }) {
       testID="clear-all"
       label="Clear all saved numbers"
       question="Clear all saved numbers?"
-      consequence="This clears the numbers on Rolling, Simple, Grade, Cut and Tape math, the pipe and gap you picked, and all of Recent, pinned rows too. Your settings, My fittings and the cut list stay."
+      consequence="This clears the numbers on Rolling, Simple, Grade, Cut and Tape math, the pipe and gap you picked, and all of Recent, pinned rows too. Your settings, My fittings, spools and cut lists stay."
       action="Clear all"
       onConfirm={() => {
         store.clearNumbers();

@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useDisplay } from '../../hooks/useDisplay';
-import { andThen, answerOf, countOf, ok, reasonOf, type Result } from '../../services/calc';
+import {
+  andThen,
+  answerOf,
+  bareUnitOf,
+  countOf,
+  ok,
+  reasonOf,
+  type Result,
+} from '../../services/calc';
 import { isolated, MAX_NAME, type Pipe } from '../../services/catalog';
 import {
   addPieces,
@@ -44,9 +52,7 @@ export function PasteListSheet({
   const store = useAppStore();
   const display = useDisplay();
   const showToast = useShowToast();
-  const [found] = useState(() =>
-    readList(text, { pipe, bareUnit: display.lengths === 'mm' ? 'mm' : 'inches' }),
-  );
+  const [found] = useState(() => readList(text, { pipe, bareUnit: bareUnitOf(display) }));
   const [answer, setAnswer] = useState<Reading>();
   const { question, readings = [] } = answerOf(found) ?? {};
 

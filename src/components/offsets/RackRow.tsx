@@ -2,6 +2,7 @@ import { useAppStates } from '../../contexts/StoreContext';
 import { answerOf, formatLength, reasonOf } from '../../services/calc';
 import { RACK, type RackLine } from '../../services/calculators';
 import { fitUpName, noFittingAt, sizeName } from '../../services/catalog';
+import { NO_PIPE_TITLE } from '../../services/cutlist';
 import type { AppState } from '../../services/store';
 import { CutRow } from '../results/CutRow';
 
@@ -16,9 +17,7 @@ function wordsOf(state: AppState, { pipe, stagger, cut, leads, ends: [end = null
   return {
     title: stagger === 0 ? 'Turns first' : `Stagger ${length(stagger)}`,
     details: [
-      pipe
-        ? `${sizeName(pipe.size, settings)} ${fitUpName(pipe, end, settings)}`
-        : 'No pipe chosen',
+      pipe ? `${sizeName(pipe.size, settings)} ${fitUpName(pipe, end, settings)}` : NO_PIPE_TITLE,
       ...given.map((lead) => `${lead.name}: cut ${length(answerOf(lead.cut)?.length)}`),
     ].join('\n'),
     fault:

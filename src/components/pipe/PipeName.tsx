@@ -1,16 +1,16 @@
 import type { ComponentProps } from 'react';
 
 import { useDisplay } from '../../hooks/useDisplay';
-import { fitUpName, pipeName } from '../../services/catalog';
+import { fitUpName, pipeName, sized } from '../../services/catalog';
 import type { PipeChoice } from '../../services/records';
 import { RowButton } from '../controls/RowButton';
 
 type Props = Omit<ComponentProps<typeof RowButton>, 'title'> & { pipe: PipeChoice };
 
 /** The row that names a pipe, or invites one. Without a `detail` it names the gap. */
-export function PipeName({ pipe: { size, ...choice }, detail, ...row }: Props) {
+export function PipeName({ pipe: choice, detail, ...row }: Props) {
   const display = useDisplay();
-  const pipe = size === null ? null : { ...choice, size };
+  const pipe = sized(choice);
   return (
     <RowButton
       grow

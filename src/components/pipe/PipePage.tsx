@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { FAMILY, ninetiesOf, type Family, type PipePick } from '../../services/catalog';
+import { FAMILY, ninetiesOf, sized, type Family, type PipePick } from '../../services/catalog';
 import type { PipeChoice } from '../../services/records';
 import { Message } from '../content/Message';
 import { Section } from '../content/Section';
@@ -26,7 +26,7 @@ export function PipePage({ value, onChange, shared, summary, buttons, onDone }: 
   const [sizeless, setSizeless] = useState<Family | null>(null);
   const [refused, setRefused] = useState(false);
   const choice = sizeless ? { ...value, family: sizeless, size: null } : value;
-  const pipe = choice.size === null ? null : { ...choice, size: choice.size };
+  const pipe = sized(choice);
   const pick = (next: PipePick) => {
     setSizeless(next.size ? null : next.family);
     if (next.size)

@@ -21,7 +21,7 @@ export function PipeSheet({ angleDeg, onClose }: { angleDeg: number | null; onCl
   const end = slot && offsetEnd(slot.pipe, slot.angleDeg, saved);
   const missing = slot
     ? noFittingAt(slot.pipe, slot.angleDeg, display)
-    : 'Every calculator uses this pipe.';
+    : 'Every calculator uses this pipe, and a new spool starts on it.';
 
   return (
     <Sheet steady label="Pipe" onClose={onClose}>

@@ -1,5 +1,3 @@
-import type { PropsWithChildren } from 'react';
-
 import { useForm } from '../../hooks/useForm';
 import type { Result } from '../../services/calc';
 import { NameField } from '../fields/NameField';
@@ -15,13 +13,7 @@ interface Props<Saved> {
 }
 
 /** A form for just a name. */
-export function NamePage<Saved>({
-  name,
-  save,
-  onSaved,
-  children,
-  ...rest
-}: PropsWithChildren<Props<Saved>>) {
+export function NamePage<Saved>({ name, save, onSaved, ...rest }: Props<Saved>) {
   const { draft, change, page } = useForm({ name }, (edited) => save(edited.name), onSaved);
   return (
     <FormPage {...page} {...rest}>
@@ -30,7 +22,6 @@ export function NamePage<Saved>({
         value={draft.name}
         onChange={(typed) => change({ name: typed })}
       />
-      {children}
     </FormPage>
   );
 }

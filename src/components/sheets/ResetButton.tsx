@@ -2,9 +2,22 @@ import { useAppStore } from '../../contexts/StoreContext';
 import type { CalculatorName } from '../../services/records';
 import { ConfirmButton } from './ConfirmButton';
 
+/** What else each Reset clears. */
+const ALSO: Partial<Record<CalculatorName, string>> = {
+  rolling: 'the angle and any end picked in Math',
+  simple: 'the angle and any end picked in Math',
+  rack: 'the angle, and each line’s size, spread and leads',
+  jump: 'the angle and Round obstacle',
+  grade: 'the hangers’ spacing and start height',
+  cut: 'the parts at both ends',
+  elbow: 'the angle',
+  miter: 'the angle, the welds, the stations and Tube',
+  branch: 'the angle, the branch’s size and wall, the stations and Tube',
+};
+
 export function ResetButton({ tab, title }: { tab: CalculatorName; title: string }) {
   const store = useAppStore();
-  const also = tab === 'grade' ? ', and the hangers’ spacing and start height' : '';
+  const also = ALSO[tab] ? `, and ${ALSO[tab]}` : '';
   return (
     <ConfirmButton
       testID="reset"

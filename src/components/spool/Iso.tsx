@@ -11,6 +11,7 @@ import {
   legsOf,
   spoolOf,
   stepThroughHistory,
+  turnIso,
   type AppState,
 } from '../../services/store';
 import { SIZE } from '../../services/theme';
@@ -50,7 +51,6 @@ export function Iso({ name, open }: { name: SpoolName; open?: number }) {
 function Corners({ typing }: { typing?: boolean }) {
   const store = useAppStore();
   const keypad = useKeypad();
-  const spool = useSpool();
   const [canUndo, canRedo] = useAppStates((state) => [
     historyOf(state).past.length > 0,
     historyOf(state).future.length > 0,
@@ -84,7 +84,10 @@ function Corners({ typing }: { typing?: boolean }) {
         kind="quiet"
         icon="turn"
         label="Look from the next corner"
-        onPress={() => spool.change((now) => ({ ...now, corner: (now.corner + 1) % 4 }), true)}
+        onPress={() => {
+          keypad.commit();
+          turnIso(store);
+        }}
         style={styles.turn}
       />
     </>

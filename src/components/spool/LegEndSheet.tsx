@@ -38,8 +38,9 @@ export function LegEndSheet({
   const finish = (picked: Part[] | null, pipe: PipeChoice) => {
     const parts = picked?.length ? picked : undefined;
     const saved = store.shown().fittings.items;
+    const outer = fitEnd(leg.start ?? [], { pipe: current.pipe, saved });
     const incoming = route.parent
-      ? (fitEnd(leg.start ?? [], { pipe: current.pipe, saved }).open?.size ?? size)
+      ? (outer.open?.size ?? outer.parts.at(-1)?.near.size ?? size)
       : null;
     const ends =
       end === 'end'

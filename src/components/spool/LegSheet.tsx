@@ -30,6 +30,7 @@ import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
 import { SheetPage } from '../sheets/SheetPage';
 import { WayButtons } from './Directions';
+import { END_TITLE } from './LegTools';
 import { RunAngles } from './RunAngles';
 
 /** All about a leg but its lengths and its parts. */
@@ -101,7 +102,11 @@ export function LegSheet({ worked, onClose }: { worked: WorkedLeg; onClose(): vo
           <Button
             key={i}
             testID={`branch-${i + 1}`}
-            label={`Branch from the tee at its ${tee.end}`}
+            label={
+              tees.length > 1
+                ? `Branch from the tee under ${END_TITLE[tee.end]}`
+                : 'Branch from its tee'
+            }
             onPress={() => add((now) => addLeg(now, wayAcross(leg), undefined, tee))}
           />
         ))}

@@ -1,11 +1,13 @@
 import { normalize } from './notation';
 import { andThen, incomplete, invalid, ok, type Result } from './result';
-import { HAIR, MAX_INCHES, MM_PER_INCH, type Measure } from './units';
+import { HAIR, MAX_INCHES, MM_PER_INCH, type Display, type Measure } from './units';
 
 export const MAX_TEXT = 64;
 
 /** The unit of a number written without one. */
 export type BareUnit = 'inches' | 'mm';
+
+export const bareUnitOf = ({ lengths }: Display): BareUnit => (lengths === 'mm' ? 'mm' : 'inches');
 
 /** What a field makes of the text that it is given. */
 export interface ReadingRules {

@@ -1,5 +1,5 @@
 import { formatDecimal, formatFine, formatInches, formatLength } from './format';
-import { readLength, withinLengthLimit } from './parse';
+import { bareUnitOf, readLength, withinLengthLimit } from './parse';
 import { invalid, ok, type Result } from './result';
 import { HAIR, MAX_INCHES, MM_PER_INCH, type Display, type Measure } from './units';
 
@@ -31,7 +31,7 @@ export const MAX_GAP = 1;
 
 export function lengthScale(display: Display, kind: LengthKind = 'tape'): Scale {
   const metric = display.lengths === 'mm';
-  const bareUnit = metric ? 'mm' : 'inches';
+  const bareUnit = bareUnitOf(display);
   const perInch = metric ? MM_PER_INCH : 1;
   const fine = kind === 'wall' || kind === 'gap';
   return {

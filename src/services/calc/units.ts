@@ -27,7 +27,7 @@ export const isWhole = (value: number) => Math.abs(value - Math.round(value)) < 
 export const toSixteenths = (inches: number) => roundHalfUp(inches * 16);
 
 /** The length that the user reads on a card: whole sixteenths or whole millimeters, in inches. */
-export const roundAsShown = (inches: number, { lengths }: Display) =>
+export const roundAsShown = (inches: number, { lengths }: Pick<Display, 'lengths'>) =>
   lengths === 'mm' ? roundHalfUp(inches * MM_PER_INCH) / MM_PER_INCH : toSixteenths(inches) / 16;
 
 export function roundUpAsShown(inches: number, { lengths }: Display) {

@@ -1,10 +1,10 @@
 import { answerOf, formatLength, reasonOf } from '../calc';
+import { gapInWords } from '../catalog';
 import { wallKey } from '../records';
 import {
   branchFaults,
   branchWrap,
   chosenAngle,
-  gapInWords,
   rootGapOf,
   measuredWall,
   measuresWall,

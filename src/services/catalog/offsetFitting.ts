@@ -1,6 +1,6 @@
 import { formatAngle, type Display } from '../calc';
 import { fitEnd, type End } from './ends';
-import { FAMILY, pipeName, type Pipe } from './families';
+import { FAMILY, pipeName, type Pipe, type PipePick } from './families';
 import { outletsOf, tableTakeout } from './fittings';
 import { gapAt, type Gaps } from './joints';
 import { FITTING, FITTING_CODES } from './kinds';
@@ -105,3 +105,7 @@ export function fitUpName(pipe: PipeSetup, end: End | null, display: Display): s
     ? endName(end, display, pipe.size)
     : (gapName(joint, gapAt(joint, pipe), display) ?? '');
 }
+
+/** A pipe that is being picked, once it has a size. */
+export const sized = <Picked extends PipePick>(pick: Picked) =>
+  pick.size === null ? null : { ...pick, size: pick.size };

@@ -78,10 +78,12 @@ export function nameOnTheShelf(placed: Placed, family: Family, display: Display)
   return size + (shape === 'tee' ? name.replace(/, \w+$/, '') : name);
 }
 
+export const gapInWords = (gap: number, display: Display) =>
+  gap ? `${formatFine(gap, display)} gap` : 'no gap';
+
 /** `1/8″ gap` or `no gap` at a weld or a coupling, and nothing at a joint that never has one. */
 export function gapName(joint: Joint, gap: number, display: Display): string | null {
-  if (gap > 0) return `${formatFine(gap, display)} gap`;
-  return ownJointOf(joint) === 'other' ? null : 'no gap';
+  return gap === 0 && ownJointOf(joint) === 'other' ? null : gapInWords(gap, display);
 }
 
 /** An end's parts: `2″ LR 90`, `WN 150 + 1/8″ gasket + Gate valve 150`. */

@@ -47,7 +47,7 @@ export function addPieces(list: CutList, added: NewPiece[]): CutList {
 }
 
 /** The same steel, named more closely: `after` only says what `before` left unsaid. */
-const isSameSteel = (before: Pipe | null, after: Pipe | null) =>
+export const isSameSteel = (before: Pipe | null, after: Pipe | null) =>
   pipeKey(
     after && {
       ...after,
@@ -92,6 +92,9 @@ export const savePiece = (list: CutList, draft: PieceDraft): Result<CutList> =>
         : addPieces(list, [piece]),
     ),
   );
+
+export const savePieces = (list: CutList, drafts: PieceDraft[]) =>
+  drafts.reduce((saved, draft) => andThen(saved, (now) => savePiece(now, draft)), ok(list));
 
 export const deletePieces = (list: CutList, numbers: ReadonlySet<number>) =>
   withPieces(

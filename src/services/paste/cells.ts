@@ -38,7 +38,9 @@ function pipeIn(row: Row, columns: Columns, current: Pipe | null): Result<Pipe |
     (at) => row[at ?? -1],
   );
   const size = words && (readSize(words) ?? readSize(`DN${words}`));
-  const sized = size ? ({ family: 'butt-weld', ...current, size } as const) : undefined;
+  const sized = size
+    ? ({ family: 'butt-weld', ...current, size, od: undefined } as const)
+    : undefined;
   const pipe = words ? (readPipe(words) ?? sized) : current;
   const schedule = wall ? readSchedule(wall) : undefined;
   if (pipe === undefined) return invalid(`“${words}” is not a pipe size`);

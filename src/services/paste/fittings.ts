@@ -1,6 +1,7 @@
 import {
   andThen,
   answerOf,
+  bareUnitOf,
   countOf,
   formatFine,
   invalid,
@@ -73,7 +74,7 @@ function readFitting(
   const lengthOf = (what: string) => {
     const text =
       facts.find((fact) => new RegExp(`^${what} [^g]`).test(fact))?.slice(what.length) ?? '';
-    const bareUnit = display.lengths === 'mm' ? 'mm' : 'inches';
+    const bareUnit = bareUnitOf(display);
     return andThen(readLength(text, { bareUnit, fine: true }), (measure) =>
       withinLengthLimit(measure, bareUnit),
     );

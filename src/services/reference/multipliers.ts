@@ -8,10 +8,10 @@ export const multipliers: Article = {
     {
       heading: 'To check an offset by hand',
       paragraphs: [
-        'Multiply the offset by the Travel or Run figure. In a rack, multiply the spread by the Next line figure to get how much further along each line turns.',
+        'Multiply the offset by the Travel or Run figure. In a rack, multiply the spread by the Stagger figure to get how much further along each line turns.',
       ],
       table: {
-        head: ['Angle', 'Travel', 'Run', 'Next line'],
+        head: ['Angle', 'Travel', 'Run', 'Stagger'],
         rows: STOCK_ANGLES.flatMap((angleDeg) => answerOf(offsetAtAngle(1, angleDeg)) ?? []).map(
           ({ angleDeg, travel, run }) => [
             formatAngle(angleDeg),

@@ -8,10 +8,10 @@ import {
   roundAsShown,
   type Display,
 } from '../calc';
-import { tubeOf } from '../catalog';
+import { gapInWords, tubeOf } from '../catalog';
 import type { NewPiece } from '../cutlist';
 import type { Branch } from './branch';
-import { gapInWords, shapedEnd, sizeOrDiameter, type Wrap } from './wrap';
+import { shapedEnd, sizeOrDiameter, type Wrap } from './wrap';
 
 const titleOf = ({ pipe, branchOd, header, headerOd, angleDeg }: Branch, display: Display) =>
   `${sizeOrDiameter(pipe?.size, branchOd, display)} on ${sizeOrDiameter(header?.size, headerOd, display)}, ${formatAngle(angleDeg)} ${angleDeg === 90 ? 'tee' : 'lateral'}`;

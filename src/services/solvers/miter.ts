@@ -13,18 +13,11 @@ import {
   type Miter,
   type Result,
 } from '../calc';
-import { barePipe, timesSize, tubeOf, type Pipe } from '../catalog';
+import { barePipe, timesSize, gapInWords, tubeOf, type Pipe } from '../catalog';
 import type { NewPiece } from '../cutlist';
 import type { CalculatorStates, PipeChoice } from '../records';
 import { chosenAngle } from './angleChoice';
-import {
-  gapInWords,
-  outsideDiameter,
-  rootGapOf,
-  shapedEnd,
-  sizeOrDiameter,
-  type Wrap,
-} from './wrap';
+import { outsideDiameter, rootGapOf, shapedEnd, sizeOrDiameter, type Wrap } from './wrap';
 
 type MiterState = CalculatorStates['miter'];
 

@@ -96,6 +96,3 @@ export const sizeOrDiameter = (size: string | null | undefined, od: number, disp
 /** Only butt-weld pipe has a root gap to pick. */
 export const rootGapOf = ({ family, rootGap }: PipeChoice) =>
   FAMILY[family].joint === 'butt-weld' ? rootGap : 0;
-
-export const gapInWords = (gap: number, display: Display) =>
-  gap ? `${formatFine(gap, display)} gap` : 'no gap';

@@ -47,27 +47,38 @@ export const wayAcross = (...legs: (Leg | undefined)[]) =>
   WAYS.find((way) => legs.every((leg) => !leg?.steps.some((step) => isInLine(step.way, way)))) ??
   'up';
 
+/** A branch follows its tee from one leg's start to another's. */
+const offTheStartOf = (from: number, to: number, leg: Leg): Leg =>
+  leg.branchOf?.leg === from && leg.branchOf.end === 'start'
+    ? { ...leg, branchOf: { ...leg.branchOf, leg: to } }
+    : leg;
+
 /** A new leg takes the place of this one's start, with the parts and the tee that are there. */
 export const insertBefore = (spool: Spool, id: number): Spool => ({
   ...spool,
   legs: spool.legs.flatMap((leg, i) => {
     const { start, size, branchOf, ...rest } = leg;
     const steps = [stepOf(wayAcross(leg, spool.legs[i - 1]))];
-    return leg.id === id ? [{ id: nextLegId(spool), steps, start, size, branchOf }, rest] : leg;
+    if (leg.id === id) return [{ id: nextLegId(spool), steps, start, size, branchOf }, rest];
+    return offTheStartOf(id, nextLegId(spool), leg);
   }),
 });
 
-/** The next leg of a branch takes over its tee. A branch off the deleted leg goes with it. */
+/** The next leg of its line takes over its start, unless that has one of its own. A branch whose tee goes, goes too. */
 export function deleteLeg(spool: Spool, id: number): Spool {
+  const [deleted, next] = spool.legs.slice(spool.legs.findIndex((leg) => leg.id === id));
+  const heir = next?.branchOf ? undefined : next;
   const gone = new Set([id]);
   let orphaned = false;
-  const legs = spool.legs.flatMap((leg, i) => {
-    if (leg.branchOf) orphaned = gone.has(leg.branchOf.leg);
-    if (orphaned) gone.add(leg.id);
-    const before = spool.legs[i - 1];
-    if (gone.has(leg.id)) return [];
-    return before?.id === id ? { ...leg, branchOf: leg.branchOf ?? before.branchOf } : leg;
-  });
+  const legs = spool.legs
+    .map((leg) => (heir && !heir.start ? offTheStartOf(id, heir.id, leg) : leg))
+    .flatMap((leg) => {
+      if (leg.branchOf) orphaned = gone.has(leg.branchOf.leg);
+      if (orphaned) gone.add(leg.id);
+      if (gone.has(leg.id)) return [];
+      const { start, size } = leg.start ? leg : (deleted ?? leg);
+      return leg === heir ? { ...leg, start, size, branchOf: deleted?.branchOf } : leg;
+    });
   return { ...spool, legs };
 }
 

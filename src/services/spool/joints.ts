@@ -89,12 +89,12 @@ export function join(earlier: End, leg: Leg, corner: Corner): Result<Joining> {
   const ownCenter = centerOf(own);
   const inlet = ownCenter && outletFor(ownCenter, { ...corner, taken: [] });
   const nothing = { size, before: [], after: [] };
-  if (own.fault) return invalid('Pick the parts at its start again');
+  if (own.fault) return invalid('Pick its From parts again');
   if (inlet && inlet.status !== 'ok') return inlet;
   if (outlet && (inlet ?? own.open?.joint === 'face'))
     return invalid('The leg before it already ends in a fitting');
   if ((inlet?.value.size ?? own.open?.size) !== incoming)
-    return invalid('Its start does not match the leg before it');
+    return invalid('Its From parts do not match the leg before it');
 
   if (outlet)
     return ok({ ...nothing, after: [outlet.value.part], echo: 'start', port: outlet.value.port });

@@ -1,9 +1,16 @@
 import { answerOf, formatLength, roundAsShown, type Display } from '../calc';
 import { MAX_NAME } from '../catalog';
-import { deletePieces, revisePieces, type CutList, type NewPiece } from '../cutlist';
+import { deletePieces, isSameSteel, revisePieces, type CutList, type NewPiece } from '../cutlist';
 import { pieceFrom } from '../solvers';
 import type { Spool } from './types';
 import type { WorkedLeg } from './work';
+
+type SpoolPiece = NewPiece & { exact: number };
+
+/** Whether a listed length is still a leg's, whichever units it was rounded in. */
+export const holds = (length: number, now?: SpoolPiece) =>
+  now !== undefined &&
+  (['inches', 'mm'] as const).some((lengths) => roundAsShown(now.exact, { lengths }) === length);
 
 /** A piece for each leg that has a cut, with any field-fit allowance left on. */
 export const piecesOf = (
@@ -11,7 +18,7 @@ export const piecesOf = (
   { stamp }: Spool,
   legs: WorkedLeg[],
   display: Display,
-): NewPiece[] =>
+): SpoolPiece[] =>
   legs.flatMap((worked) => {
     const { leg, number } = worked.route;
     const cut = answerOf(worked.cut);
@@ -29,29 +36,32 @@ export const piecesOf = (
       source: `${stamp}/${leg.id}`,
       quantity: 1,
       cut: 0,
+      exact: cut.length + (leg.allowance ?? 0),
     };
   });
 
 export const isFrom = ({ stamp }: Spool, { source }: NewPiece) => source?.startsWith(`${stamp}/`);
 
 /** Brings a list's pieces of one spool up to date. `spoiled` are those already cut that will no longer do. */
-export function relisted(list: CutList, spool: Spool, pieces: NewPiece[], display: Display) {
+export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], display: Display) {
   const ours = list.pieces.filter((piece) => isFrom(spool, piece));
   if (ours.length === 0) return { list, spoiled: [] };
   const latest = new Map(pieces.map((piece) => [piece.source, piece]));
   const gone = ours.filter(({ source, cut }) => !latest.has(source) && cut === 0);
   const after = revisePieces(
     deletePieces(list, new Set(gone.map(({ number }) => number))),
-    ({ source, quantity, length }) => {
-      const piece = source === undefined ? undefined : latest.get(source);
-      // Other units round it otherwise, which is no change of length.
-      return (
-        piece && {
-          ...piece,
-          quantity,
-          ...(roundAsShown(length, display) === piece.length && { length }),
-        }
-      );
+    (listed) => {
+      const piece = listed.source === undefined ? undefined : latest.get(listed.source);
+      if (!piece) return undefined;
+      const { exact, ...facts } = piece;
+      return {
+        ...facts,
+        quantity: listed.quantity,
+        length: (holds(listed.length, piece) ? listed : piece).length,
+        // What the user added in the list stays.
+        pipe: (isSameSteel(piece.pipe, listed.pipe) ? listed : piece).pipe,
+        name: (/, leg \d+$/.test(listed.name) ? piece : listed).name,
+      };
     },
   );
   const spoiled = ours

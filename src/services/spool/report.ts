@@ -1,5 +1,5 @@
 import { countOf, type Display } from '../calc';
-import { fitUpName, isolated, pipeName } from '../catalog';
+import { fitUpName, isolated, pipeName, sized } from '../catalog';
 import { withoutFormulas } from '../cutlist';
 import { materialsOf, tieIn } from './materials';
 import type { Spool } from './types';
@@ -9,7 +9,7 @@ import type { WorkedLeg } from './work';
 /** All that is said about a spool, on the Materials page, in Copy and on paper. */
 export function reportOf(title: string, spool: Spool, legs: WorkedLeg[], display: Display) {
   const materials = materialsOf(legs, display);
-  const pipe = spool.pipe.size === null ? null : { ...spool.pipe, size: spool.pipe.size };
+  const pipe = sized(spool.pipe);
   const unsound = legs.filter(({ cut }) => cut.status !== 'ok').length;
   return {
     title: isolated(title),

@@ -63,16 +63,16 @@ export const isSideways = ({ steps }: Leg, parent?: Routed) =>
   parent !== undefined && steps.every(({ way }) => Math.abs(dot(WAY[way], parent.axis)) < HAIR);
 
 function courseOf(leg: Leg, parent?: Routed): Pick<Routed, 'axis' | 'typed'> {
-  const typed = typedVector(leg);
+  const isBlank = lengthOf(typedVector(leg)) === 0;
+  const typed = isBlank ? WAY[leg.steps[0]?.way ?? 'north'] : typedVector(leg);
   const run = (leg.angleDeg && answerOf(offsetAtAngle(lengthOf(typed), leg.angleDeg))?.run) ?? 0;
   const whole = along(typed, parent?.axis ?? ORIGIN, run);
-  if (lengthOf(typed) === 0) return { axis: WAY[leg.steps[0]?.way ?? 'north'], typed: incomplete };
   if (run && !isSideways(leg, parent))
     return {
       axis: unit(typed),
       typed: invalid('Its angle gives no run, as it is not square to the leg before it'),
     };
-  return { axis: unit(whole), typed: ok(lengthOf(whole)) };
+  return { axis: unit(whole), typed: isBlank ? incomplete : ok(lengthOf(whole)) };
 }
 
 const changesSize = (parts: Part[]) => parts.some((part) => 'other' in part && part.other);

@@ -11,7 +11,7 @@ export const stepsInWords = (steps: Step[], display: Display) =>
     .flatMap((step) => (step.inches === null ? [] : `${stepLength(step, display)} ${step.way}`))
     .join(' and ');
 
-/** `3'-6″ north`, `12″ up and 16″ north, at 45°`. */
+/** `3'-6″ north`, `12″ up and 16″ north, 45° off leg 5`. */
 export function legTitle({ route: { leg, parent }, length }: WorkedLeg, display: Display): string {
   const ways = leg.steps.map(({ way }) => way).join(' and ');
   if (leg.tight)

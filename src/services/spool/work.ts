@@ -100,7 +100,8 @@ function workLeg(
   if (fault) return { ...worked, cut: invalid(fault) };
   if (waits) return { ...worked, cut: invalid(`It waits for its joint with leg ${next.number}`) };
   if (!size) return { ...worked, cut: incomplete };
-  if (leg.tight) return { ...worked, ...fittingToFitting(ends) };
+  if (leg.tight && route.typed.status !== 'invalid')
+    return { ...worked, ...fittingToFitting(ends) };
   const cut = andThen(route.typed, (length) =>
     withHint(cutLength(length, ...ends), () => leastInWords('length', ...ends, display)),
   );

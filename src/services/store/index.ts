@@ -1,9 +1,10 @@
 export * from './appStore';
+export * from './jobs';
 export * from './keypad';
 export * from './lists';
 export * from './select';
 export { isSetAsideFrom } from './setAside';
-export * from './state';
-export * from './jobs';
-export * from './spools';
 export * from './shelves';
+export * from './spoolPieces';
+export * from './spools';
+export * from './state';

@@ -1,5 +1,5 @@
 import { andThen, countOf, invalid, ok, type Result } from '../calc';
-import { cleanName } from '../catalog';
+import { cleanName, isolated } from '../catalog';
 import {
   countPieces,
   EMPTY_LIST,
@@ -30,6 +30,10 @@ export const listOf = (state: AppState, name = openListName(state)) => state[nam
 /** Someone with one list never has to name it. */
 export const listTitle = (state: AppState, name = openListName(state)) =>
   listOf(state, name).name || (listNames(state).length > 1 ? `List ${numberOf(name)}` : '');
+
+/** ` to Roof`, for saying where pieces went. */
+export const toList = (state: AppState, name = openListName(state)) =>
+  listTitle(state, name) && ` to ${isolated(listTitle(state, name))}`;
 
 const grouped = remembered((list: CutList) =>
   remembered((settings: AppState['settings']) => groupByPipe(list, firstStock(settings))),

@@ -1,5 +1,5 @@
 import { answerOf, incomplete, isUnchanged, readDraft, type Result } from '../calc';
-import type { PipeSetup, Setting } from '../catalog';
+import { sized, type Setting } from '../catalog';
 import {
   freshCalculator,
   kindOf,
@@ -44,9 +44,7 @@ export function patched<Name extends CalculatorName>(
   return { [tab]: { ...current, ...patch, inputs, updatedAt } } as Partial<CalculatorStates>;
 }
 
-const setupOf = remembered(({ size, ...rest }: PipeChoice): PipeSetup | null =>
-  size === null ? null : { ...rest, size },
-);
+const setupOf = remembered(sized<PipeChoice>);
 
 /** The pipe that the calculators share, or null until the user has picked a size. */
 export const pipeOf = (state: AppState) => setupOf(state.pipe);

@@ -38,6 +38,7 @@ export const LISTS: Shelf<ListName> = {
   remove(store, name) {
     const list = listOf(store.shown(), name);
     store.changeKept(name, () => ok(null));
+    openList(store, openListName(store.shown()));
     return () =>
       andThen(store.shown()[name] ? addList(store, '') : ok(name), (free) =>
         changeList(store, free, () => ok(list)),

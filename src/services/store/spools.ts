@@ -1,12 +1,7 @@
-import { andThen, countOf, invalid, ok, roundAsShown, type Result } from '../calc';
-import { isolated } from '../catalog';
-import { addPieces } from '../cutlist';
+import { andThen, invalid, ok, type Result } from '../calc';
 import { documentName, numberOf, type SpoolName } from '../records';
 import {
-  isFrom,
   MAX_SPOOLS,
-  piecesOf,
-  relisted,
   reportOf,
   withinLimits,
   workSpool,
@@ -14,7 +9,6 @@ import {
   type WorkedLeg,
 } from '../spool';
 import type { AppStore } from './appStore';
-import { changeList, checkRoom, listNames, listOf, listTitle, openListName } from './lists';
 import { documentsOf, remembered } from './select';
 import type { AppState } from './state';
 
@@ -100,11 +94,18 @@ export function stepThroughHistory(store: AppStore, way: 'past' | 'future') {
   const [history, now] = [historyOf(state), spoolOf(state)];
   const then = history[way].at(-1);
   if (!then) return;
-  const at = { ...then, stamp: now.stamp };
+  const at = { ...then, stamp: now.stamp, corner: now.corner };
   const moved = (side: typeof way) =>
     side === way ? history[side].slice(0, -1) : [...history[side], now];
   store.changeKept(openSpoolName(state), () => ok(at));
   store.state.setState({ history: { at, past: moved('past'), future: moved('future') } });
+}
+
+/** Looks from the next corner, which is nothing to undo. */
+export function turnIso(store: AppStore) {
+  const history = historyOf(store.shown());
+  changeSpool(store, (spool) => ({ ...spool, corner: (spool.corner + 1) % 4 }));
+  store.state.setState({ history: { ...history, at: spoolOf(store.shown()) } });
 }
 
 /** Stores another spool, under the next number unless it has a `name` that is free. */
@@ -117,51 +118,4 @@ export function addSpool(store: AppStore, spool: Spool, name?: SpoolName): Resul
     store.changeKept(added, () => ok(stamped(spool))),
     () => ok(added),
   );
-}
-
-const allPieces = (state: AppState) =>
-  listNames(state).flatMap((name) => listOf(state, name).pieces);
-
-/** Whether a list has a piece of the open spool, still to cut, at a length that its leg no longer has. */
-export function isListedStale(state: AppState) {
-  const spool = spoolOf(state);
-  const listed = allPieces(state).filter(
-    (piece) => isFrom(spool, piece) && piece.cut < piece.quantity,
-  );
-  const latest = listed.length > 0 ? piecesOf('', spool, legsOf(state), state.settings) : [];
-  return listed.some(
-    ({ source, length }) =>
-      latest.find((piece) => piece.source === source)?.length !==
-      roundAsShown(length, state.settings),
-  );
-}
-
-/** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
-export function listSpool(store: AppStore) {
-  const state = store.shown();
-  const [spool, legs] = [spoolOf(state), legsOf(state)];
-  const pieces = piecesOf(spoolTitle(state), spool, legs, state.settings);
-  const listed = new Set(allPieces(state).map(({ source }) => source));
-  const added = pieces.filter(({ source }) => !listed.has(source));
-  const uncut = legs.filter(({ cut }) => cut.status !== 'ok').length;
-
-  return andThen(checkRoom(state, added.length), () => {
-    const spoiled = listNames(state).flatMap((name) => {
-      const update = relisted(listOf(state, name), spool, pieces, state.settings);
-      changeList(store, name, () => ok(update.list));
-      return update.spoiled;
-    });
-    const removed = allPieces(state).length - allPieces(store.shown()).length;
-    const said = [
-      added.length > 0 &&
-        `Added ${countOf(added.length, 'piece')}${listTitle(state) && ` to ${isolated(listTitle(state))}`}`,
-      pieces.length > added.length && `Updated ${countOf(pieces.length - added.length, 'piece')}`,
-      removed > 0 && `Removed ${removed}`,
-      uncut > 0 && `No cut for ${countOf(uncut, 'leg')}`,
-    ];
-    return andThen(
-      changeList(store, openListName(state), (list) => ok(addPieces(list, added))),
-      () => ok({ spoiled, text: said.filter(Boolean).join('. ') || 'No pipe to cut' }),
-    );
-  });
 }
