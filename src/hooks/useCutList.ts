@@ -69,7 +69,7 @@ export function useCutList() {
 
   return {
     save,
-    clearCut: () => edit(clearCut),
+    clearCut: () => showToast({ text: 'Cleared what was cut', undo: reversibly(clearCut) }),
 
     /** Saves new pieces, and says what went where. */
     add(...drafts: PieceDraft[]) {

@@ -145,8 +145,7 @@ export const TOURS = {
       lists: 'select-done open-lists',
       'list name': 'new-list',
       plan: 'cancel lists-back view-plan',
-      pasted: 'copy-list paste-list',
-      stock: 'cancel stock',
+      stock: 'stock',
       drop: 'add-drop key-9 key-next',
     },
   ],
@@ -156,6 +155,8 @@ export const TOURS = {
       rows: 'angle-30 tab-grade preset-1/4 tab-cut field-travel key-done mode-miter welds-5 open-recent',
       row: 'edit-recent-2',
       'set aside': 'cancel back open-list',
+      copied: 'copy-list',
+      pasted: 'paste-list',
     },
   ],
   metric: [

@@ -60,8 +60,9 @@ async function clickThrough(ids) {
         each.checkVisibility(),
       );
     do await new Promise(requestAnimationFrame);
-    while (!find());
+    while (!find() || find().ariaDisabled === 'true');
     find().click();
+    if (id.startsWith('copy-')) while (!(await navigator.clipboard.readText()));
   }
 }
 

@@ -132,7 +132,7 @@ export function CutListScreen() {
       {!locked && (
         <Panel>
           <Section title="Nothing to cut yet">
-            <Text>Tap + List beside any yellow cut length, type pieces in, or paste a list.</Text>
+            <Text>Tap + List on any calculator, type pieces in, or paste a list.</Text>
             <Text tone="muted">
               At the saw, the stick plan shows how many sticks to pull and what to cut from each.
             </Text>

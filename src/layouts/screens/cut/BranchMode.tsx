@@ -4,6 +4,7 @@ import { CutCard } from '../../../components/results/CutCard';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { Note } from '../../../components/results/Note';
 import { BranchRow } from '../../../components/wraps/BranchRow';
+import { useTyping } from '../../../contexts/KeypadContext';
 import { useAppStates } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { formatLength, incomplete, ok } from '../../../services/calc';
@@ -50,6 +51,7 @@ export function BranchMode() {
     ...BRANCH.worked(state).faults,
     hasWall: BRANCH.round(state).includes(BRANCH.wall),
   }));
+  const typing = useTyping();
   const { branchOd, wall, length } = BRANCH;
   const listedBranch = (
     <>
@@ -64,7 +66,7 @@ export function BranchMode() {
       tab="branch"
       title="Branch"
       cardCount={3}
-      favorLastCard
+      favorLastCard={typing}
       cards={
         <>
           <LengthCard

@@ -1,6 +1,7 @@
 import { Message } from '../../../components/content/Message';
 import { Passages } from '../../../components/content/Passages';
 import { Button } from '../../../components/controls/Button';
+import { Row } from '../../../components/controls/Row';
 import { PrintSpoolButton } from '../../../components/spool/PrintSpoolButton';
 import { useAppState } from '../../../contexts/StoreContext';
 import { useCopy } from '../../../hooks/useCopy';
@@ -31,7 +32,13 @@ export function MaterialsScreen() {
           passages={[{ heading: report.title, paragraphs: [report.summary] }, ...report.sections]}
         />
       }
-      controls={report.warning ? <Message reason={report.warning} /> : null}
+      controls={
+        report.warning ? (
+          <Row>
+            <Message reason={report.warning} />
+          </Row>
+        ) : null
+      }
     />
   );
 }

@@ -62,9 +62,9 @@ export function JumpMode() {
             tone="run"
             inches={(state) => JUMP.worked(state).job?.start}
           />
-          <LengthCard name="top" label="Cut 1 top" tone="onCut" inches={topCut} />
+          <LengthCard name="top" label="Top" tone="onCut" inches={topCut} />
           <CutCard
-            label="Cut 2 slants"
+            label="Slant × 2"
             cut={(state) => JUMP.worked(state).slant.cut}
             pieces={JUMP.pieces}
           />
