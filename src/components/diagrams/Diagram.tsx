@@ -43,7 +43,10 @@ function FittedPicture({
   onPick,
 }: Props) {
   const { textScale } = useMetrics();
-  const [room, setRoom] = useState<Frame>({ width: 0, height: 0 });
+  const [laidOut, setLaidOut] = useState<Frame>({ width: 0, height: 0 });
+  // While keys come, a change of room only stretches the old drawing.
+  const [room, setRoom] = useState(laidOut);
+  if (!outdated && room !== laidOut) setRoom(laidOut);
 
   const forSpace = Math.min(room.width / NATURAL.width, room.height / NATURAL.height);
   const forText = Math.min(textScale, room.width / LEAST_WIDTH, room.height / (2 * SIZE.diagram));
@@ -55,7 +58,7 @@ function FittedPicture({
     <View
       style={height ? { height } : [styles.rest, kept && styles.kept]}
       onLayout={({ nativeEvent: { layout } }) =>
-        setRoom({ width: layout.width, height: layout.height })
+        setLaidOut({ width: layout.width, height: layout.height })
       }
     >
       {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}

@@ -97,7 +97,10 @@ function readLines(lines: string[], order: Order, setting: PasteSetting): Readin
 
 /** A list as people type one: a piece to a line, with its quantity and name in any usual place. */
 export function readTyped(lines: string[], setting: PasteSetting): Readings {
-  const [first, second] = [readLines(lines, 'first', setting), readLines(lines, 'second', setting)];
+  const first = readLines(lines, 'first', setting);
+  if (!lines.some((line) => /\d\s*[x×*]\s*\d/i.test(line.slice(0, MAX_LINE))))
+    return { readings: [first] };
+  const second = readLines(lines, 'second', setting);
   const differ = (one: Reading, other: Reading) =>
     one.pieces.findIndex(({ length }, i) => length !== other.pieces[i]?.length);
   const at = differ(first, second);
