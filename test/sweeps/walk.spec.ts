@@ -78,7 +78,7 @@ const AMONG_ENDS =
   /^(calc|group|fitting|valve|class|port|other-size|size|family|gap|gasket|sheet|remove-part|my-fitting|angle)(-|$)|^(pipe|add-part|same-both-ends|my-fittings|fittings-back|tab-(cut|rolling)|field-takeout.|key-(plus|1\/2|done)|entry-cancel)$/;
 
 async function walk({ app, page, context }, steps, allowed) {
-  test.setTimeout(1_800_000);
+  test.setTimeout(900_000);
   const { tapAt } = await fingers(app);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openWith({
@@ -89,6 +89,8 @@ async function walk({ app, page, context }, steps, allowed) {
     ...tab('cut', { travel: 400, takeoutA: 3, takeoutB: 3 }),
   });
   const fresh = await context.newPage();
+  // A page that is behind another gets one frame a second.
+  await page.bringToFront();
   const used = new Set();
   let [compared, worked, clock] = [0, 0, Date.now()];
 

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
+import { useAppStates } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
-import { useDisplay } from '../../hooks/useDisplay';
 import { spoken } from '../../services/calc';
-import { hangerLine, hangerMeasure, type HangerTableData } from '../../services/solvers';
+import { HANGERS } from '../../services/calculators';
+import { hangerLine, hangerMeasure } from '../../services/solvers';
 import { RADIUS, SIZE, SPACE } from '../../services/theme';
 import { LongList } from '../content/LongList';
 import { Text } from '../content/Text';
 
 /** The drop at each hanger, or with a start height, the height at each. */
-export function HangerTable({ table }: { table: HangerTableData }) {
+export function HangerTable() {
   const styles = useStyles();
-  const display = useDisplay();
-  const measured = hangerMeasure(table);
+  const { measured, count } = useAppStates((state) => {
+    const { table } = HANGERS.worked(state);
+    return { measured: table ? hangerMeasure(table) : '', count: table?.rows.length ?? 0 };
+  });
   return (
     <>
       <View aria-hidden style={styles.head}>
@@ -26,29 +29,30 @@ export function HangerTable({ table }: { table: HangerTableData }) {
       </View>
       <LongList
         testID="hanger-table"
-        items={table.rows}
-        keyOf={({ hanger }) => String(hanger)}
-        render={(item) => (
-          <Line
-            testID={`hanger-${item.hanger ?? 'end'}`}
-            measured={measured}
-            {...hangerLine(item, table.start, display)}
-          />
-        )}
+        items={Array.from({ length: count }, (_, i) => i + 1)}
+        keyOf={String}
+        render={(place) => <Line place={place} measured={measured} />}
       />
     </>
   );
 }
 
-function Line({
-  testID,
-  name,
-  along,
-  measured,
-  value,
-}: Record<'testID' | 'name' | 'along' | 'measured' | 'value', string>) {
+function Line({ place, measured }: { place: number; measured: string }) {
   const styles = useStyles();
   const { columnWidth } = useMetrics();
+  const line = useAppStates((state) => {
+    const { table } = HANGERS.worked(state);
+    const row = table?.rows[place - 1];
+    return (
+      table &&
+      row && {
+        testID: `hanger-${row.hanger ?? 'end'}`,
+        ...hangerLine(row, table.start, state.settings),
+      }
+    );
+  });
+  if (!line) return null;
+  const { testID, name, along, value } = line;
   return (
     <View
       accessible

@@ -8,7 +8,7 @@ import { FieldRow } from '../../components/fields/FieldRow';
 import { HangerTable } from '../../components/grade/HangerTable';
 import { ConfirmButton } from '../../components/sheets/ConfirmButton';
 import { useTyping } from '../../contexts/KeypadContext';
-import { useAppState, useAppStates, useAppStore } from '../../contexts/StoreContext';
+import { useAppStates, useAppStore } from '../../contexts/StoreContext';
 import { useCopy } from '../../hooks/useCopy';
 import { countOf } from '../../services/calc';
 import { HANGERS } from '../../services/calculators';
@@ -21,11 +21,6 @@ import { drawSlope } from './GradeScreen';
 function announcement(state: AppState) {
   const { table } = HANGERS.worked(state);
   return table && countOf(table.rows.length - 1, 'hanger');
-}
-
-function Table() {
-  const { table } = useAppState(HANGERS.worked);
-  return table && <HangerTable table={table} />;
 }
 
 export function HangersScreen() {
@@ -71,7 +66,7 @@ export function HangersScreen() {
         hasTable ? (
           <View style={styles.table}>
             {diagram}
-            <Table />
+            <HangerTable />
             <Announcer text={announcement} />
           </View>
         ) : null
