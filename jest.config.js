@@ -1,3 +1,6 @@
+/** The presets hold on to globals from one file to the next, and every project in a worker must agree. */
+const KEEP_GLOBALS = { globalsCleanup: 'off' };
+
 /** The whole app under a phone's preset, compiled as it ships. */
 function phone(platform) {
   const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -18,7 +21,7 @@ function phone(platform) {
     ),
     // A timer then fires only while a test waits, and so inside `act`.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
-    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: 'off' },
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, ...KEEP_GLOBALS },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: [
       ...preset.setupFiles,
@@ -34,6 +37,7 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
+      testEnvironmentOptions: KEEP_GLOBALS,
       testMatch: ['<rootDir>/test/unit/*.test.ts'],
       transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       setupFiles: ['<rootDir>/test/support/seed.js'],

@@ -109,7 +109,11 @@ test('12. dark theme', async ({ app }) => {
   await expect(app.result('travel')).toHaveCSS('color', 'rgb(255, 170, 102)');
   for (const tab of ['simple', 'grade', 'cut', 'rolling']) {
     await app.tap(`tab-${tab}`);
-    await expect(app.get('diagram').locator('[stroke="#AEB7C0"]').first()).toBeAttached();
-    await expect(app.get('diagram').locator('[stroke="#48515A"]')).toHaveCount(0);
+    await expect(
+      app.get('diagram').locator('[stroke="#FFAA66"], [stroke="#B3B8FF"]').first(),
+    ).toBeAttached();
+    await expect(app.get('diagram').locator('[stroke="#8A3200"], [stroke="#3A3EA6"]')).toHaveCount(
+      0,
+    );
   }
 });
