@@ -43,12 +43,12 @@ export function FieldRow({ fields, oneLine, whole, beside, children }: PropsWith
   return (
     <>
       <Fault fields={fields} />
-      <Row wrap={sum || crowded}>
+      <Row wrap={sum || crowded || fields.length > 2}>
         {fields.map((field, i) => (
           <KeypadField
             key={field.id}
             field={field}
-            width={widthOf(i)}
+            width={Math.floor(widthOf(i))}
             whole={whole}
             squeezed={open >= 0 && open !== i}
             hidden={sum && open !== i && Boolean(oneLine)}

@@ -20,7 +20,7 @@ const CANCEL_WIDTH = 28;
 
 /** The width under which a long value would break at its hyphen. */
 const leastWidth = ({ last, open }: ReturnType<FieldView>) =>
-  last.length > 11 ? textWidth(last, 'chip') + PADDING + (open ? CANCEL_WIDTH : 0) : undefined;
+  last.length > 8 ? textWidth(last, 'chip') + PADDING + (open ? CANCEL_WIDTH : 0) : undefined;
 
 interface Props {
   field: Field;
