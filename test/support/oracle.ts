@@ -79,7 +79,7 @@ function share(name, family, size, last, saved) {
 /** All that an end named so takes from the travel, on the pipe that the pipe row names. */
 export function takenBy(endWords, pipeWords, saved = []) {
   const [, pipeSize, kind] = /^(\S+)″ (.*)/.exec(pipeWords);
-  const family = kind.toLowerCase().replace(' ', '-');
+  const family = kind.split(' · ')[0].toLowerCase().replace(' ', '-');
   const gapIn = (words) => inchesIn(/(\S+″) gap$/.exec(words)?.[1] ?? '0');
   const names = endWords
     .replace(/ · (no|\S+) gap$| \(typical\)/g, '')

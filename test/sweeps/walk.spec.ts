@@ -126,8 +126,16 @@ async function walk({ app, page, context }, steps, allowed) {
       .flatMap((control) => Array(weightOf(control)).fill(control));
     const { id, isText } = pool[draw % pool.length];
     used.add(id);
-    if (isText) await app.get(id).fill(TEXTS[step % TEXTS.length]);
-    else await tapAt((clock = Math.max(clock + 400, Date.now())), await app.centerOf(id));
+    // A toast's Undo may have gone since the screen was read.
+    const [point] = await app.get(id).evaluateAll((found) =>
+      found.map((control) => {
+        control.scrollIntoViewIfNeeded();
+        const { x, y, width, height } = control.getBoundingClientRect();
+        return { x: x + width / 2, y: y + height / 2 };
+      }),
+    );
+    if (point && isText) await app.get(id).fill(TEXTS[step % TEXTS.length]);
+    else if (point) await tapAt((clock = Math.max(clock + 400, Date.now())), point);
     await page.evaluate('new Promise(requestAnimationFrame)');
   }
   return { used, compared, worked };
