@@ -32,14 +32,14 @@
         overflow: clip;
         background: url(icon-192.png) center / 96px no-repeat;
       }
-      /* Neither takes its size from its content, so a key need not lay out the page around them. */
-      [role='main'],
-      [data-testid='results'] {
-        contain: size layout;
-      }
       /* A thumb that slides on a key is tapping, not panning. */
       [data-testid='keypad'] {
         touch-action: none;
+      }
+      @media (hover: hover) {
+        [data-testid='keypad'] :enabled:active {
+          opacity: 0.6;
+        }
       }
       #announcer {
         position: fixed;

@@ -8,6 +8,7 @@ import { BounceProvider } from './contexts/BounceContext';
 import { DeviceContext } from './contexts/DeviceContext';
 import { KeypadProvider } from './contexts/KeypadContext';
 import { MetricsProvider } from './contexts/MetricsContext';
+import { ShownProvider } from './contexts/ShownContext';
 import { StoreContext } from './contexts/StoreContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
@@ -33,20 +34,22 @@ export function App({ device }: { device: Device }) {
 
 function Shell() {
   return (
-    <ThemeProvider>
-      <MetricsProvider>
-        <ToastProvider>
-          <KeypadProvider>
-            <BounceProvider>
-              <ErrorBoundary>
-                <Navigation />
-                <KeypadSheet />
-              </ErrorBoundary>
-            </BounceProvider>
-          </KeypadProvider>
-        </ToastProvider>
-      </MetricsProvider>
-    </ThemeProvider>
+    <ShownProvider shown>
+      <ThemeProvider>
+        <MetricsProvider>
+          <ToastProvider>
+            <KeypadProvider>
+              <BounceProvider>
+                <ErrorBoundary>
+                  <Navigation />
+                  <KeypadSheet />
+                </ErrorBoundary>
+              </BounceProvider>
+            </KeypadProvider>
+          </ToastProvider>
+        </MetricsProvider>
+      </ThemeProvider>
+    </ShownProvider>
   );
 }
 

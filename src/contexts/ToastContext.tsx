@@ -1,6 +1,8 @@
-import { createContext, use, useEffect, useId, useState, type PropsWithChildren } from 'react';
+import { useEffect, useId, useState, type PropsWithChildren } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { requiredContext } from './requiredContext';
+import { useShown } from './ShownContext';
 
 const SHOWN_MS = 2500;
 const UNDO_MS = 8000;
@@ -10,42 +12,41 @@ interface ToastMessage {
   undo?: () => void;
 }
 
-const [ShowContext, useShowToast] =
-  requiredContext<(toast: ToastMessage | null) => void>('ToastProvider');
-export { useShowToast };
+const createToasts = () =>
+  createStore<{ toast: ToastMessage | null; outlets: string[] }>(() => ({
+    toast: null,
+    outlets: [],
+  }));
 
-const [OutletsContext, useSetOutlets] =
-  requiredContext<(change: (outlets: string[]) => string[]) => void>('ToastProvider');
+const [ToastContext, useToasts] = requiredContext<ReturnType<typeof createToasts>>('ToastProvider');
 
-const CurrentContext = createContext<{ toast: ToastMessage | null; outlet?: string }>({
-  toast: null,
-});
+export function useShowToast() {
+  const toasts = useToasts();
+  return (toast: ToastMessage | null) => toasts.setState({ toast });
+}
 
-/** The toast, for the one caller that mounted last: the screen or sheet on top. */
+/** The toast, for the one caller that came into view last: the screen or sheet on top. */
 export function useToastOutlet() {
   const id = useId();
-  const setOutlets = useSetOutlets();
+  const toasts = useToasts();
+  const shown = useShown();
   useEffect(() => {
-    setOutlets((outlets) => [...outlets, id]);
-    return () => setOutlets((outlets) => outlets.filter((other) => other !== id));
-  }, [id, setOutlets]);
-  const { toast, outlet } = use(CurrentContext);
-  return outlet === id ? toast : null;
+    if (!shown) return;
+    toasts.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+    return () =>
+      toasts.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
+  }, [id, toasts, shown]);
+  return useStore(toasts, ({ toast, outlets }) => (outlets.at(-1) === id ? toast : null));
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const [toast, setToast] = useState<ToastMessage | null>(null);
-  const [outlets, setOutlets] = useState<string[]>([]);
+  const [toasts] = useState(createToasts);
+  const toast = useStore(toasts, (state) => state.toast);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), toast.undo ? UNDO_MS : SHOWN_MS);
+    const hide = () => toasts.setState({ toast: null });
+    const timer = setTimeout(hide, toast.undo ? UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
-  return (
-    <ShowContext value={setToast}>
-      <OutletsContext value={setOutlets}>
-        <CurrentContext value={{ toast, outlet: outlets.at(-1) }}>{children}</CurrentContext>
-      </OutletsContext>
-    </ShowContext>
-  );
+  }, [toasts, toast]);
+  return <ToastContext value={toasts}>{children}</ToastContext>;
 }

@@ -17,11 +17,11 @@ interface Handlers {
 const isStepper = (control: string) => control === 'stepper';
 
 /** Whether a press came from a finger, and not from a mouse, a keyboard or a screen reader. */
-export const isByTouch = ({ nativeEvent }: GestureResponderEvent) =>
+const isByTouch = ({ nativeEvent }: GestureResponderEvent) =>
   nativeEvent.changedTouches?.length > 0;
 
 /** Which click of a double-click a press is. Anything but a mouse gives 0. */
-export const clickCount = ({ nativeEvent }: GestureResponderEvent) =>
+export const clickCount = ({ nativeEvent }: { nativeEvent: object }) =>
   'detail' in nativeEvent ? Number(nativeEvent.detail) : 0;
 
 /** Pressable's handlers for a tap that counts exactly once, though it slides or bounces. */

@@ -1,18 +1,41 @@
-import { use, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { PausedOnContext } from '../contexts/KeypadContext';
-import { useAppStates } from '../contexts/StoreContext';
-import type { Select } from '../services/store';
+import { useAppState, useFollowed } from '../contexts/StoreContext';
+import type { AppState, Select } from '../services/store';
 
-const TYPING = Symbol('typing');
+/** Longer than a gloved thumb takes from one key to the next. */
+export const TYPING_PAUSE_MS = 600;
 
-/** For what need not follow every key: part of the state as it was when typing last paused, and whether keys have come since. */
+/** Waits for a pause in typing, or else for the frame to be painted. Gives the way to call it off. */
+function atRest({ entry }: AppState, act: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => {
+    timer = setTimeout(act, entry?.draft ? TYPING_PAUSE_MS : 0);
+  });
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
+/** For what is too slow to follow every key: parts of the state as they were when it was last at rest, and whether they have changed since. */
 export function useSettled<T>(select: Select<T>) {
-  const pausedOn = use(PausedOnContext);
-  const now = useAppStates((state) =>
-    state.entry?.draft && state.entry.draft !== pausedOn ? TYPING : select(state),
-  );
-  const [settled, setSettled] = useState(now === TYPING ? undefined : now);
-  if (now !== TYPING && now !== settled) setSettled(now);
-  return [now === TYPING ? settled : now, now === TYPING] as const;
+  const followed = useFollowed();
+  const [settled, setSettled] = useState(() => select(followed.getState()));
+  const outdated = useAppState((state) => !shallow(select(state), settled));
+  const settle = useEffectEvent(() => setSettled(select(followed.getState())));
+  useEffect(() => {
+    if (!outdated) return;
+    let cancel = atRest(followed.getState(), () => settle());
+    const unsubscribe = followed.subscribe((state) => {
+      cancel();
+      cancel = atRest(state, () => settle());
+    });
+    return () => {
+      cancel();
+      unsubscribe();
+    };
+  }, [followed, outdated, settled]);
+  return [settled, outdated] as const;
 }

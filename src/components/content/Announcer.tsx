@@ -1,13 +1,35 @@
-import { useAnnounce } from '../../hooks/useAnnounce';
-import { useSettled } from '../../hooks/useSettled';
-import type { Select } from '../../services/store';
+import { useEffect, useEffectEvent } from 'react';
 
-/** Lets a screen reader finish naming the control that was tapped. */
-const AFTER_THE_TAP_MS = 300;
+import { useDevice } from '../../contexts/DeviceContext';
+import { useShown } from '../../contexts/ShownContext';
+import { useFollowed } from '../../contexts/StoreContext';
+import { TYPING_PAUSE_MS } from '../../hooks/useSettled';
+import { spoken } from '../../services/calc';
+import type { Select } from '../../services/store';
 
 /** Has a screen reader say the answer to a number, and not to each of its digits. */
 export function Announcer({ text }: { text: Select<string | null> }) {
-  const [words, outdated] = useSettled(text);
-  useAnnounce(outdated ? null : (words ?? null), AFTER_THE_TAP_MS);
+  const { screen } = useDevice();
+  const followed = useFollowed();
+  const shown = useShown();
+  const answer = useEffectEvent(() => text(followed.getState()));
+  useEffect(() => {
+    if (!shown) return;
+    let said: string | null = null;
+    const say = () => {
+      const words = answer();
+      if (words && words !== said) screen.announce(spoken(words));
+      said = words;
+    };
+    let timer = setTimeout(say, TYPING_PAUSE_MS);
+    const unsubscribe = followed.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(say, TYPING_PAUSE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [screen, followed, shown]);
   return null;
 }

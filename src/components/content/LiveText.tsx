@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { useAppState } from '../../contexts/StoreContext';
 import type { Select } from '../../services/store';
-import { scaleLimit, Text } from './Text';
+import { scaleFor, Text } from './Text';
 
 /** Bare words that follow the state. Inside a Text, they are all that a change re-renders. */
 export const LiveWords = ({ text }: { text: Select<string> }) => useAppState(text);
@@ -13,7 +13,7 @@ type Props = Omit<ComponentProps<typeof Text>, 'children'> & { text: Select<stri
 export function LiveText({ text, fit, maxScale, ...look }: Props) {
   const { textScale } = useMetrics();
   const limit = useAppState((state) =>
-    textScale > 1 ? Math.min(textScale, scaleLimit(text(state), { ...look, fit, maxScale })) : 1,
+    textScale > 1 ? scaleFor(text(state), { ...look, fit, maxScale }, textScale) : 1,
   );
   return (
     <Text {...look} maxScale={limit}>

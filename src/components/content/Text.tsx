@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -15,13 +16,18 @@ interface Props extends TextProps {
   fit?: number;
 }
 
-/** How far the system's text size may enlarge some text. */
-export function scaleLimit(text: unknown, { variant = 'body', fit, maxScale = 3 }: Props) {
+/** How far the system's text size enlarges some text. */
+export function scaleFor(
+  text: unknown,
+  { variant = 'body', fit, maxScale = 3 }: Props,
+  textScale: number,
+) {
+  if (textScale === 1) return 1;
   const fitScale = fit && typeof text === 'string' ? fit / textWidth(text, variant) : maxScale;
-  return Math.max(1, Math.min(maxScale, fitScale));
+  return Math.max(1, Math.min(textScale, maxScale, fitScale));
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   center,
@@ -34,8 +40,7 @@ export function Text({
   const tones = useTones();
   const { textScale } = useMetrics();
   // Scaled here, and not by the system: Android would cap the font but not its line height.
-  const scale =
-    textScale > 1 ? Math.min(textScale, scaleLimit(children, { variant, fit, maxScale })) : 1;
+  const scale = scaleFor(children, { variant, fit, maxScale }, textScale);
   const { fontSize, lineHeight } = TYPE[variant];
   return (
     <NativeText
@@ -52,7 +57,7 @@ export function Text({
       {unbroken(children)}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({ ...TYPE, center: { textAlign: 'center' } });
 

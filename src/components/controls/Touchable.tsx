@@ -26,8 +26,7 @@ export interface TouchableProps extends Pick<ViewProps, 'style' | 'testID'> {
 /** A browser would wait before it shows a press. */
 export const PRESS_AT_ONCE = Platform.OS === 'web' ? { delayPressIn: 0 } : {};
 
-export const pressStyles = (pressed: boolean, disabled?: boolean) =>
-  disabled ? styles.disabled : pressed && styles.pressed;
+export const DISABLED = { opacity: 0.42 };
 
 export function accessibleName(label: string, summary?: string) {
   if (Platform.OS !== 'web') return spoken(summary ?? label);
@@ -72,7 +71,11 @@ export function Touchable({
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       aria-selected={role === 'tab' ? selected : undefined}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressStyles(pressed, disabled)]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        disabled ? DISABLED : pressed && styles.pressed,
+      ]}
     >
       {children}
     </Pressable>
@@ -82,5 +85,4 @@ export function Touchable({
 const styles = StyleSheet.create({
   target: { minWidth: SIZE.target, minHeight: SIZE.target, userSelect: 'none' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.42 },
 });

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import type { Draw, Frame } from '../../services/drawing';
 import { SIZE } from '../../services/theme';
 import { Picture } from './Picture';
@@ -16,7 +16,7 @@ interface Props {
   draw: Draw;
   testID?: string;
   height?: number;
-  /** Holds on to the height that it needs. */
+  /** Holds on to the height that it needs, until the keypad is up. */
   kept?: boolean;
   /** The numbers have moved on from what `draw` shows. */
   outdated?: boolean;
@@ -26,14 +26,7 @@ interface Props {
 }
 
 /** Draws into the height that is left, or into a given `height`. With too little, it draws nothing. */
-export function Diagram({ draw, outdated, ...rest }: Props) {
-  // The cards paint first, and the drawing in the frame after.
-  const drawn = useAfterPaint(draw);
-  const wasOutdated = useAfterPaint(outdated);
-  return <FittedPicture {...rest} draw={drawn} outdated={outdated || wasOutdated} />;
-}
-
-function FittedPicture({
+export function Diagram({
   draw,
   testID = 'diagram',
   height,
@@ -43,6 +36,7 @@ function FittedPicture({
   onPick,
 }: Props) {
   const { textScale } = useMetrics();
+  const typing = useTyping();
   const [laidOut, setLaidOut] = useState<Frame>({ width: 0, height: 0 });
   // While keys come, a change of room only stretches the old drawing.
   const [room, setRoom] = useState(laidOut);
@@ -54,12 +48,16 @@ function FittedPicture({
   const frame = { width: Math.max(LEAST_WIDTH, room.width / zoom), height: room.height / zoom };
   const drawing = room.height >= SIZE.diagram - 1 ? draw(frame) : null;
 
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // Under a page, a browser gives it no width.
+    if (layout.width > 0 && (layout.width !== laidOut.width || layout.height !== laidOut.height))
+      setLaidOut({ width: layout.width, height: layout.height });
+  };
+
   return (
     <View
-      style={height ? { height } : [styles.rest, kept && styles.kept]}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setLaidOut({ width: layout.width, height: layout.height })
-      }
+      style={height ? { height } : [styles.rest, kept && !typing && styles.kept]}
+      onLayout={measure}
     >
       {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}
       {drawing?.targets && onPick && (

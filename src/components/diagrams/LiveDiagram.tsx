@@ -12,7 +12,7 @@ interface Props extends Omit<ComponentProps<typeof Diagram>, 'draw'> {
   draw: Select<Draw>;
 }
 
-/** A diagram that is redrawn when typing pauses. Until then it shows no figures, so never an old one. */
+/** A diagram that is redrawn after the cards, and not before typing pauses. Until then it shows no figures, so never an old one. */
 export function LiveDiagram({ of, draw, ...rest }: Props) {
   const [basis, outdated] = useSettled((state) => ({
     ...state.settings,
@@ -22,7 +22,6 @@ export function LiveDiagram({ of, draw, ...rest }: Props) {
     fittings: state.fittings,
     entry: problemOf(state) && state.entry,
   }));
-  if (!basis) return null;
   const { record, pipe, fittings, entry, ...settings } = basis;
   return (
     <Diagram

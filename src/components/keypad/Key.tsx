@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
@@ -7,7 +7,7 @@ import { RADIUS, SIZE, textWidth, type Tone, type Variant } from '../../services
 import type { KeyPlace } from '../../services/touch/keyLayout';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { accessibleName, PRESS_AT_ONCE, pressStyles } from '../controls/Touchable';
+import { accessibleName, DISABLED } from '../controls/Touchable';
 
 const NAMED: Record<string, [text: string, label?: string]> = {
   clear: ['Clear'],
@@ -33,12 +33,15 @@ const LOOKS: [name: RegExp, look: keyof ReturnType<typeof useStyles>, Tone, Vari
   [/^\d/, 'fraction', 'ink'],
 ];
 
+export type Click = NativeSyntheticEvent<object>;
+
 interface Props extends Partial<KeyPlace> {
   name: string;
   /** Its text, where that depends on the field or on the keypad's state. */
   caption?: string;
   disabled: boolean;
-  onPress(name: string, event: GestureResponderEvent): void;
+  /** From a mouse, a keyboard or TalkBack. The pad takes the fingers, and VoiceOver's tap with them. */
+  onClick(name: string, event: Click): void;
 }
 
 /** One key's face. Without a place it is hidden, and a finger that is still on it stays accounted for. */
@@ -49,9 +52,11 @@ export const Key = memo(function Key({
   width = 1,
   caption,
   disabled,
-  onPress,
+  onClick,
 }: Props) {
   const styles = useStyles();
+  const [pressed, setPressed] = useState(false);
+  const lift = () => setPressed(false);
   const room = useMetrics().controlsWidth * width - 8;
   const [text, label] = NAMED[name] ?? [caption ?? name];
   const [, look = 'command', tone = 'ink', size] = LOOKS.find(([kind]) => kind.test(name)) ?? [];
@@ -62,14 +67,18 @@ export const Key = memo(function Key({
       ? styles.hidden
       : ({ top: row * SIZE.keyPitch, left: `${left * 100}%`, width: `${width * 100}%` } as const);
   return (
-    <Pressable
-      {...PRESS_AT_ONCE}
+    <View
+      accessible
+      focusable
       testID={`key-${name}`}
       role="button"
       aria-label={accessibleName(label ?? text)}
-      disabled={disabled}
-      onPress={(event) => onPress(name, event)}
-      style={({ pressed }) => [styles.key, styles[look], place, pressStyles(pressed, disabled)]}
+      aria-disabled={disabled}
+      onClick={disabled ? undefined : (event: Click) => onClick(name, event)}
+      onTouchStart={() => setPressed(true)}
+      onTouchEnd={lift}
+      onTouchCancel={lift}
+      style={[styles.key, styles[look], place, disabled ? DISABLED : pressed && styles.pressed]}
     >
       {name === 'back' ? (
         <Icon name="backspace" size={26} />
@@ -78,7 +87,7 @@ export const Key = memo(function Key({
           {text}
         </Text>
       )}
-    </Pressable>
+    </View>
   );
 });
 
@@ -94,6 +103,7 @@ const useStyles = themed((colors) =>
       borderWidth: 2,
       borderColor: colors.tray,
       userSelect: 'none',
+      cursor: 'pointer',
     },
     hidden: { display: 'none' },
     digit: { backgroundColor: colors.digit },
@@ -101,5 +111,6 @@ const useStyles = themed((colors) =>
     command: { backgroundColor: colors.command },
     operator: { backgroundColor: colors.operator },
     done: { backgroundColor: colors.ink },
+    pressed: { backgroundColor: colors.outline },
   }),
 );

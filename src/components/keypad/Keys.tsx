@@ -1,15 +1,15 @@
 import { useRef, type ComponentRef } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { fingersOf, suppressClick, useBounceGuard } from '../../contexts/BounceContext';
 import { useAppStates, useAppStore } from '../../contexts/StoreContext';
-import { clickCount, isByTouch } from '../../hooks/useGlovedPress';
+import { clickCount } from '../../hooks/useGlovedPress';
 import { useKeyPress } from '../../hooks/useKeyPress';
 import { lengthScale } from '../../services/calc';
 import { problemOf, scaleOf, type AppState } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { ALL_KEYS, KEY_ROWS, keyAt, keyLayout, keyMayFollow } from '../../services/touch/keyLayout';
-import { Key } from './Key';
+import { Key, type Click } from './Key';
 
 const SUM_KEYS = ['add', 'subtract', 'multiply', 'divide', 'half-od'];
 
@@ -62,8 +62,9 @@ export function Keys() {
     for (const { id } of fingersOf(event)) landed.current.delete(id);
     suppressClick(event);
   };
-  const activate = (key: string, event: GestureResponderEvent) => {
-    if (isByTouch(event)) return;
+  const activate = (key: string, event: Click) => {
+    // A phone may follow a finger's tap with a pointer's click (Pressability.js).
+    if (Platform.OS !== 'web' && 'pointerType' in event.nativeEvent) return;
     if (guard.admitsClick(clickCount(event), key, (last) => keyMayFollow(key, last))) press(key);
   };
 
@@ -93,7 +94,7 @@ export function Keys() {
           {...layout.get(name)}
           caption={captions[name]}
           disabled={isOff(name, pad)}
-          onPress={activate}
+          onClick={activate}
         />
       ))}
     </View>

@@ -20,7 +20,7 @@ import { PipeChoices } from '../pipe/PipeChoices';
 import { PipeName } from '../pipe/PipeName';
 import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
-import { AwayWhileTyping, SheetPage } from '../sheets/SheetPage';
+import { DenseSection, SheetPage } from '../sheets/SheetPage';
 import { GroupTabs } from './GroupTabs';
 import { PartChoices } from './PartChoices';
 import { PartOptions, typedFieldOf } from './PartOptions';
@@ -116,13 +116,13 @@ export function EndSheet({ title, current, pipeIsSet, usual, onDone, also, onClo
           </>
         }
       >
-        <AwayWhileTyping style={styles.top}>
+        <DenseSection style={styles.top}>
           {unfolded ? (
             <PipeChoices untitled value={pipe} onChange={draft.changePipe} />
           ) : (
             <StackPanel draft={draft} />
           )}
-        </AwayWhileTyping>
+        </DenseSection>
         {unfolded && (
           <GapChoices
             joint={end.parts[0]?.joint ?? FAMILY[pipe.family].joint}
@@ -131,16 +131,16 @@ export function EndSheet({ title, current, pipeIsSet, usual, onDone, also, onClo
             untitled
           />
         )}
-        <AwayWhileTyping>
+        <DenseSection>
           <GroupTabs draft={draft} />
-        </AwayWhileTyping>
+        </DenseSection>
         <View style={[styles.choices, !unfolded && !openField && styles.steady]}>
-          <AwayWhileTyping>
+          <DenseSection>
             <PartChoices draft={draft} onPick={pick} onMine={mine.open} />
-          </AwayWhileTyping>
+          </DenseSection>
           {!unfolded && <PartOptions draft={draft} />}
         </View>
-        <AwayWhileTyping>
+        <DenseSection>
           <Row>
             {!pipeIsSet && (
               <PipeName
@@ -158,7 +158,7 @@ export function EndSheet({ title, current, pipeIsSet, usual, onDone, also, onClo
               onPress={draft.addPart}
             />
           </Row>
-        </AwayWhileTyping>
+        </DenseSection>
       </SheetPage>
     </Sheet>
   );

@@ -21,7 +21,7 @@ import { Choices } from '../controls/Choices';
 import { FieldRow } from '../fields/FieldRow';
 import { PresetField } from '../fields/PresetField';
 import { gapChoices, ratingChoices } from '../pipe/choices';
-import { AwayWhileTyping } from '../sheets/SheetPage';
+import { DenseSection } from '../sheets/SheetPage';
 
 /** The field for the one figure of a part that only the user can give. */
 export function typedFieldOf(
@@ -81,7 +81,7 @@ export function PartOptions({ draft }: { draft: EndDraft }) {
   return (
     <>
       {ratings.length > 0 && (
-        <AwayWhileTyping>
+        <DenseSection>
           <Choices
             look="segments"
             label="Class"
@@ -89,7 +89,7 @@ export function PartOptions({ draft }: { draft: EndDraft }) {
             value={ratingOf(part)}
             onChange={draft.rate}
           />
-        </AwayWhileTyping>
+        </DenseSection>
       )}
       {part.kind === 'fitting' && <PortsAndSizes part={part} draft={draft} />}
       {field && <FieldRow fields={[field]} />}

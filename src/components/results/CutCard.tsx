@@ -2,16 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardSizeContext, useCardSize } from '../../contexts/CardSizeContext';
 import { useAppStates } from '../../contexts/StoreContext';
+import { useColors } from '../../contexts/ThemeContext';
 import { useAlert } from '../../hooks/useAnnounce';
 import { answerOf, formatLength, type Result } from '../../services/calc';
 import type { NewPiece } from '../../services/cutlist';
 import type { AppState, Select } from '../../services/store';
-import { SIZE, SPACE, textWidth } from '../../services/theme';
+import { RADIUS, SIZE, SPACE, textWidth } from '../../services/theme';
 import { Text } from '../content/Text';
 import { AddToListButton } from '../cutlist/AddToListButton';
 import { PADDING } from './fitCard';
 import { LengthCard } from './LengthCard';
-import { useCardStyles } from './ResultCard';
 
 interface Props {
   label?: string;
@@ -47,7 +47,7 @@ export function CutCard({ label = 'Cut Length', cut: cutOf, pieces }: Props) {
 }
 
 function NoPipeLeft({ reason, hint }: { reason: string; hint?: string }) {
-  const card = useCardStyles();
+  const { danger } = useColors();
   const { width, height } = useCardSize();
   useAlert(hint ? `${reason}. ${hint}` : reason);
   return (
@@ -55,20 +55,24 @@ function NoPipeLeft({ reason, hint }: { reason: string; hint?: string }) {
       accessible
       testID="result-cut"
       role="alert"
-      style={[card.card, card[height], card.red, { width }]}
+      style={[styles.red, { width, minHeight: height, backgroundColor: danger }]}
     >
-      <View style={card.words}>
-        <Text testID="result-cut-main" variant="title" tone="onDanger">
-          {reason}
-        </Text>
-        <Text variant="tag" tone="onDanger">
-          {hint}
-        </Text>
-      </View>
+      <Text testID="result-cut-main" variant="title" tone="onDanger">
+        {reason}
+      </Text>
+      <Text variant="tag" tone="onDanger">
+        {hint}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.xs },
+  red: {
+    justifyContent: 'center',
+    paddingHorizontal: PADDING,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -7,13 +7,17 @@ import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
 import type { Select } from '../../services/store';
-import { RADIUS, SIZE, type Tone } from '../../services/theme';
-import { LiveText, LiveWords } from '../content/LiveText';
+import { RADIUS, SIZE, SPACE, TYPE, type Tone } from '../../services/theme';
+import { CONTAINED } from '../content/contained';
+import { LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
 import { LiveTouchable } from '../controls/LiveTouchable';
 import { Badge } from './Badge';
 import { cardView } from './cardView';
 import { GAP, PADDING } from './fitCard';
+
+const TWO_LINES = TYPE.label.lineHeight + TYPE.small.lineHeight;
+const STACKED_LINES = TYPE.tag.lineHeight + 2 * TYPE.small.lineHeight;
 
 interface Props {
   name: string;
@@ -26,18 +30,27 @@ interface Props {
 
 /** One answer. A tap copies its large form and a long press its decimal. */
 export function ResultCard({ name, label, letter, tone, shown }: Props) {
-  const styles = useCardStyles();
+  const styles = useStyles();
   const { width, height } = useCardSize();
   const { textScale } = useMetrics();
   const store = useAppStore();
   const copy = useCopy();
 
-  const view = cardView({ label, letter, shown, width, hero: height === 'hero', textScale });
-  const { variant, long, stacked, smallScale, empty } = useAppStates((state) => view(state).form);
+  const view = cardView({ label, letter, shown, width, hero: height === SIZE.heroCard, textScale });
+  const { variant, long, smallLine, mainScale, smallScale, empty } = useAppStates(
+    (state) => view(state).form,
+  );
+  const stacked = smallLine === 'stacked';
   const yellow = tone === 'onCut' && !empty;
+  const mainVariant = empty ? 'body' : variant;
+  const minHeight = Math.max(
+    height,
+    TYPE[mainVariant].lineHeight * mainScale,
+    (stacked ? STACKED_LINES : TWO_LINES) * smallScale + SPACE.sm,
+  );
   const small = { variant: 'small', tone: yellow ? tone : 'muted', maxScale: smallScale } as const;
-  const smallLine = !empty && (
-    <Text {...small} style={long && styles.below}>
+  const otherForms = !empty && (
+    <Text {...small} style={long && styles[smallLine === 'above' ? 'main' : 'below']}>
       <Text {...small} testID={`result-${name}-decimal`}>
         <LiveWords text={(state) => view(state).decimal} />
       </Text>
@@ -57,63 +70,53 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       hint="Copies it. A long press copies the decimal."
       onPress={() => copyForm('main')}
       onLongPress={() => copyForm('decimal')}
-      style={[
-        styles.card,
-        styles[height],
-        yellow && styles.yellow,
-        empty && styles.empty,
-        long && styles.wrapped,
-        { width },
-      ]}
+      style={[styles.card, yellow && styles.yellow, empty && styles.empty, { width, minHeight }]}
     >
-      <View style={styles.caption}>
-        {letter ? <Badge letter={letter} tone={tone} /> : null}
-        <View style={styles.words}>
-          <Text variant={stacked ? 'tag' : 'label'} tone={yellow ? tone : empty ? 'muted' : 'ink'}>
-            {label}
-          </Text>
-          {!long && smallLine}
+      <View style={[styles.face, long ? styles.wrapped : CONTAINED, empty && styles.inOutline]}>
+        <View style={styles.caption}>
+          {letter ? <Badge letter={letter} tone={tone} /> : null}
+          <View style={styles.words}>
+            <Text
+              variant={stacked ? 'tag' : 'label'}
+              tone={yellow ? tone : empty ? 'muted' : 'ink'}
+            >
+              {label}
+            </Text>
+            {!long && otherForms}
+          </View>
         </View>
+        {smallLine === 'above' && otherForms}
+        <Text
+          testID={`result-${name}-main`}
+          variant={mainVariant}
+          tone={empty ? 'muted' : tone}
+          maxScale={mainScale}
+          style={styles.main}
+        >
+          <LiveWords text={(state) => view(state).main} />
+        </Text>
+        {smallLine === 'below' && otherForms}
       </View>
-      <LiveText
-        testID={`result-${name}-main`}
-        variant={empty ? 'body' : variant}
-        tone={empty ? 'muted' : tone}
-        fit={width - 2 * PADDING}
-        style={styles.main}
-        text={(state) => view(state).main}
-      />
-      {long && smallLine}
     </LiveTouchable>
   );
 }
 
-export const useCardStyles = themed((colors) =>
+const useStyles = themed((colors) =>
   StyleSheet.create({
-    card: {
+    card: { justifyContent: 'center', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+    yellow: { backgroundColor: colors.cut },
+    empty: { backgroundColor: 'transparent', borderWidth: 1, borderColor: colors.key },
+    face: {
       flexDirection: 'row',
       alignItems: 'center',
-      alignContent: 'center',
       columnGap: GAP,
       paddingHorizontal: PADDING,
-      borderRadius: RADIUS.card,
-      backgroundColor: colors.surface,
     },
-    compact: { minHeight: SIZE.compactCard },
-    regular: { minHeight: SIZE.card },
-    hero: { minHeight: SIZE.heroCard },
-    yellow: { backgroundColor: colors.cut },
-    empty: {
-      backgroundColor: 'transparent',
-      borderWidth: 1,
-      borderColor: colors.key,
-      paddingHorizontal: PADDING - 1,
-    },
-    red: { backgroundColor: colors.danger },
-    wrapped: { flexWrap: 'wrap', paddingVertical: 2 },
+    inOutline: { paddingHorizontal: PADDING - 1 },
+    wrapped: { flexWrap: 'wrap', paddingTop: SPACE.xs },
     caption: { flexDirection: 'row', alignItems: 'center', gap: GAP, maxWidth: '100%' },
-    words: { flexShrink: 1, paddingVertical: 4 },
+    words: { flexShrink: 1 },
     main: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
-    below: { width: '100%', textAlign: 'right', paddingBottom: 3 },
+    below: { width: '100%', textAlign: 'right', paddingBottom: 5 },
   }),
 );

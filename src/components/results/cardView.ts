@@ -1,6 +1,7 @@
 import type { Shown } from '../../services/calc';
 import { remembered, type AppState, type Select } from '../../services/store';
-import { scaleLimit } from '../content/Text';
+import type { Variant } from '../../services/theme';
+import { scaleFor } from '../content/Text';
 import { fitCard, PADDING } from './fitCard';
 
 interface Card {
@@ -22,11 +23,12 @@ export const cardView = ({ label, letter, shown, width, hero, textScale }: Card)
       width,
       textScale,
     );
-    const long = smallLine === 'below';
+    const long = smallLine === 'below' || smallLine === 'above';
     const decimal = answer?.decimal ?? '';
     const other = answer?.other ? `${smallLine === 'stacked' ? '\n' : ' · '}${answer.other}` : '';
     const small = decimal + other;
-    const fit = long ? width - 2 * PADDING : undefined;
+    const scaleOf = (text: string, variant: Variant, fit?: number) =>
+      scaleFor(text, { variant, fit }, textScale);
     return {
       main,
       decimal,
@@ -34,13 +36,16 @@ export const cardView = ({ label, letter, shown, width, hero, textScale }: Card)
       form: {
         variant,
         long,
-        stacked: smallLine === 'stacked',
+        smallLine,
         empty: !answer,
-        smallScale: Math.min(textScale, scaleLimit(small, { variant: 'small', fit })),
+        mainScale: scaleOf(main, answer ? variant : 'body', width - 2 * PADDING),
+        smallScale: scaleOf(small, 'small', long ? width - 2 * PADDING : undefined),
       },
       name: {
         summary: `${label}, ${answer ? main : 'no result yet'}`,
-        label: [letter, label, ...(long ? [main, small] : [small, main])].filter(Boolean).join(' '),
+        label: [letter, label, ...(smallLine === 'below' ? [main, small] : [small, main])]
+          .filter(Boolean)
+          .join(' '),
       },
     };
   });

@@ -14,7 +14,7 @@ interface CardContent {
 
 /**
  * The large text never shrinks below 40 pt. As it gets longer, the small line beside it first
- * stacks its two forms, and then moves below it.
+ * stacks its two forms, and then moves below it, or up beside a label that has a line to itself.
  */
 export function fitCard(
   { label, badge, main, shown, hero }: CardContent,
@@ -22,20 +22,20 @@ export function fitCard(
   textScale: number,
 ) {
   const room = (width - 2 * PADDING - GAP - (badge ? SIZE.badge + GAP : 0)) / textScale;
-  const forms = [shown?.decimal, shown?.other].filter((form) => form !== undefined);
-  const fits = (variant: 'hero' | 'result', lines: string[]) =>
-    textWidth(main, variant) +
-      Math.max(
-        textWidth(label, lines.length > 1 ? 'tag' : 'label'),
-        ...lines.map((line) => textWidth(line, 'small')),
-      ) <=
-    room;
-
-  const variant = hero && fits('hero', forms) ? 'hero' : 'result';
-  const smallLine = fits(variant, [forms.join(' · ')])
-    ? 'beside'
-    : fits(variant, forms)
-      ? 'stacked'
-      : 'below';
+  const decimal = textWidth(shown?.decimal ?? '', 'small');
+  const other = textWidth(shown?.other ?? '', 'small');
+  const both = decimal + other + (other && textWidth(' · ', 'small'));
+  const title = textWidth(label, 'label');
+  const stack = Math.max(other ? textWidth(label, 'tag') : title, decimal, other);
+  const variant = hero && textWidth(main, 'hero') + stack <= room ? 'hero' : 'result';
+  const beside = room - textWidth(main, variant);
+  const smallLine =
+    Math.max(title, both) <= beside
+      ? 'beside'
+      : stack <= beside
+        ? 'stacked'
+        : title > beside && title + both <= room
+          ? 'above'
+          : 'below';
   return { variant, smallLine } as const;
 }

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { SPACE } from '../../services/theme';
@@ -7,6 +7,7 @@ import { Scroller } from '../content/Scroller';
 import { Text } from '../content/Text';
 import { CONTROL_SCALE } from '../controls/Button';
 import { Row } from '../controls/Row';
+import { AwayWhileTyping } from '../keypad/AwayWhileTyping';
 
 interface Props {
   title: string;
@@ -18,14 +19,14 @@ interface Props {
   list?: ReactNode;
   /** Keypad fields. They stay put, and are all that shows above the keypad while it is up. */
   fields?: ReactNode;
-  /** The body fills the sheet, holds its own fields, and puts the rest in `AwayWhileTyping`. */
+  /** The body fills the sheet, holds its own fields, and puts the rest in a `DenseSection`. */
   dense?: boolean;
   buttons: ReactNode;
 }
 
-export function AwayWhileTyping({ style, children }: ViewProps) {
-  return <View style={useTyping('sheet') ? styles.hidden : [styles.close, style]}>{children}</View>;
-}
+export const DenseSection = ({ style, children }: ViewProps) => (
+  <AwayWhileTyping style={[styles.close, style]}>{children}</AwayWhileTyping>
+);
 
 export function SheetPage({
   title,

@@ -3,18 +3,17 @@ import type { ReactNode } from 'react';
 import { Announcer } from '../../components/content/Announcer';
 import { ResetButton } from '../../components/sheets/ResetButton';
 import { CardSizeContext } from '../../contexts/CardSizeContext';
+import { HeightsProvider } from '../../contexts/HeightsContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useAppState } from '../../contexts/StoreContext';
-import { useHeights } from '../../hooks/useHeights';
 import type { Draw } from '../../services/drawing';
 import type { CalculatorName } from '../../services/records';
 import type { Select } from '../../services/store';
-import { TabHeader } from '../Header';
 import { Screen } from '../Screen';
-import { ControlsPane, type ControlRow } from './ControlsPane';
+import { BudgetedHeader, BudgetedRows, type ControlRow } from './Budgeted';
+import { ControlsPane } from './ControlsPane';
 import { Panes } from './Panes';
 import { ResultsPane } from './ResultsPane';
-import { budget, cardSize } from './verticalBudget';
+import { cardSize } from './verticalBudget';
 
 interface Props {
   tab: CalculatorName;
@@ -48,45 +47,29 @@ export function CalculatorLayout({
   modes,
 }: Props) {
   const metrics = useMetrics();
-  const [heights, measure] = useHeights();
-  const openRow = useAppState(({ entry }) =>
-    rows.findIndex(({ fields }) => fields?.some(({ id }) => id === entry?.field.id)),
-  );
-  const needs = rows.map(({ key, fields = [] }) => ({
-    fields: fields.length,
-    height: heights[key] ?? 0,
-  }));
-  const { rowsShown, oneLine, header } = budget(
-    { results: heights.results ?? 0, rows: needs, openRow },
-    metrics,
-  );
-
   return (
-    <Screen inTabs>
-      <TabHeader title={title} hidden={!header}>
-        <ResetButton tab={tab} title={title} />
-      </TabHeader>
-      <Panes>
-        <CardSizeContext value={cardSize(cardCount, metrics)}>
-          <ResultsPane
-            tab={tab}
-            cards={cards}
-            notes={notes}
-            draw={draw}
-            overDiagram={overDiagram}
-            favorLastCard={favorLastCard}
-            measure={measure}
-          />
-        </CardSizeContext>
-        <ControlsPane
-          rows={rows}
-          rowsShown={rowsShown}
-          oneLine={oneLine}
-          modes={modes}
-          measure={measure}
-        />
-        <Announcer text={announcement} />
-      </Panes>
-    </Screen>
+    <HeightsProvider>
+      <Screen inTabs>
+        <BudgetedHeader rows={rows} title={title}>
+          <ResetButton tab={tab} title={title} />
+        </BudgetedHeader>
+        <Panes>
+          <CardSizeContext value={cardSize(cardCount, metrics)}>
+            <ResultsPane
+              tab={tab}
+              cards={cards}
+              notes={notes}
+              draw={draw}
+              overDiagram={overDiagram}
+              favorLastCard={favorLastCard}
+            />
+          </CardSizeContext>
+          <ControlsPane modes={modes}>
+            <BudgetedRows rows={rows} />
+          </ControlsPane>
+          <Announcer text={announcement} />
+        </Panes>
+      </Screen>
+    </HeightsProvider>
   );
 }

@@ -1,8 +1,9 @@
-import { Activity, useState, type ComponentType } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Choices } from '../../components/controls/Choices';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
 import { modeOf, MODES, showJob, type Mode } from '../../services/store';
+import { Kept } from '../Kept';
 
 const TITLES: Record<Mode, string> = {
   single: 'One line',
@@ -28,23 +29,22 @@ export function ModeSwitch({ tab }: { tab: keyof typeof MODES }) {
   );
 }
 
-/** A tab's screen for the mode that it is in. One that was visited stays mounted, and follows nothing while hidden. */
+/** A tab's screen for the mode that it is in. */
 export function ModeScreens({
   tab,
   screens,
 }: {
   tab: keyof typeof MODES;
-  screens: Partial<Record<Mode, ComponentType>>;
+  /** Each is asked for only when it is first wanted, so that its code does not run before. */
+  screens: Partial<Record<Mode, () => ReactElement>>;
 }) {
   const mode = useAppState((state) => modeOf(state, tab));
-  const [visited, setVisited] = useState([mode]);
-  if (!visited.includes(mode)) setVisited([...visited, mode]);
-  return visited.map((each) => {
-    const Screen = screens[each];
-    return (
-      <Activity key={each} mode={each === mode ? 'visible' : 'hidden'}>
-        {Screen && <Screen />}
-      </Activity>
-    );
-  });
+  const [visited, setVisited] = useState<{ mode: Mode; screen?: ReactElement }[]>([]);
+  if (!visited.some((each) => each.mode === mode))
+    setVisited([...visited, { mode, screen: screens[mode]?.() }]);
+  return visited.map((each) => (
+    <Kept key={each.mode} shown={each.mode === mode}>
+      {each.screen}
+    </Kept>
+  ));
 }

@@ -1,12 +1,12 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Scroller } from '../../components/content/Scroller';
 import { Toast } from '../../components/content/Toast';
 import { LiveDiagram } from '../../components/diagrams/LiveDiagram';
-import { useTyping } from '../../contexts/KeypadContext';
+import { useHeights, useMeasure } from '../../contexts/HeightsContext';
 import { useMetrics } from '../../contexts/MetricsContext';
-import type { Measure } from '../../hooks/useHeights';
+import { useAppState } from '../../contexts/StoreContext';
 import type { Draw } from '../../services/drawing';
 import type { CalculatorName } from '../../services/records';
 import type { Select } from '../../services/store';
@@ -20,59 +20,36 @@ interface Props {
   draw: Select<Draw>;
   favorLastCard?: boolean;
   overDiagram?: ReactNode;
-  measure: Measure;
 }
 
 /** Cards, notes and the diagram. Where they do not fit, they scroll. */
-export function ResultsPane({
-  tab,
-  cards,
-  notes,
-  draw,
-  overDiagram,
-  favorLastCard,
-  measure,
-}: Props) {
-  const [roomy, setRoomy] = useState(false);
-  const typing = useTyping();
+export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCard }: Props) {
   const { twoPanes, insets, keypadHeight } = useMetrics();
+  const pastKeypad = useAppState(({ entry }) => twoPanes && entry?.host === 'screen');
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
-  const heights = useRef({ view: Infinity, cards: 0 });
-  const measured = (part: 'view' | 'cards', { nativeEvent }: LayoutChangeEvent) => {
-    const hidden = () => Math.max(0, heights.current.cards - heights.current.view);
-    const before = hidden();
-    heights.current[part] = nativeEvent.layout.height;
-    setRoomy(heights.current.view - heights.current.cards >= SIZE.diagram);
-    if (favorLastCard && hidden() !== before)
-      view.current?.scrollTo({ y: hidden(), animated: false });
-  };
+  const { results = Infinity, answers = 0 } = useHeights();
+  const outOfView = Math.max(0, answers - results);
+  useEffect(() => {
+    if (favorLastCard && outOfView > 0) view.current?.scrollTo({ y: outOfView, animated: false });
+  }, [favorLastCard, outOfView]);
 
   return (
-    <View
-      // Beside the controls, the results run on down past the keypad.
-      style={[styles.pane, twoPanes && typing && { marginBottom: insets.bottom - keypadHeight }]}
-    >
+    <View style={[styles.pane, pastKeypad && { marginBottom: insets.bottom - keypadHeight }]}>
       <Scroller
         ref={view}
         testID="results"
-        onLayout={(event) => measured('view', event)}
+        onLayout={useMeasure('results')}
         contentContainerStyle={styles.content}
       >
-        <View
-          style={styles.answers}
-          onLayout={(event) => {
-            measured('cards', event);
-            measure('results', event);
-          }}
-        >
+        <View style={styles.answers} onLayout={useMeasure('answers')}>
           <View style={styles.cards}>{cards}</View>
           {notes}
         </View>
-        <LiveDiagram of={tab} draw={draw} kept={!typing}>
+        <LiveDiagram kept of={tab} draw={draw}>
           {overDiagram}
         </LiveDiagram>
       </Scroller>
-      <Toast floating={roomy} />
+      <Toast floating={results - answers >= SIZE.diagram} />
     </View>
   );
 }

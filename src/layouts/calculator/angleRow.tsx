@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { AngleChips } from '../../components/controls/AngleChips';
-import type { ControlRow } from './ControlsPane';
+import type { ControlRow } from './Budgeted';
 
 /** The angle chips as a calculator's row. */
 export function angleRow(props: ComponentProps<typeof AngleChips>): ControlRow {

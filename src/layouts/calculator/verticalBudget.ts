@@ -8,8 +8,8 @@ export function cardSize(cards: number, { resultsWidth, safeHeight, textScale }:
   const hero = cards <= 2 && safeHeight >= 300 * (cards + 1) * textScale;
   return {
     width: Math.floor((resultsWidth - CARD_GAP * (columns - 1)) / columns),
-    height: hero ? 'hero' : safeHeight >= 720 ? 'regular' : 'compact',
-  } as const;
+    height: hero ? SIZE.heroCard : safeHeight >= 720 ? SIZE.card : SIZE.compactCard,
+  };
 }
 
 /** Heights as they were laid out. */

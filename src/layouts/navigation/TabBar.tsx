@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/content/Icon';
 import { Text } from '../../components/content/Text';
 import { Touchable } from '../../components/controls/Touchable';
-import { useTyping } from '../../contexts/KeypadContext';
+import { AwayWhileTyping } from '../../components/keypad/AwayWhileTyping';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import { TABS, type TabName } from '../../services/records';
@@ -20,17 +20,13 @@ const TITLES: Record<TabName, string> = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
-  const typing = useTyping();
   const { insets } = useMetrics();
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: insets.bottom }, typing && styles.hidden]}
-    >
+    <AwayWhileTyping role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab, index) => (
         <Tab key={tab} tab={tab} selected={state.index === index} onSelect={navigation.navigate} />
       ))}
-    </View>
+    </AwayWhileTyping>
   );
 }
 
@@ -71,7 +67,6 @@ function Tab({
 const useStyles = themed((colors) =>
   StyleSheet.create({
     bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.surface },
-    hidden: { display: 'none' },
     tab: {
       flexGrow: 1,
       maxWidth: SIZE.column / TABS.length,

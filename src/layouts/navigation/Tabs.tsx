@@ -1,9 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useRoute, type NavigationState } from '@react-navigation/native';
 import {
-  Activity,
   createContext,
   use,
+  useLayoutEffect,
   useState,
   type ComponentType,
   type PropsWithChildren,
@@ -11,6 +11,7 @@ import {
 
 import { useAppStore } from '../../contexts/StoreContext';
 import { TABS, type TabName } from '../../services/records';
+import { Kept } from '../Kept';
 import { CutScreen } from '../screens/cut/CutScreen';
 import { GradeScreen } from '../screens/GradeScreen';
 import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
@@ -31,15 +32,29 @@ const SCREENS: Record<TabName, () => ComponentType> = {
 
 const SelectedContext = createContext<string | undefined>(undefined);
 
-/** A visited tab stays mounted. Hidden, it follows no state, so no key re-renders it. */
 function WhileSelected({ children }: PropsWithChildren) {
-  const { key } = useRoute();
-  return <Activity mode={use(SelectedContext) === key ? 'visible' : 'hidden'}>{children}</Activity>;
+  const { name } = useRoute();
+  return <Kept shown={use(SelectedContext) === name}>{children}</Kept>;
 }
 
-const layout = ({ state, children }: PropsWithChildren<{ state: NavigationState }>) => (
-  <SelectedContext value={state.routes[state.index]?.key}>{children}</SelectedContext>
-);
+/** It comes before the tabs, so that the one coming into view catches up with the state only once. */
+function Remember({ tab }: { tab: TabName }) {
+  const store = useAppStore();
+  useLayoutEffect(() => {
+    if (tab !== store.shown().settings.lastTab) store.changeSettings({ lastTab: tab });
+  }, [store, tab]);
+  return null;
+}
+
+function layout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+  const tab = TABS[state.index] ?? TABS[0];
+  return (
+    <SelectedContext value={tab}>
+      <Remember tab={tab} />
+      {children}
+    </SelectedContext>
+  );
+}
 const screenLayout = ({ children }: PropsWithChildren) => <WhileSelected>{children}</WhileSelected>;
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
@@ -54,12 +69,6 @@ export function Tabs() {
       tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
-      screenListeners={({ route }) => ({
-        focus() {
-          if (route.name !== store.state.getState().settings.lastTab)
-            store.changeSettings({ lastTab: route.name });
-        },
-      })}
     >
       {TABS.map((name) => (
         <Tab.Screen key={name} name={name} getComponent={SCREENS[name]} />

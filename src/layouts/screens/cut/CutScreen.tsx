@@ -9,11 +9,11 @@ export const CutScreen = () => (
   <ModeScreens
     tab="cut"
     screens={{
-      length: LengthMode,
-      spool: SpoolMode,
-      elbow: ElbowMode,
-      miter: MiterMode,
-      branch: BranchMode,
+      length: () => <LengthMode />,
+      spool: () => <SpoolMode />,
+      elbow: () => <ElbowMode />,
+      miter: () => <MiterMode />,
+      branch: () => <BranchMode />,
     }}
   />
 );

@@ -17,8 +17,8 @@ import { drawCut } from '../../../services/drawing';
 import type { PipeChoice } from '../../../services/records';
 import { fillEnd, listed, SIDES, type Side } from '../../../services/solvers';
 import type { AppState } from '../../../services/store';
+import type { ControlRow } from '../../calculator/Budgeted';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
-import type { ControlRow } from '../../calculator/ControlsPane';
 import { ModeSwitch } from '../../calculator/Modes';
 
 function draw(state: AppState) {

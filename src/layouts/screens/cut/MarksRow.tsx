@@ -10,7 +10,7 @@ import { usePipe } from '../../../hooks/usePipe';
 import { formatFine } from '../../../services/calc';
 import { BRANCH, MITER } from '../../../services/calculators';
 import { outsideDiameter } from '../../../services/solvers';
-import type { ControlRow } from '../../calculator/ControlsPane';
+import type { ControlRow } from '../../calculator/Budgeted';
 import { useOpenPage } from '../../navigation/routes';
 
 const SHAPED = { miter: MITER, branch: BRANCH };

@@ -77,13 +77,10 @@ function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
           {!locked && !open && <LegList last={entry.last} />}
           <Toast />
         </View>
-        <ControlsPane
-          rows={[
-            { key: 'leg', node: controls },
-            { key: 'directions', node: <Directions entry={entry} /> },
-          ]}
-          modes={<ModeSwitch tab="cut" />}
-        />
+        <ControlsPane modes={<ModeSwitch tab="cut" />}>
+          {controls}
+          <Directions entry={entry} />
+        </ControlsPane>
       </Panes>
       {editing && <LegPages {...editing} onClose={() => setEditing(null)} />}
     </Screen>

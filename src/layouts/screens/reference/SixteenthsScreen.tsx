@@ -8,11 +8,11 @@ import { Touchable } from '../../../components/controls/Touchable';
 import { TextField } from '../../../components/fields/TextField';
 import { ResultCard } from '../../../components/results/ResultCard';
 import { CardSizeContext } from '../../../contexts/CardSizeContext';
-import { TYPING_PAUSE_MS } from '../../../contexts/KeypadContext';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { useAnnounce } from '../../../hooks/useAnnounce';
 import { useCopy } from '../../../hooks/useCopy';
+import { TYPING_PAUSE_MS } from '../../../hooks/useSettled';
 import {
   answerOf,
   fixed,
@@ -22,7 +22,7 @@ import {
   parseLength,
   toSixteenths,
 } from '../../../services/calc';
-import { SPACE } from '../../../services/theme';
+import { SPACE, SIZE } from '../../../services/theme';
 import { Page } from '../../Page';
 
 const SIXTEENTHS = Array.from({ length: 16 }, (_, i) => ({
@@ -41,7 +41,7 @@ function Converter() {
   };
   useAnnounce(shown && shown.main, TYPING_PAUSE_MS);
   return (
-    <CardSizeContext value={{ width: columnWidth, height: 'regular' }}>
+    <CardSizeContext value={{ width: columnWidth, height: SIZE.card }}>
       <ResultCard name="nearest" label="Nearest 1/16" tone="offset" shown={() => shown} />
       {result.status === 'invalid' && <Message reason={result.reason} hint={result.hint} />}
       <Row>

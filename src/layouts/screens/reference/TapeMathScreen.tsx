@@ -10,6 +10,7 @@ import { useMetrics } from '../../../contexts/MetricsContext';
 import { formatLength } from '../../../services/calc';
 import { TAPE } from '../../../services/calculators';
 import type { AppState } from '../../../services/store';
+import { SIZE } from '../../../services/theme';
 import { Page } from '../../Page';
 
 const TITLE = 'Tape math';
@@ -29,7 +30,7 @@ export function TapeMathScreen() {
       actions={<ResetButton tab="tape" title={TITLE} />}
       controls={<FieldRow whole fields={[TAPE.field]} />}
     >
-      <CardSizeContext value={{ width: columnWidth, height: 'hero' }}>
+      <CardSizeContext value={{ width: columnWidth, height: SIZE.heroCard }}>
         <LengthCard name="total" label="Total" tone="ink" inches={TAPE.total} />
       </CardSizeContext>
       <Announcer text={announcement} />

@@ -16,5 +16,8 @@ const OneLine = () => (
 );
 
 export const SimpleScreen = () => (
-  <ModeScreens tab="simple" screens={{ single: OneLine, rack: RackMode, jump: JumpMode }} />
+  <ModeScreens
+    tab="simple"
+    screens={{ single: () => <OneLine />, rack: () => <RackMode />, jump: () => <JumpMode /> }}
+  />
 );

@@ -1,0 +1,24 @@
+import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { useKeypad } from '../contexts/KeypadContext';
+import { ShownProvider } from '../contexts/ShownContext';
+
+/** A tab or a mode that stays mounted after its first visit, so that the next one mounts nothing. */
+export function Kept({ shown, children }: PropsWithChildren<{ shown: boolean }>) {
+  const keypad = useKeypad();
+  useLayoutEffect(() => (shown ? keypad.close : undefined), [keypad, shown]);
+  return (
+    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.hidden]}>
+      <ShownProvider shown={shown}>{children}</ShownProvider>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser throws away the layout of what has no display.
+  hidden: {
+    zIndex: -1,
+    ...(Platform.OS === 'web' ? { contentVisibility: 'hidden' } : { display: 'none' }),
+  },
+});
