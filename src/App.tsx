@@ -1,9 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { KeypadSheet } from './components/keypad/KeypadSheet';
 import { BounceProvider } from './contexts/BounceContext';
 import { DeviceContext } from './contexts/DeviceContext';
 import { KeypadProvider } from './contexts/KeypadContext';
@@ -13,6 +10,7 @@ import { StoreContext } from './contexts/StoreContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { useLaunch } from './hooks/useLaunch';
+import { BehindFirstFrame } from './layouts/BehindFirstFrame';
 import { ErrorBoundary } from './layouts/ErrorBoundary';
 import { Navigation } from './layouts/navigation/Navigation';
 import type { Device } from './services/device/types';
@@ -22,13 +20,11 @@ export function App({ device }: { device: Device }) {
   const [store] = useState(() => createAppStore(device.storage));
   const ready = useLaunch(device, store);
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <DeviceContext value={device}>
-          <StoreContext value={store}>{ready && <Shell />}</StoreContext>
-        </DeviceContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <DeviceContext value={device}>
+        <StoreContext value={store}>{ready && <Shell />}</StoreContext>
+      </DeviceContext>
+    </SafeAreaProvider>
   );
 }
 
@@ -42,7 +38,7 @@ function Shell() {
               <BounceProvider>
                 <ErrorBoundary>
                   <Navigation />
-                  <KeypadSheet />
+                  <BehindFirstFrame />
                 </ErrorBoundary>
               </BounceProvider>
             </KeypadProvider>
@@ -52,5 +48,3 @@ function Shell() {
     </ShownProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -51,6 +51,7 @@ const MIGRATED = {
 test.each(samples)('everything in %s opens whole', async (_file, records) => {
   const store = createAppStore(fakeStorage(records));
   await store.load();
+  await store.loadLists();
   await Promise.all(['recent', 'spool:3'].map(store.want));
   for (const [key, content] of Object.entries(records)) {
     const migrated = { ...content, ...MIGRATED[`${key} ${content.version}`] };
@@ -64,6 +65,7 @@ test.each(samples)('everything in %s opens whole', async (_file, records) => {
 test('a spread stored in Simple opens in Rack', async () => {
   const store = createAppStore(fakeStorage(new Map(samples).get('storage-v1.json')));
   await store.load();
+  await store.loadLists();
   expect(store.state.getState().rack).toMatchObject({
     inputs: { offset: 10.1875, spread: 8 },
     angleDeg: 33.5,

@@ -7,6 +7,7 @@ async function open(records) {
   const storage = fakeStorage(records);
   const store = createAppStore(storage);
   await store.load();
+  await store.loadLists();
   return { ...store, again: () => open(Object.fromEntries(storage.texts)) };
 }
 

@@ -16,6 +16,7 @@ async function open(records, onRead = allow) {
   const storage = Object.assign(fakeStorage(records), { onRead });
   const store = createAppStore(storage);
   await Promise.all([store.load(), wait(2000)]);
+  await Promise.all([store.loadLists(), wait(2000)]);
   if (records?.spool) await Promise.all([store.want('spool'), wait(2000)]);
   return {
     storage,

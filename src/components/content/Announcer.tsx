@@ -1,35 +1,21 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useRef } from 'react';
 
 import { useDevice } from '../../contexts/DeviceContext';
-import { useShown } from '../../contexts/ShownContext';
-import { useFollowed } from '../../contexts/StoreContext';
-import { TYPING_PAUSE_MS } from '../../hooks/useSettled';
+import { useAtRest } from '../../hooks/useAtRest';
 import { spoken } from '../../services/calc';
 import type { Select } from '../../services/store';
+
+/** Lets a screen reader finish naming the control that was tapped. */
+const AFTER_THE_TAP_MS = 300;
 
 /** Has a screen reader say the answer to a number, and not to each of its digits. */
 export function Announcer({ text }: { text: Select<string | null> }) {
   const { screen } = useDevice();
-  const followed = useFollowed();
-  const shown = useShown();
-  const answer = useEffectEvent(() => text(followed.getState()));
-  useEffect(() => {
-    if (!shown) return;
-    let said: string | null = null;
-    const say = () => {
-      const words = answer();
-      if (words && words !== said) screen.announce(spoken(words));
-      said = words;
-    };
-    let timer = setTimeout(say, TYPING_PAUSE_MS);
-    const unsubscribe = followed.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(say, TYPING_PAUSE_MS);
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [screen, followed, shown]);
+  const said = useRef<string | null>(null);
+  useAtRest((state) => {
+    const words = text(state);
+    if (words && words !== said.current) screen.announce(spoken(words));
+    said.current = words;
+  }, AFTER_THE_TAP_MS);
   return null;
 }

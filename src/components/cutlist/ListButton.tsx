@@ -12,7 +12,9 @@ import { Touchable } from '../controls/Touchable';
 export function ListButton({ onPress }: { onPress(): void }) {
   const styles = useStyles();
   const count = countUncut(useAppState((state) => listOf(state).pieces));
-  const troubled = useAppState((state) => state.trouble[openListName(state)] !== undefined);
+  const troubled = useAppState(
+    (state) => (state.trouble[openListName(state)] ?? 'unread') !== 'unread',
+  );
   return (
     <Touchable
       testID="open-list"

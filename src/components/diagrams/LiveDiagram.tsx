@@ -1,9 +1,11 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { useSettled } from '../../hooks/useSettled';
+import { useAppState, useFollowed } from '../../contexts/StoreContext';
+import { useAtRest } from '../../hooks/useAtRest';
 import type { Draw } from '../../services/drawing';
 import type { RecordName } from '../../services/records';
-import { FIRST_STATE, problemOf, type Select } from '../../services/store';
+import { FIRST_STATE, problemOf, type AppState, type Select } from '../../services/store';
 import { Diagram } from './Diagram';
 
 interface Props extends Omit<ComponentProps<typeof Diagram>, 'draw'> {
@@ -12,17 +14,25 @@ interface Props extends Omit<ComponentProps<typeof Diagram>, 'draw'> {
   draw: Select<Draw>;
 }
 
-/** A diagram that is redrawn after the cards, and not before typing pauses. Until then it shows no figures, so never an old one. */
+const basisOf = (state: AppState, of: RecordName) => ({
+  ...state.settings,
+  lastTab: FIRST_STATE.settings.lastTab,
+  record: state[of],
+  pipe: state.pipe,
+  fittings: state.fittings,
+  entry: problemOf(state) && state.entry,
+});
+
+/** A diagram that is redrawn after the cards, once typing pauses. Until then it shows no figures, so never an old one. */
 export function LiveDiagram({ of, draw, ...rest }: Props) {
-  const [basis, outdated] = useSettled((state) => ({
-    ...state.settings,
-    lastTab: FIRST_STATE.settings.lastTab,
-    record: state[of],
-    pipe: state.pipe,
-    fittings: state.fittings,
-    entry: problemOf(state) && state.entry,
-  }));
-  const { record, pipe, fittings, entry, ...settings } = basis;
+  const followed = useFollowed();
+  const [drawn, setDrawn] = useState(() => basisOf(followed.getState(), of));
+  const isOutdated = (state: AppState) =>
+    state[of] !== drawn.record || !shallow(basisOf(state, of), drawn);
+  const outdated = useAppState(isOutdated);
+  useAtRest((state) => isOutdated(state) && setDrawn(basisOf(state, of)));
+
+  const { record, pipe, fittings, entry, ...settings } = drawn;
   return (
     <Diagram
       {...rest}

@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { useTyping } from '../../contexts/KeypadContext';
@@ -48,7 +49,7 @@ function Berth({ children }: PropsWithChildren) {
   const across = !twoPanes ? 0.5 : hand === 'left' ? 0 : 1;
   useHardwareKeys();
   return (
-    <View
+    <GestureHandlerRootView
       style={[
         styles.berth,
         {
@@ -60,7 +61,7 @@ function Berth({ children }: PropsWithChildren) {
       ]}
     >
       {children}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

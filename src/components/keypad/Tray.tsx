@@ -1,5 +1,5 @@
-import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -9,31 +9,39 @@ import { Keys } from './Keys';
 
 /**
  * Shows the keys while a field of this host is open, and only hides them after. The screen's are
- * made ready behind the first frame, and a sheet's when they are first wanted.
+ * made ready at once, and a sheet's when they are first wanted.
  */
 export function Tray({ host, style }: { host: KeypadHost } & Pick<ViewProps, 'style'>) {
   const styles = useStyles();
   const { keypadHeight, gutter } = useMetrics();
   const typing = useTyping(host);
-  const idle = useDeferredValue(host === 'screen', false);
-  const [wanted, setWanted] = useState(false);
-  if (typing && !idle && !wanted) setWanted(true);
+  const [wanted, setWanted] = useState(host === 'screen');
+  if (typing && !wanted) setWanted(true);
+  const hidden = host === 'screen' ? styles.laidOut : styles.gone;
   return (
-    <View
-      style={
-        typing
-          ? [styles.tray, { height: keypadHeight, paddingHorizontal: gutter - 2 }, style]
-          : styles.hidden
-      }
-    >
-      {(idle || wanted) && <Keys />}
-    </View>
+    wanted && (
+      <View
+        style={[
+          styles.tray,
+          { height: keypadHeight, paddingHorizontal: gutter - 2 },
+          style,
+          !typing && hidden,
+        ]}
+      >
+        <Keys />
+      </View>
+    )
   );
 }
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
     tray: { paddingTop: 2, backgroundColor: colors.tray },
-    hidden: { display: 'none' },
+    gone: { display: 'none' },
+    // A browser throws away the layout of what has no display.
+    laidOut: {
+      pointerEvents: 'none',
+      ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' }),
+    },
   }),
 );

@@ -2,11 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors, useScheme } from '../../contexts/ThemeContext';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useSaveWarning } from '../../hooks/useSaveWarning';
-import { ARTICLES, type ArticleName } from '../../services/reference';
 import { AboutScreen } from '../screens/AboutScreen';
 import { MarksScreen } from '../screens/cut/MarksScreen';
 import { MaterialsScreen } from '../screens/cut/MaterialsScreen';
@@ -59,11 +58,7 @@ export function Navigation() {
         <Stack.Screen name="size" getComponent={() => SizeScreen} />
         <Stack.Screen name="tapeMath" getComponent={() => TapeMathScreen} />
         <Stack.Screen name="takeoutTables" getComponent={() => TakeoutTablesScreen} />
-        {(Object.keys(ARTICLES) as ArticleName[]).map((name) => (
-          <Stack.Screen key={name} name={name}>
-            {() => <ArticleScreen article={ARTICLES[name]} />}
-          </Stack.Screen>
-        ))}
+        <Stack.Screen name="article" getComponent={() => ArticleScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -26,22 +26,25 @@ type PageName =
   | 'sixteenths'
   | 'size'
   | 'tapeMath'
-  | 'takeoutTables'
-  | ArticleName;
+  | 'takeoutTables';
 
 export type TabRoutes = Record<TabName, undefined>;
 
-export type Routes = Record<PageName, undefined> & { tabs: NavigatorScreenParams<TabRoutes> };
+export type Routes = Record<PageName, undefined> & {
+  tabs: NavigatorScreenParams<TabRoutes>;
+  article: { article: ArticleName };
+};
 
 /** Opens a page over the tabs, putting the keypad and any toast away first. */
 export function useOpenPage() {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const keypad = useKeypad();
   const showToast = useShowToast();
-  return (page: PageName) => {
+  return (page: PageName | Routes['article']) => {
     showToast(null);
     keypad.close();
-    navigation.navigate(page);
+    if (typeof page === 'string') navigation.navigate(page);
+    else navigation.navigate('article', page);
   };
 }
 

@@ -9,7 +9,6 @@ import {
   FRESH_RECORDS,
   isDocument,
   isKept,
-  kindOf,
   SINGLE_RECORDS,
   storageKey,
   withSettings,
@@ -17,7 +16,7 @@ import {
   type RecordName,
   type Settings,
 } from '../records';
-import { enteredRecords, withDraft } from './select';
+import { documentsOf, enteredRecords, withDraft } from './select';
 import { createSetAside } from './setAside';
 import { locks, type AppState, type Trouble } from './state';
 import { createWriter, STALL_MS } from './writer';
@@ -29,6 +28,7 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
   const { getState, setState } = state;
   const setAside = createSetAside(state, storage);
   let quiet: ReturnType<typeof setTimeout> | undefined;
+  let surveying: Promise<void> | undefined;
   /** The settings changed here that storage does not have yet. */
   let changedSettings: Partial<Settings> = {};
 
@@ -141,9 +141,7 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
   const read = (...records: RecordName[]) =>
     patiently(records.map(fetchRecord), (record) => records.includes(record));
 
-  const isList = (record: string) => kindOf(record) === 'cutlist';
-
-  /** Finds the documents that are stored, and reads the lists among them. */
+  /** Finds the documents that are stored. */
   async function survey() {
     const keys = await storage.getAllKeys();
     const found = keys
@@ -153,7 +151,7 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
       surveyed: true,
       trouble: { ...trouble, ...Object.fromEntries(found.map((key) => [key, 'unread'])) },
     }));
-    await Promise.all([...found.filter(isList).map(fetchRecord), setAside.findAll(keys)]);
+    await setAside.findAll(keys);
   }
 
   return {
@@ -163,16 +161,20 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
 
     /** Reads all that the first screen can need. The rest waits until it is wanted. */
     async load() {
-      const first: RecordName[] = [
-        ...SINGLE_RECORDS.filter((record) => record !== 'recent'),
-        'cutlist',
-      ];
-      await patiently(
-        [...first.map(fetchRecord), survey().catch(() => {})],
-        (record) => first.includes(record) || isList(record),
-      );
+      const first = SINGLE_RECORDS.filter((record) => record !== 'recent');
+      surveying = survey().catch(() => {});
+      await patiently([...first.map(fetchRecord), surveying], (record) => record === 'fittings');
       put({ ...finishMigrations(getState()), loaded: true });
       flush();
+    },
+
+    /** Every list is needed for their shared limit, and for a spool to find its pieces. */
+    async loadLists() {
+      const unread = () =>
+        documentsOf(getState(), 'cutlist').filter((name) => getState().trouble[name] === 'unread');
+      await read(...unread());
+      // A survey that stalled may find more.
+      void surveying?.then(() => read(...unread()));
     },
 
     changeSettings(changes: Partial<Settings>) {

@@ -22,7 +22,7 @@ export function ReferenceScreen() {
     />
   );
   const article = (name: ArticleName) =>
-    entry(name, ARTICLES[name].title, ARTICLES[name].summary, () => openPage(name));
+    entry(name, ARTICLES[name].title, ARTICLES[name].summary, () => openPage({ article: name }));
 
   return (
     <Page inTabs title="Reference">

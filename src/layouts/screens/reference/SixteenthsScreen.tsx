@@ -11,8 +11,8 @@ import { CardSizeContext } from '../../../contexts/CardSizeContext';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { useAnnounce } from '../../../hooks/useAnnounce';
+import { TYPING_PAUSE_MS } from '../../../hooks/useAtRest';
 import { useCopy } from '../../../hooks/useCopy';
-import { TYPING_PAUSE_MS } from '../../../hooks/useSettled';
 import {
   answerOf,
   fixed,
