@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ScreenKeypad } from './components/keypad/ScreenKeypad';
 import { BounceProvider } from './contexts/BounceContext';
 import { DeviceContext } from './contexts/DeviceContext';
 import { KeypadProvider } from './contexts/KeypadContext';
@@ -10,7 +11,6 @@ import { StoreContext } from './contexts/StoreContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { useLaunch } from './hooks/useLaunch';
-import { BehindFirstFrame } from './layouts/BehindFirstFrame';
 import { ErrorBoundary } from './layouts/ErrorBoundary';
 import { Navigation } from './layouts/navigation/Navigation';
 import type { Device } from './services/device/types';
@@ -38,7 +38,7 @@ function Shell() {
               <BounceProvider>
                 <ErrorBoundary>
                   <Navigation />
-                  <BehindFirstFrame />
+                  <ScreenKeypad />
                 </ErrorBoundary>
               </BounceProvider>
             </KeypadProvider>

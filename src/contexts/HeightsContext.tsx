@@ -1,10 +1,11 @@
 import { useState, type PropsWithChildren } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { requiredContext } from './requiredContext';
 
-export type Heights = Partial<Record<string, number>>;
+type Heights = Partial<Record<string, number>>;
 
 const [HeightsContext, useHeightsStore] = requiredContext<StoreApi<Heights>>('HeightsProvider');
 
@@ -14,7 +15,8 @@ export function HeightsProvider({ children }: PropsWithChildren) {
   return <HeightsContext value={heights}>{children}</HeightsContext>;
 }
 
-export const useHeights = () => useStore(useHeightsStore());
+export const useHeights = <T,>(select: (heights: Heights) => T) =>
+  useStore(useHeightsStore(), useShallow(select));
 
 /** Gives the `onLayout` of the view of that name. */
 export function useMeasure(name: string) {

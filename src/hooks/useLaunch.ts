@@ -8,6 +8,7 @@ import type { Device } from '../services/device/types';
 import { watchAnswers } from '../services/recent';
 import { listOf, spoolOf, type AppStore } from '../services/store';
 import { FONT } from '../services/theme';
+import { afterPaint } from './usePainted';
 
 /** Ties the store to the device, and tells when fonts and saved numbers are in. */
 export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boolean {
@@ -25,6 +26,7 @@ export function useLaunch({ lifecycle, screen }: Device, store: AppStore): boole
   const ready = loaded && (fontsLoaded || fontError !== null);
 
   useEffect(() => void store.load(), [store]);
+  useEffect(() => (ready ? afterPaint(store.loadLists) : undefined), [store, ready]);
   useEffect(() => {
     const answers = watchAnswers(store);
     const stopListening = lifecycle.onBackground(() => {

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { fakeDevice } from '../fakes/device';
@@ -7,14 +7,20 @@ import { tapsFor } from './keys';
 export async function launch(records = {}, device = fakeDevice(records)) {
   await render(<App device={device} />);
   await screen.findByTestId('tab-rolling', {}, { timeout: 10_000 });
+  await nextFrame();
   return device;
 }
+
+export const nextFrame = () => act(() => jest.advanceTimersByTimeAsync(20));
 
 export const get = (id, options) => screen.getByTestId(id, options);
 export const result = (name) => get(`result-${name}-main`);
 
 export async function tap(...ids) {
-  for (const id of ids) await fireEvent.press(get(id));
+  for (const id of ids)
+    await (id.startsWith('key-')
+      ? fireEvent(get(id), 'click', { nativeEvent: {} })
+      : fireEvent.press(get(id)));
 }
 
 export const enter = (values) => tap(...tapsFor(values));

@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
-import { RADIUS, SIZE, textWidth, type Metrics } from '../../services/theme';
+import { RADIUS, SIZE, textWidth, type Metrics, type Variant } from '../../services/theme';
 import { Section } from '../content/Section';
 import { Button, CONTROL_SCALE } from './Button';
 import { Row } from './Row';
@@ -42,14 +44,40 @@ function cellWidth(
   return Math.floor((columnWidth + gap) / columns - gap);
 }
 
+interface ChipProps extends Omit<Choice<unknown>, 'value'> {
+  variant: Variant;
+  width?: number;
+  selected: boolean;
+  onPick(testID: string): void;
+}
+
+/** A pick re-renders only the two that change. */
+const Chip = memo(function Chip({ text, label, width, onPick, ...chip }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Button
+      {...chip}
+      role="radio"
+      label={label ?? text}
+      text={text}
+      onPress={() => onPick(chip.testID)}
+      style={[styles.chip, width ? { width } : styles.share]}
+    />
+  );
+});
+
 /** Picks one of a few values with one tap. */
 export function Choices<T>({ label, choices, value, onChange, look = 'chips', style }: Props<T>) {
   const styles = useStyles();
   const metrics = useMetrics();
   const texts = choices.map(({ text }) => text);
-  const cell = (look === 'grid' || look === 'dense') && { width: cellWidth(texts, look, metrics) };
+  const width = look === 'grid' || look === 'dense' ? cellWidth(texts, look, metrics) : undefined;
+  const pick = useLatestCallback((id: string) => {
+    const picked = choices.find(({ testID }) => testID === id);
+    if (picked) onChange(picked.value);
+  });
   const variantOf = (text: string) => {
-    if (cell && look === 'dense') return cell.width < 72 ? 'chip' : 'tag';
+    if (width && look === 'dense') return width < 72 ? 'chip' : 'tag';
     return choices.length > 5 && (look === 'grid' || text.length > 4) ? 'tag' : 'label';
   };
   return (
@@ -59,17 +87,14 @@ export function Choices<T>({ label, choices, value, onChange, look = 'chips', st
       aria-label={label}
       style={[look !== 'chips' && styles[look], style]}
     >
-      {choices.map((choice) => (
-        <Button
-          key={choice.testID}
-          testID={choice.testID}
-          role="radio"
-          label={choice.label ?? choice.text}
-          text={choice.text}
-          variant={variantOf(choice.text)}
-          selected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-          style={[styles.chip, cell || styles.share]}
+      {choices.map(({ value: own, ...chip }) => (
+        <Chip
+          key={chip.testID}
+          {...chip}
+          variant={variantOf(chip.text)}
+          width={width}
+          selected={own === value}
+          onPick={pick}
         />
       ))}
     </Row>

@@ -4,8 +4,14 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { useColors } from '../../contexts/ThemeContext';
 import { spoken } from '../../services/calc';
-import { labelParts, pathOf, type Drawing, type Frame } from '../../services/drawing';
+import { labelParts, pathOf, type Drawing, type Frame, type Label } from '../../services/drawing';
 import { TYPE } from '../../services/theme';
+
+const LETTERING = {
+  textAnchor: 'middle',
+  fontFamily: TYPE.tag.fontFamily,
+  fontSize: TYPE.tag.fontSize,
+} as const;
 
 /** Paints a finished drawing over its parent, in the theme's colors. */
 export function Picture({
@@ -22,7 +28,6 @@ export function Picture({
   unlabeled?: boolean;
 }) {
   const colors = useColors();
-  const { fontFamily, fontSize } = TYPE.tag;
   return (
     <View
       accessible={Boolean(testID)}
@@ -53,29 +58,38 @@ export function Picture({
             />
           ))}
         </G>
-        {drawing.labels.map((label, i) => {
-          const { text, letter, tone } = label;
-          const { x, y, ...circle } = labelParts(label);
-          const type = { y, textAnchor: 'middle', fontFamily, fontSize } as const;
-          return (
-            <Fragment key={i}>
-              {letter && (
-                <>
-                  <Circle {...circle} fill={colors[tone]} />
-                  <Text {...type} x={circle.cx} fill={colors.surface}>
-                    {letter}
-                  </Text>
-                </>
-              )}
-              {text ? (
-                <Text {...type} x={x} fill={colors[tone]}>
-                  {unlabeled ? '' : text}
-                </Text>
-              ) : null}
-            </Fragment>
-          );
-        })}
+        <Letters labels={drawing.labels} />
+        <Figures labels={drawing.labels} blank={unlabeled} />
       </Svg>
     </View>
   );
+}
+
+function Letters({ labels }: { labels: Label[] }) {
+  const colors = useColors();
+  return labels.map((label, i) => {
+    const { x, y, ...circle } = labelParts(label);
+    return (
+      label.letter && (
+        <Fragment key={i}>
+          <Circle {...circle} fill={colors[label.tone]} />
+          <Text {...LETTERING} x={circle.cx} y={y} fill={colors.surface}>
+            {label.letter}
+          </Text>
+        </Fragment>
+      )
+    );
+  });
+}
+
+function Figures({ labels, blank }: { labels: Label[]; blank?: boolean }) {
+  const colors = useColors();
+  return labels.map((label, i) => {
+    const { x, y } = labelParts(label);
+    return (
+      <Text key={i} {...LETTERING} x={x} y={y} fill={colors[label.tone]}>
+        {blank ? '' : label.text}
+      </Text>
+    );
+  });
 }

@@ -29,9 +29,9 @@ export function Terms({ view, room, whole, squeezed, inviting }: Props) {
   const from = whole ? 0 : dropped;
   const words = useAppStates((state) => view(state).earlier.map(({ text }) => text));
   const signs = useAppStates((state) => view(state).earlier.map(({ sign }) => sign));
-  const echoes = useAppState((state) => {
+  const echoFits = useAppState((state) => {
     const { last, echo } = view(state);
-    return !squeezed || (textWidth(last, variant) + textWidth(echo, 'small')) * scale <= room;
+    return (textWidth(last, variant) + textWidth(echo, 'small')) * scale <= room;
   });
 
   return (
@@ -57,14 +57,14 @@ export function Terms({ view, room, whole, squeezed, inviting }: Props) {
         fit={room}
         text={(state) => view(state).last}
       />
-      {echoes && (
+      {(echoFits || !squeezed) && (
         <LiveText
           variant={inviting ? (room > 110 ? 'heading' : 'tag') : 'small'}
           tone={inviting ? 'background' : 'muted'}
           maxScale={CONTROL_SCALE}
           fit={room}
-          style={styles.echo}
-          text={(state) => view(state).echo}
+          style={echoFits ? styles.echo : styles.ownLine}
+          text={(state) => (echoFits ? view(state).echo : view(state).echo.replace(/^ · /, ''))}
         />
       )}
     </View>
@@ -91,5 +91,6 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.operator,
     },
     echo: { flexShrink: 1 },
+    ownLine: { width: '100%' },
   }),
 );

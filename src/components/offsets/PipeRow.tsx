@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from 'react';
 
 import { useAppStates } from '../../contexts/StoreContext';
+import { useDisplay } from '../../hooks/useDisplay';
+import { usePipe } from '../../hooks/usePipe';
 import { fitUpName, type End } from '../../services/catalog';
-import { pipeOf, type Select } from '../../services/store';
+import type { Select } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { PipeButton } from '../pipe/PipeButton';
@@ -14,15 +16,13 @@ interface Props {
 
 /** Names an offset's pipe, fittings and gap, and leads to the marks for a cut elbow. */
 export function PipeRow({ worked, onMarkElbow, children }: PropsWithChildren<Props>) {
-  const { angleDeg, fitUp, isCutElbow } = useAppStates((state) => {
-    const [pipe, { ends, ...rest }] = [pipeOf(state), worked(state)];
-    return {
-      angleDeg: rest.angleDeg,
-      fitUp:
-        pipe && [...new Set(ends.map((end) => fitUpName(pipe, end, state.settings)))].join(' and '),
-      isCutElbow: ends.some((end) => end?.parts[0]?.part.kind === 'cut-elbow'),
-    };
-  });
+  const [pipe, display] = [usePipe(), useDisplay()];
+  const [angleDeg, ...ends] = useAppStates(
+    (state) => [worked(state).angleDeg, ...worked(state).ends] as const,
+  );
+  const fitUp =
+    pipe && [...new Set(ends.map((end) => fitUpName(pipe, end, display)))].join(' and ');
+  const isCutElbow = ends.some((end) => end?.parts[0]?.part.kind === 'cut-elbow');
   return (
     <Row>
       <PipeButton angleDeg={angleDeg} detail={fitUp ?? 'to get the length to cut'} />

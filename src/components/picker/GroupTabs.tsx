@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { StyleSheet, View } from 'react-native';
 
 import { themed } from '../../contexts/ThemeContext';
@@ -7,16 +8,22 @@ import { drawPartIcon } from '../../services/drawing';
 import { RADIUS } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
-import { Picture } from '../diagrams/Picture';
+import { Thumbnail } from '../diagrams/Thumbnail';
 
 const FRAME = { width: 44, height: 30 };
 
 const icon = (shape: Shape, ...turns: number[]) =>
-  drawPartIcon({
-    shape,
-    near: { joint: 'other', turn: 0, size: '3' },
-    others: turns.map((turn) => ({ joint: 'other', turn, size: shape === 'reducer' ? '5' : '3' })),
-  });
+  memoizeOne(
+    drawPartIcon({
+      shape,
+      near: { joint: 'other', turn: 0, size: '3' },
+      others: turns.map((turn) => ({
+        joint: 'other',
+        turn,
+        size: shape === 'reducer' ? '5' : '3',
+      })),
+    }),
+  );
 
 const LOOKS = {
   elbow: ['Elbow', icon('elbow', -90)],
@@ -26,14 +33,6 @@ const LOOKS = {
   reducer: ['Reducer', icon('reducer', 0)],
   other: ['Other', icon('cap')],
 } as const satisfies Record<Group, unknown>;
-
-function GroupPicture({ group }: { group: Group }) {
-  return (
-    <View style={FRAME}>
-      <Picture drawing={LOOKS[group][1](FRAME)} frame={FRAME} />
-    </View>
-  );
-}
 
 export function GroupTabs({
   draft: { groups, group: shown, showGroup },
@@ -54,7 +53,7 @@ export function GroupTabs({
           onPress={() => showGroup(group)}
           style={[styles.tab, group === shown && styles.shown]}
         >
-          <GroupPicture group={group} />
+          <Thumbnail draw={LOOKS[group][1]} frame={FRAME} />
           <Text variant="small" tone={group === shown ? 'background' : 'ink'} maxScale={1}>
             {LOOKS[group][0]}
           </Text>

@@ -36,16 +36,15 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const store = useAppStore();
   const copy = useCopy();
 
-  const view = cardView({ label, letter, shown, width, hero: height === SIZE.heroCard, textScale });
+  const view = cardView(shown, { label, letter, width, hero: height === SIZE.heroCard, textScale });
   const { variant, long, smallLine, mainScale, smallScale, empty } = useAppStates(
     (state) => view(state).form,
   );
   const stacked = smallLine === 'stacked';
   const yellow = tone === 'onCut' && !empty;
-  const mainVariant = empty ? 'body' : variant;
   const minHeight = Math.max(
     height,
-    TYPE[mainVariant].lineHeight * mainScale,
+    TYPE[variant].lineHeight * mainScale,
     (stacked ? STACKED_LINES : TWO_LINES) * smallScale + SPACE.sm,
   );
   const small = { variant: 'small', tone: yellow ? tone : 'muted', maxScale: smallScale } as const;
@@ -88,7 +87,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
         {smallLine === 'above' && otherForms}
         <Text
           testID={`result-${name}-main`}
-          variant={mainVariant}
+          variant={variant}
           tone={empty ? 'muted' : tone}
           maxScale={mainScale}
           style={styles.main}

@@ -1,51 +1,51 @@
+import memoizeOne from 'memoize-one';
+
 import type { Shown } from '../../services/calc';
 import { remembered, type AppState, type Select } from '../../services/store';
-import type { Variant } from '../../services/theme';
 import { scaleFor } from '../content/Text';
 import { fitCard, PADDING } from './fitCard';
 
 interface Card {
   label: string;
   letter?: string;
-  shown: Select<Shown | null>;
   width: number;
   hero: boolean;
   textScale: number;
 }
 
+function viewOf(answer: Shown | null, { label, letter, width, hero, textScale }: Card) {
+  const main = answer?.main ?? '—';
+  const content = { label, badge: Boolean(letter), main, shown: answer, hero };
+  const { smallLine, ...large } = fitCard(content, width, textScale);
+  const variant = answer ? large.variant : 'body';
+  const long = smallLine === 'below' || smallLine === 'above';
+  const decimal = answer?.decimal ?? '';
+  const other = answer?.other ? `${smallLine === 'stacked' ? '\n' : ' · '}${answer.other}` : '';
+  const small = decimal + other;
+  const fit = width - 2 * PADDING;
+  return {
+    main,
+    decimal,
+    other,
+    form: {
+      variant,
+      long,
+      smallLine,
+      empty: !answer,
+      mainScale: scaleFor(main, { variant, fit }, textScale),
+      smallScale: scaleFor(small, { variant: 'small', fit: long ? fit : undefined }, textScale),
+    },
+    name: {
+      summary: `${label}, ${answer ? main : 'no result yet'}`,
+      label: [letter, label, ...(smallLine === 'below' ? [main, small] : [small, main])]
+        .filter(Boolean)
+        .join(' '),
+    },
+  } as const;
+}
+
 /** A card's words, which change with every key, apart from its `form`, which seldom does. */
-export const cardView = ({ label, letter, shown, width, hero, textScale }: Card) =>
-  remembered((state: AppState) => {
-    const answer = shown(state);
-    const main = answer?.main ?? '—';
-    const { variant, smallLine } = fitCard(
-      { label, badge: Boolean(letter), main, shown: answer, hero },
-      width,
-      textScale,
-    );
-    const long = smallLine === 'below' || smallLine === 'above';
-    const decimal = answer?.decimal ?? '';
-    const other = answer?.other ? `${smallLine === 'stacked' ? '\n' : ' · '}${answer.other}` : '';
-    const small = decimal + other;
-    const scaleOf = (text: string, variant: Variant, fit?: number) =>
-      scaleFor(text, { variant, fit }, textScale);
-    return {
-      main,
-      decimal,
-      other,
-      form: {
-        variant,
-        long,
-        smallLine,
-        empty: !answer,
-        mainScale: scaleOf(main, answer ? variant : 'body', width - 2 * PADDING),
-        smallScale: scaleOf(small, 'small', long ? width - 2 * PADDING : undefined),
-      },
-      name: {
-        summary: `${label}, ${answer ? main : 'no result yet'}`,
-        label: [letter, label, ...(smallLine === 'below' ? [main, small] : [small, main])]
-          .filter(Boolean)
-          .join(' '),
-      },
-    };
-  });
+export function cardView(shown: Select<Shown | null>, card: Card) {
+  const view = memoizeOne(viewOf);
+  return remembered((state: AppState) => view(shown(state), card));
+}

@@ -16,16 +16,18 @@ export interface ControlRow {
   node?: ReactNode;
 }
 
-function useBudget(rows: ControlRow[]) {
-  const heights = useHeights();
+function useBudget<T>(rows: ControlRow[], pick: (shares: ReturnType<typeof budget>) => T) {
+  const metrics = useMetrics();
   const openRow = useAppState(({ entry }) =>
     rows.findIndex(({ fields }) => fields?.some(({ id }) => id === entry?.field.id)),
   );
-  const needs = rows.map(({ key, fields = [] }) => ({
-    fields: fields.length,
-    height: heights[key] ?? 0,
-  }));
-  return budget({ results: heights.answers ?? 0, rows: needs, openRow }, useMetrics());
+  return useHeights((heights) => {
+    const needs = rows.map(({ key, fields = [] }) => ({
+      fields: fields.length,
+      height: heights[key] ?? 0,
+    }));
+    return pick(budget({ results: heights.answers ?? 0, rows: needs, openRow }, metrics));
+  });
 }
 
 /** A calculator's header, while its `rows` leave room for it. */
@@ -34,9 +36,9 @@ export function BudgetedHeader({
   title,
   children,
 }: PropsWithChildren<{ rows: ControlRow[]; title: string }>) {
-  const { header } = useBudget(rows);
+  const hidden = useBudget(rows, ({ header }) => !header);
   return (
-    <TabHeader title={title} hidden={!header}>
+    <TabHeader title={title} hidden={hidden}>
       {children}
     </TabHeader>
   );
@@ -44,7 +46,10 @@ export function BudgetedHeader({
 
 /** As many of a calculator's rows as there is room for. */
 export function BudgetedRows({ rows }: { rows: ControlRow[] }) {
-  const { rowsShown, oneLine } = useBudget(rows);
+  const [oneLine, ...rowsShown] = useBudget(rows, (shares) => [
+    shares.oneLine,
+    ...shares.rowsShown,
+  ]);
   return rows.map((row, i) => (
     <MeasuredRow key={row.key} row={row} shown={rowsShown[i]} oneLine={oneLine} />
   ));
@@ -57,7 +62,7 @@ function MeasuredRow({
 }: {
   row: ControlRow;
   shown?: boolean;
-  oneLine: boolean;
+  oneLine?: boolean;
 }) {
   const { gap } = useMetrics();
   return (

@@ -27,11 +27,15 @@ export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCar
   const { twoPanes, insets, keypadHeight } = useMetrics();
   const pastKeypad = useAppState(({ entry }) => twoPanes && entry?.host === 'screen');
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { results = Infinity, answers = 0 } = useHeights();
-  const outOfView = Math.max(0, answers - results);
+  const { outOfView, roomy } = useHeights(({ results = Infinity, answers = 0 }) => ({
+    outOfView: favorLastCard ? Math.max(0, answers - results) : 0,
+    roomy: results - answers >= SIZE.diagram,
+  }));
+  const scrolledTo = useRef(0);
   useEffect(() => {
-    if (favorLastCard && outOfView > 0) view.current?.scrollTo({ y: outOfView, animated: false });
-  }, [favorLastCard, outOfView]);
+    if (outOfView !== scrolledTo.current) view.current?.scrollTo({ y: outOfView, animated: false });
+    scrolledTo.current = outOfView;
+  }, [outOfView]);
 
   return (
     <View style={[styles.pane, pastKeypad && { marginBottom: insets.bottom - keypadHeight }]}>
@@ -49,7 +53,7 @@ export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCar
           {overDiagram}
         </LiveDiagram>
       </Scroller>
-      <Toast floating={results - answers >= SIZE.diagram} />
+      <Toast floating={roomy} />
     </View>
   );
 }

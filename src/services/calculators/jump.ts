@@ -7,17 +7,17 @@ import {
   jumpOver,
   reasonOf,
 } from '../calc';
-import { offsetEnd } from '../catalog';
 import { chosenAngle, listed, outsideDiameter, steepestFit } from '../solvers';
 import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
+import { endsOf } from './offsets';
 
 const worked = remembered((state: AppState) => {
   const record = calculatorOf(state, 'jump');
   const { height, width, clearance } = record.inputs;
   const pipe = pipeOf(state);
   const angleDeg = answerOf(chosenAngle(record));
-  const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
+  const [end = null] = endsOf(pipe, angleDeg, state.fittings.items, null);
   const result = andThen(outsideDiameter(pipe), (od) =>
     end && angleDeg && height !== null && width !== null && clearance !== null
       ? jumpOver({ height, width, clearance, round: record.round }, od, angleDeg, end)

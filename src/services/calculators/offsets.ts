@@ -1,11 +1,12 @@
+import memoizeOne from 'memoize-one';
+
 import { answerOf, cutLength, formatLength, reasonOf, showAngle, withHint } from '../calc';
-import { FAMILY, offsetEnd } from '../catalog';
+import { FAMILY, offsetEnd, type MyFitting, type Part, type PipeSetup } from '../catalog';
 import {
   backToBack,
   chosenAngle,
   elbowAngle,
   leastInWords,
-  SIDES,
   solveOffset,
   steepestFit,
   type OffsetTab,
@@ -26,14 +27,21 @@ export function workTriangle(state: AppState, tab: OffsetTab | 'rack') {
   return { job, pipe, fromRun, angleDeg, runError: reasonOf(result) };
 }
 
+/** The shared pipe's ends at an angle, which no length changes. */
+export const endsOf = memoizeOne(
+  (
+    pipe: PipeSetup | null,
+    angleDeg: number | null,
+    saved: MyFitting[],
+    ...picked: (Part | null | undefined)[]
+  ) => picked.map((part) => (pipe && angleDeg ? offsetEnd(pipe, angleDeg, saved, part) : null)),
+);
+
 function workOffset(state: AppState, tab: OffsetTab) {
   const triangle = workTriangle(state, tab);
   const { job, pipe, fromRun, angleDeg } = triangle;
-  const ends = SIDES.map((side) =>
-    pipe && angleDeg
-      ? offsetEnd(pipe, angleDeg, state.fittings.items, calculatorOf(state, tab)[`end${side}`])
-      : null,
-  );
+  const { endA, endB } = calculatorOf(state, tab);
+  const ends = endsOf(pipe, angleDeg, state.fittings.items, endA, endB);
   const [a = null, b = null] = ends;
   const least = fromRun ? 'travel' : tab === 'rolling' ? 'true offset' : 'offset';
   const cut = withHint(

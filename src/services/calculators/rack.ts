@@ -1,31 +1,46 @@
+import memoizeOne from 'memoize-one';
+
 import { answerOf, cutLength, formatLength, HAIR, rackAdvance } from '../calc';
-import { diameterOf, fitEnd, offsetEnd } from '../catalog';
+import { diameterOf, fitEnd, offsetEnd, type MyFitting, type PipeSetup } from '../catalog';
 import { SPREADS } from '../records';
 import { listed, steepestFit } from '../solvers';
 import { calculatorOf, remembered, settingOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 import { workTriangle } from './offsets';
 
+/** The first line is the shared pipe, and so is any other with no size of its own. */
+const fittedLines = memoizeOne(
+  (
+    shared: PipeSetup | null,
+    count: number,
+    sizes: (string | null)[],
+    angleDeg: number | null,
+    saved: MyFitting[],
+  ) =>
+    Array.from({ length: count }, (_, i) => {
+      const pipe = shared && { ...shared, size: sizes[i - 1] ?? shared.size };
+      return {
+        pipe,
+        od: (pipe && diameterOf(pipe)) ?? 0,
+        end: pipe && angleDeg ? offsetEnd(pipe, angleDeg, saved) : null,
+      };
+    }),
+);
+
 const worked = remembered((state: AppState) => {
   const triangle = workTriangle(state, 'rack');
   const { job, angleDeg } = triangle;
-  const { inputs, count, ...record } = calculatorOf(state, 'rack');
-  const sizes = Array.from({ length: count - 1 }, (_, i) => record.sizes[i]);
-  // The first line is the shared pipe, and so is any other with no size of its own.
-  const pipes = [null, ...sizes].map(
-    (size) => triangle.pipe && { ...triangle.pipe, size: size ?? triangle.pipe.size },
-  );
-  const ods = pipes.map((pipe) => (pipe && diameterOf(pipe)) ?? 0);
-  const spreads = SPREADS.slice(0, sizes.length).map((name) => inputs[name] ?? inputs.spread);
-  const least = (i: number) => ((ods[i] ?? 0) + (ods[i + 1] ?? 0)) / 2;
+  const { inputs, count, sizes } = calculatorOf(state, 'rack');
+  const fitted = fittedLines(triangle.pipe, count, sizes, angleDeg, state.fittings.items);
+  const spreads = SPREADS.slice(0, count - 1).map((name) => inputs[name] ?? inputs.spread);
+  const least = (i: number) => ((fitted[i]?.od ?? 0) + (fitted[i + 1]?.od ?? 0)) / 2;
   const touches = spreads.findIndex((spread, i) => spread !== null && spread <= least(i) + HAIR);
   const sound = job !== null && touches < 0 && !spreads.includes(null);
   const open = fitEnd([], settingOf(state));
 
-  const lines = pipes.map((pipe, i) => {
+  const lines = fitted.map(({ pipe, od, end }, i) => {
     const across = spreads.slice(0, i).reduce<number>((sum, spread) => sum + (spread ?? 0), 0);
     const stagger = sound ? rackAdvance(across, job.angleDeg) : null;
-    const end = pipe && angleDeg ? offsetEnd(pipe, angleDeg, state.fittings.items) : null;
     // Every line starts, and ends, level with the first.
     const lead = (first: number | null, way: number) =>
       first === null
@@ -39,7 +54,7 @@ const worked = remembered((state: AppState) => {
       pipe,
       across,
       stagger,
-      od: ods[i] ?? 0,
+      od,
       ends: [end, end],
       cut: cutLength(sound ? job.travel : null, end, end),
       leads: { 'Lead-in': lead(inputs.leadIn, 1), 'Lead-out': lead(inputs.leadOut, -1) },

@@ -83,9 +83,11 @@ export function crosses([ax, ay]: Point, [bx, by]: Point, halfWidth: number, box
   );
 }
 
+const hundredths = (value: number) => Math.round(value * 100) / 100;
+
 /** SVG path data through the points. */
 export const pathOf = (points: Point[]) =>
-  points.map(([x, y], i) => `${i ? 'L' : 'M'}${x.toFixed(2)} ${y.toFixed(2)}`).join('');
+  points.map(([x, y], i) => `${i ? 'L' : 'M'}${hundredths(x)} ${hundredths(y)}`).join('');
 
 /** The corners of the rectangle between two opposite ones. */
 export const rectangle = ([left, top]: Point, [right, bottom]: Point): Point[] => [

@@ -62,6 +62,8 @@ export function createAppStore(storage: KeyValueStorage) {
       change: (value: Records[Name]) => Result<Records[Name]>,
     ): Result<Records[Name]> {
       const now = state.getState();
+      if (now.trouble[record] === 'unread')
+        return invalid(`${keptTitle(record)} is still loading. Try again`);
       if (locks(now.trouble[record]) || (now[record] === undefined && !now.surveyed))
         return invalid(`${keptTitle(record)} couldn't be loaded, so it can't be changed`);
       const result = change(now[record]);

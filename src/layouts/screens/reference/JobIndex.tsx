@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Section } from '../../../components/content/Section';
 import { Text } from '../../../components/content/Text';
 import { CONTROL_SCALE } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { Touchable } from '../../../components/controls/Touchable';
-import { Picture } from '../../../components/diagrams/Picture';
+import { Thumbnail } from '../../../components/diagrams/Thumbnail';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { drawJobIcon, type JobIcon } from '../../../services/drawing';
@@ -38,9 +38,7 @@ function Tile({ job, width }: { job: JobIcon; width: number }) {
       onPress={() => (job === 'cutList' ? openPage(job) : openJob(job))}
       style={[styles.tile, { width }]}
     >
-      <View style={FRAME}>
-        <Picture drawing={drawJobIcon(job)(FRAME)} frame={FRAME} />
-      </View>
+      <Thumbnail draw={drawJobIcon(job)} frame={FRAME} />
       <Text center variant="tag" maxScale={CONTROL_SCALE}>
         {JOBS[job]}
       </Text>
