@@ -1,6 +1,7 @@
 import { useLayoutEffect, type PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { APART } from '../components/content/apart';
 import { useKeypad } from '../contexts/KeypadContext';
 import { ShownProvider } from '../contexts/ShownContext';
 
@@ -9,16 +10,8 @@ export function Kept({ shown, children }: PropsWithChildren<{ shown: boolean }>)
   const keypad = useKeypad();
   useLayoutEffect(() => (shown ? keypad.close : undefined), [keypad, shown]);
   return (
-    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.hidden]}>
+    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && APART.hidden]}>
       <ShownProvider shown={shown}>{children}</ShownProvider>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // A browser throws away the layout of what has no display.
-  hidden: {
-    zIndex: -1,
-    ...(Platform.OS === 'web' ? { contentVisibility: 'hidden' } : { display: 'none' }),
-  },
-});

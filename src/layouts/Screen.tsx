@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { CONTAINED } from '../components/content/contained';
+import { APART } from '../components/content/apart';
 import { useTyping } from '../contexts/KeypadContext';
 import { useMetrics } from '../contexts/MetricsContext';
 import { themed } from '../contexts/ThemeContext';
@@ -11,7 +11,7 @@ export function Screen({ inTabs, children }: PropsWithChildren<{ inTabs?: boolea
   const styles = useStyles();
   const { insets, innerWidth } = useMetrics();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[CONTAINED, styles.screen]}>
+    <KeyboardAvoidingView behavior="padding" style={[APART.filling, styles.screen]}>
       <View role="main" style={[styles.content, { width: innerWidth, paddingTop: insets.top }]}>
         {children}
         <Foot inTabs={inTabs} />

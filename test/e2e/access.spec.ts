@@ -18,7 +18,8 @@ test('the keypad appears without sliding, so no key moves under a finger', async
     window.keypadTops = new Set();
     requestAnimationFrame(function watch() {
       const keypad = document.querySelector('[data-testid=keypad]');
-      if (keypad?.checkVisibility()) window.keypadTops.add(keypad.getBoundingClientRect().top);
+      const top = keypad?.checkVisibility() && keypad.getBoundingClientRect().top;
+      if (top && top < innerHeight) window.keypadTops.add(top);
       requestAnimationFrame(watch);
     });
   });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
 import { themed } from '../../contexts/ThemeContext';
 import type { KeypadHost } from '../../services/store';
+import { APART } from '../content/apart';
 import { Keys } from './Keys';
 
 /**
@@ -17,7 +18,7 @@ export function Tray({ host, style }: { host: KeypadHost } & Pick<ViewProps, 'st
   const typing = useTyping(host);
   const [wanted, setWanted] = useState(host === 'screen');
   if (typing && !wanted) setWanted(true);
-  const hidden = host === 'screen' ? styles.laidOut : styles.gone;
+  const hidden = host === 'screen' ? APART.hidden : styles.gone;
   return (
     wanted && (
       <View
@@ -38,10 +39,5 @@ const useStyles = themed((colors) =>
   StyleSheet.create({
     tray: { paddingTop: 2, backgroundColor: colors.tray },
     gone: { display: 'none' },
-    // A browser throws away the layout of what has no display.
-    laidOut: {
-      pointerEvents: 'none',
-      ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { display: 'none' }),
-    },
   }),
 );

@@ -8,7 +8,7 @@ import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
 import type { Select } from '../../services/store';
 import { RADIUS, SIZE, SPACE, TYPE, type Tone } from '../../services/theme';
-import { CONTAINED } from '../content/contained';
+import { APART } from '../content/apart';
 import { LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
 import { LiveTouchable } from '../controls/LiveTouchable';
@@ -71,7 +71,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       onLongPress={() => copyForm('decimal')}
       style={[styles.card, yellow && styles.yellow, empty && styles.empty, { width, minHeight }]}
     >
-      <View style={[styles.face, long ? styles.wrapped : CONTAINED, empty && styles.inOutline]}>
+      <View style={[styles.face, long ? styles.wrapped : APART.filling, empty && styles.inOutline]}>
         <View style={styles.caption}>
           {letter ? <Badge letter={letter} tone={tone} /> : null}
           <View style={styles.words}>
