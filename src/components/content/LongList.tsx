@@ -7,6 +7,8 @@ import { SCROLLING } from './scrolling';
 
 /** It takes no height from its rows, so in a sheet it asks for this much a row. */
 const ROW = 72;
+const AHEAD = 250;
+const IN_ONE_PASS = { initialDrawBatchSize: 16 };
 const FROM_THE_TOP = { disabled: true };
 
 interface Props<Item> {
@@ -35,6 +37,8 @@ export function LongList<Item>({ testID, items, keyOf, render, header }: Props<I
         keyExtractor={keyOf}
         renderItem={({ item, index }) => <View style={styles.cell}>{render(item, index)}</View>}
         ListHeaderComponent={header}
+        drawDistance={AHEAD}
+        overrideProps={IN_ONE_PASS}
         maintainVisibleContentPosition={FROM_THE_TOP}
       />
     </View>
