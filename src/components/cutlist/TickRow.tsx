@@ -33,21 +33,19 @@ export function TickRow({ testID, title, amount, done, ticked, onTick, detail }:
     >
       <CheckBox checked={ticked} />
       <View style={styles.words}>
-        <View style={styles.headline}>
-          <Text variant="label" tone="muted" style={styles.title}>
-            {title}
-          </Text>
-          <Text
-            variant="figure"
-            tone={done ? 'muted' : 'ink'}
-            fit={columnWidth - 124}
-            style={[styles.amount, done && styles.struck]}
-          >
-            {amount}
-          </Text>
-        </View>
+        <Text variant="label" tone="muted" style={styles.title}>
+          {title}
+        </Text>
+        <Text
+          variant="figure"
+          tone={done ? 'muted' : 'ink'}
+          fit={columnWidth - 124}
+          style={[styles.amount, done && styles.struck]}
+        >
+          {amount}
+        </Text>
         {detail ? (
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone="muted" style={styles.detail}>
             {detail}
           </Text>
         ) : null}
@@ -68,10 +66,16 @@ const useStyles = themed((colors) =>
       borderRadius: RADIUS.control,
       backgroundColor: colors.surface,
     },
-    words: { flex: 1 },
-    headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+    words: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACE.sm,
+    },
     title: { maxWidth: '100%' },
     amount: { marginLeft: 'auto', maxWidth: '100%' },
+    detail: { width: '100%' },
     struck: { textDecorationLine: 'line-through' },
   }),
 );
