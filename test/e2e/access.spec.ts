@@ -26,3 +26,22 @@ test('the keypad appears without sliding, so no key moves under a finger', async
   await app.tap('field-set', 'key-1');
   expect(await page.evaluate(() => window.keypadTops.size)).toBe(1);
 });
+
+test('a hidden tab, mode or keypad is out of the accessibility tree and the tab order', async ({
+  app,
+  page,
+}) => {
+  await app.tap('field-set', 'key-done', 'tab-simple', 'mode-rack', 'mode-jump');
+  const cdp = await page.context().newCDPSession(page);
+  const { nodes } = await cdp.send('Accessibility.getFullAXTree');
+  const heard = nodes.flatMap(({ ignored, name }) => (ignored ? [] : name?.value)).join('|');
+  const focused = [];
+  while (focused.length < 60) {
+    await page.keyboard.press('Tab');
+    focused.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  for (const names of [heard, focused.join('|')]) {
+    expect(names).toContain('Clearance');
+    expect(names).not.toMatch(/Set \/ Rise|Spread|Backspace/);
+  }
+});

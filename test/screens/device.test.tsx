@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import { fakeDevice } from '../fakes/device';
 import { refuse } from '../fakes/storage';
 import { get, hold, launch, result, tap } from '../support/launch';
-import { tab } from '../support/records';
+import { cutList, pipe, tab } from '../support/records';
 
 const ROLLING = tab('rolling', { set: 12, roll: 16 });
 
@@ -18,6 +18,19 @@ test('the splash holds, over nothing, until the saved numbers are in', async () 
   await act(async () => answer());
   expect(result('travel')).toHaveTextContent('28-5/16″');
   expect([device.splashShown, device.storage.writes]).toEqual([false, []]);
+});
+
+test('a slow cut list does not hold up the start, and is not written over meanwhile', async () => {
+  const device = fakeDevice({ ...ROLLING, ...pipe('butt-weld', '2'), ...cutList(3) });
+  let answer;
+  const slow = new Promise((resolve) => (answer = resolve));
+  device.storage.onRead = (key) => key === 'cutlist' && slow;
+  await launch({}, device);
+  await tap('add-to-list');
+  expect(get('toast')).toHaveTextContent(/still loading/);
+  await act(async () => answer());
+  await tap('add-to-list');
+  expect(device.storage.json('cutlist').pieces).toHaveLength(4);
 });
 
 test('a tap copies the fraction and a long press the decimal, each with a toast and a haptic', async () => {

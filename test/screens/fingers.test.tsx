@@ -1,3 +1,6 @@
+import { fireEvent } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
 import { get, launch, result, tap } from '../support/launch';
 import { nativeFingers } from '../support/nativeTouches';
 import { pipe, tab } from '../support/records';
@@ -43,4 +46,17 @@ test('a bounce on + List adds nothing, and does not hold up a screen reader', as
   expect(get('open-list')).toHaveTextContent('1');
   await tap('add-to-list');
   expect(get('open-list')).toHaveTextContent('2');
+});
+
+test('a key shows its finger, and a pointer’s click after it types nothing more', async () => {
+  await launch();
+  await tap('field-set');
+  const { land, lift } = nativeFingers();
+  const { backgroundColor } = StyleSheet.flatten(get('key-7').props.style);
+  await land('key-7');
+  expect(get('key-7')).not.toHaveStyle({ backgroundColor });
+  await lift('key-7');
+  await fireEvent(get('key-7'), 'click', { nativeEvent: { pointerType: 'touch' } });
+  expect(get('key-7')).toHaveStyle({ backgroundColor });
+  expect(get('field-set')).toHaveTextContent(/Rise7″/);
 });

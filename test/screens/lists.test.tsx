@@ -70,3 +70,9 @@ test('the limit of 2,000 pieces is for all lists together', async () => {
   expect(get('message')).toHaveTextContent(/has room for 1 piece more/);
   expect(screen.queryByTestId('confirm')).toBeNull();
 });
+
+test('a deleted list that comes back does not take the open one’s place', async () => {
+  await launch({ ...cutList(1), 'cutlist:2': cutList(2).cutlist, settings: { openList: 2 } });
+  await tap('open-list', 'open-lists', 'edit-list-2', 'delete', 'undo', 'lists-back');
+  expect(screen.getAllByTestId(/^piece-\d/)).toHaveLength(1);
+});

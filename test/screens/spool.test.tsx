@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { taps } from '../support/jobs';
 import { get, launch, tap } from '../support/launch';
@@ -45,6 +45,14 @@ test('+ List again updates the pieces, and points out one that was cut and has c
   ]);
 });
 
+test('+ List again keeps a name that was given in the list', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go('leg-north [20] key-done add-to-list open-list edit-piece-1');
+  await fireEvent.changeText(get('field-name'), 'Riser');
+  await go('save back spool-leg-1 [30] key-done add-to-list');
+  expect(storage.json('cutlist').pieces).toMatchObject([{ name: 'Riser', length: 30 }]);
+});
+
 test('other units spoil no listed piece', async () => {
   const { storage } = await launch(ON_SPOOL);
   await go('leg-north [20.03] key-done add-to-list open-list piece-1 back');
@@ -84,4 +92,12 @@ test('a damaged spool is not written over, and a full one refuses a leg', async 
   expect(storage.texts.get('spool')).toBe('{"legs":[');
   await go('open-spools spool-2 leg-north');
   expect(get('toast')).toHaveTextContent(/A spool holds 60 legs/);
+});
+
+test('a leg changed after + List says that the list is out of date, until it is listed again', async () => {
+  await launch(ON_SPOOL);
+  await go('leg-north [20] key-done add-to-list spool-leg-1 [30] key-done');
+  expect(get('message')).toHaveTextContent(/list/);
+  await go('add-to-list');
+  expect(screen.queryByTestId('message')).toBeNull();
 });

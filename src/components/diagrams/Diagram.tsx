@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -16,8 +16,8 @@ interface Props {
   draw: Draw;
   testID?: string;
   height?: number;
-  /** Holds on to the height that it needs, until the keypad is up. */
-  kept?: boolean;
+  /** The height that it holds on to, until the keypad is up. */
+  least?: number;
   /** The numbers have moved on from what `draw` shows. */
   outdated?: boolean;
   /** Buttons that lie over it. */
@@ -30,13 +30,13 @@ export function Diagram({
   draw,
   testID = 'diagram',
   height,
-  kept,
+  least = 0,
   outdated,
   children,
   onPick,
 }: Props) {
   const { textScale } = useMetrics();
-  const typing = useTyping();
+  const minHeight = useTyping() ? 0 : least;
   const [laidOut, setLaidOut] = useState<Frame>({ width: 0, height: 0 });
   // While keys come, a change of room only stretches the old drawing.
   const [room, setRoom] = useState(laidOut);
@@ -55,10 +55,7 @@ export function Diagram({
   };
 
   return (
-    <View
-      style={height ? { height } : [styles.rest, kept && !typing && styles.kept]}
-      onLayout={measure}
-    >
+    <View style={height ? { height } : { flex: 1, minHeight }} onLayout={measure}>
       {drawing && <Picture testID={testID} drawing={drawing} frame={frame} unlabeled={outdated} />}
       {drawing?.targets && onPick && (
         <Targets targets={drawing.targets} zoom={zoom} onPick={onPick} />
@@ -67,5 +64,3 @@ export function Diagram({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ rest: { flex: 1 }, kept: { minHeight: SIZE.diagram } });

@@ -56,7 +56,7 @@ export function StackPanel({ draft }: { draft: EndDraft }) {
     <View testID="stack" style={styles.panel}>
       <Diagram
         testID="end-drawing"
-        kept
+        least={SIZE.diagram}
         draw={drawEnd(end.parts, measuredTo({ ...end, fault: undefined }), partsName(end, display))}
       />
       <ScrollView

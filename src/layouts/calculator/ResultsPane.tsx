@@ -13,6 +13,9 @@ import type { Select } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { CARD_GAP } from './verticalBudget';
 
+/** A diagram that must be scrolled to may as well be large enough to read. */
+const SCROLLED_DIAGRAM = 150;
+
 interface Props {
   tab: CalculatorName;
   cards: ReactNode;
@@ -27,10 +30,12 @@ export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCar
   const { twoPanes, insets, keypadHeight } = useMetrics();
   const pastKeypad = useAppState(({ entry }) => twoPanes && entry?.host === 'screen');
   const view = useRef<ComponentRef<typeof ScrollView>>(null);
-  const { outOfView, roomy } = useHeights(({ results = Infinity, answers = 0 }) => ({
-    outOfView: favorLastCard ? Math.max(0, answers - results) : 0,
-    roomy: results - answers >= SIZE.diagram,
-  }));
+  const { outOfView, roomy } = useHeights(
+    ({ pane = Infinity, results = Infinity, answers = 0 }) => ({
+      outOfView: favorLastCard ? Math.max(0, answers - results) : 0,
+      roomy: pane - answers >= SIZE.diagram,
+    }),
+  );
   const scrolledTo = useRef(0);
   useEffect(() => {
     if (outOfView !== scrolledTo.current) view.current?.scrollTo({ y: outOfView, animated: false });
@@ -38,7 +43,10 @@ export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCar
   }, [outOfView]);
 
   return (
-    <View style={[styles.pane, pastKeypad && { marginBottom: insets.bottom - keypadHeight }]}>
+    <View
+      onLayout={useMeasure('pane')}
+      style={[styles.pane, pastKeypad && { marginBottom: insets.bottom - keypadHeight }]}
+    >
       <Scroller
         ref={view}
         testID="results"
@@ -49,7 +57,7 @@ export function ResultsPane({ tab, cards, notes, draw, overDiagram, favorLastCar
           <View style={styles.cards}>{cards}</View>
           {notes}
         </View>
-        <LiveDiagram kept of={tab} draw={draw}>
+        <LiveDiagram of={tab} draw={draw} least={roomy ? 0 : SCROLLED_DIAGRAM}>
           {overDiagram}
         </LiveDiagram>
       </Scroller>

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Calculation } from '../records';
-import { jobOf, showJob, tabOf, type AppStore } from '../store';
+import { jobOf, modePatch, showJob, tabOf, type AppStore } from '../store';
 
 /** Puts a calculation back whole. Gives the tab that it is on, and whether the shared pipe changed. */
 export function recall(store: AppStore, { record, pipe }: Calculation) {
@@ -12,9 +12,8 @@ export function recall(store: AppStore, { record, pipe }: Calculation) {
   if (job) showJob(store, job);
 
   const before = store.state.getState();
-  store.put({ [record.tab]: record, ...(pipe && { pipe }) });
-  // A tab's mode is part of its first calculator's record.
-  if (job) showJob(store, job);
+  const mode = job && record.tab === tab && modePatch(job);
+  store.put({ [record.tab]: { ...record, ...mode }, ...(pipe && { pipe }) });
   store.flush();
   return { tab, pipeChanged: pipe !== null && !shallow(pipe, before.pipe) };
 }

@@ -8,39 +8,57 @@ import type { WorkedLeg } from './work';
 type SpoolPiece = NewPiece & { exact: number };
 
 /** Whether a listed length is still a leg's, whichever units it was rounded in. */
-export const holds = (length: number, now?: SpoolPiece) =>
+const holds = (length: number, now?: { exact: number }) =>
   now !== undefined &&
   (['inches', 'mm'] as const).some((lengths) => roundAsShown(now.exact, { lengths }) === length);
 
-/** A piece for each leg that has a cut, with any field-fit allowance left on. */
+/** Each leg that has a cut, and its `exact` length with any field-fit allowance left on. */
+const cutsOf = ({ stamp }: Spool, legs: WorkedLeg[]) =>
+  legs.flatMap((worked) => {
+    const { id, allowance } = worked.route.leg;
+    const cut = answerOf(worked.cut);
+    return cut
+      ? { worked, cut, source: `${stamp}/${id}`, exact: cut.length + (allowance ?? 0) }
+      : [];
+  });
+
 export const piecesOf = (
   title: string,
-  { stamp }: Spool,
+  spool: Spool,
   legs: WorkedLeg[],
   display: Display,
 ): SpoolPiece[] =>
-  legs.flatMap((worked) => {
+  cutsOf(spool, legs).map(({ worked, cut, source, exact }) => {
     const { leg, number } = worked.route;
-    const cut = answerOf(worked.cut);
-    if (!cut) return [];
     const piece = pieceFrom(cut, worked, display);
     const suffix = `, leg ${number}`;
     return {
       ...piece,
       ...(leg.allowance && {
-        length: roundAsShown(cut.length + leg.allowance, display),
+        length: roundAsShown(exact, display),
         ends: `${piece.ends}; with ${formatLength(leg.allowance, display)} allowance`,
         equation: '',
       }),
       name: title.slice(0, MAX_NAME - suffix.length) + suffix,
-      source: `${stamp}/${leg.id}`,
+      source,
       quantity: 1,
       cut: 0,
-      exact: cut.length + (leg.allowance ?? 0),
+      exact,
     };
   });
 
-export const isFrom = ({ stamp }: Spool, { source }: NewPiece) => source?.startsWith(`${stamp}/`);
+const isFrom = ({ stamp }: Spool, { source }: NewPiece) => source?.startsWith(`${stamp}/`);
+
+/** Whether any of these pieces is still to cut, at a length that its leg of this spool no longer has. */
+export function anyStale(pieces: NewPiece[], spool: Spool, legs: WorkedLeg[]) {
+  const latest = new Map(cutsOf(spool, legs).map((cut) => [cut.source, cut]));
+  return pieces.some(
+    (piece) =>
+      isFrom(spool, piece) &&
+      piece.cut < piece.quantity &&
+      !holds(piece.length, latest.get(piece.source ?? '')),
+  );
+}
 
 /** Brings a list's pieces of one spool up to date. `spoiled` are those already cut that will no longer do. */
 export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], display: Display) {

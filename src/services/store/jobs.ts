@@ -22,12 +22,16 @@ export const tabOf = (job: JobName): TabName =>
       ? 'simple'
       : 'cut';
 
+/** What a tab's first calculator stores, to say that the tab is on this job. */
+export function modePatch(job: JobName) {
+  const simpleMode = SIMPLE_MODES.find((mode) => mode === job);
+  const cutMode = CUT_MODES.find((mode) => mode === job);
+  return { ...(simpleMode && { simpleMode }), ...(cutMode && { cutMode }) };
+}
+
 /** Puts a job's tab in its mode. */
 export function showJob(store: AppStore, job: JobName) {
-  const [simpleMode, cutMode] = [
-    SIMPLE_MODES.find((mode) => mode === job),
-    CUT_MODES.find((mode) => mode === job),
-  ];
-  if (simpleMode) store.edit('simple', { simpleMode });
-  if (cutMode) store.edit('cut', { cutMode });
+  const patch = modePatch(job);
+  if (patch.simpleMode) store.edit('simple', patch);
+  if (patch.cutMode) store.edit('cut', patch);
 }

@@ -1,6 +1,6 @@
 import { andThen, countOf, ok } from '../calc';
-import { checkPiece, countUncut, savePieces } from '../cutlist';
-import { holds, isFrom, piecesOf, relisted } from '../spool';
+import { checkPiece, savePieces } from '../cutlist';
+import { anyStale, piecesOf, relisted } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, checkRoom, listNames, listOf, openListName, toList } from './lists';
 import { legsOf, spoolOf, spoolTitle } from './spools';
@@ -9,21 +9,8 @@ import type { AppState } from './state';
 const allPieces = (state: AppState) =>
   listNames(state).flatMap((name) => listOf(state, name).pieces);
 
-/** Whether a list has a piece of the open spool, still to cut, at a length that its leg no longer has. */
-export function isListedStale(state: AppState) {
-  const spool = spoolOf(state);
-  const listed = allPieces(state).filter(
-    (piece) => isFrom(spool, piece) && countUncut([piece]) > 0,
-  );
-  const latest = listed.length > 0 ? piecesOf('', spool, legsOf(state), state.settings) : [];
-  return listed.some(
-    ({ source, length }) =>
-      !holds(
-        length,
-        latest.find((piece) => piece.source === source),
-      ),
-  );
-}
+export const isListedStale = (state: AppState) =>
+  anyStale(allPieces(state), spoolOf(state), legsOf(state));
 
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
 export function listSpool(store: AppStore) {
