@@ -9,6 +9,7 @@ import {
   deletePieces,
   firstStock,
   movePieces,
+  pieceProgress,
   pipeTitle,
   savePieces,
   setStock,
@@ -20,7 +21,7 @@ import {
   type Stock,
 } from '../services/cutlist';
 import type { ListName } from '../services/records';
-import { changeList, listOf, openListName, toList } from '../services/store';
+import { changeList, listOf, openListName, toList, updatedList } from '../services/store';
 
 const numbersOf = (pieces: Piece[]) => new Set(pieces.map(({ number }) => number));
 
@@ -85,11 +86,25 @@ export function useCutList() {
       return result;
     },
 
+    /** Gives the lengths of its spools to the list, and says which pieces already cut that spoils. */
+    followSpools() {
+      const { list, spoiled } = updatedList(store.shown());
+      const removed = listOf(store.shown()).pieces.length - list.pieces.length;
+      showToast({
+        text: `Updated${removed > 0 ? `, and removed ${removed} with no cut now` : ''}`,
+        undo: reversibly(() => list),
+      });
+      return spoiled;
+    },
+
     tick(number: number, sawn: boolean, copy?: number) {
       const to = (state: boolean) => (list: CutList) => tick(list, number, state, first(), copy);
+      const undo = reversibly(to(sawn), to(!sawn));
+      const piece = listOf(store.shown()).pieces.find((each) => each.number === number);
+      const progress = piece && pieceProgress(piece);
       showToast({
-        text: `#${number} ${sawn ? 'cut' : 'is to cut again'}`,
-        undo: reversibly(to(sawn), to(!sawn)),
+        text: `#${number}${progress === 'cut' ? ' cut' : progress ? `: ${progress}` : ' is to cut again'}`,
+        undo,
       });
     },
 

@@ -62,17 +62,23 @@ export function useEndDraft(current: EndChoice, usual?: Group) {
     last,
     ...(adding ? [] : last.before.map((_, i) => placeAfter(parts.slice(0, i), setting)).reverse()),
   ];
+  // Only a valve goes after the last part without being asked to, as it can replace no flange.
+  const valves = {
+    before: parts,
+    offered: (part ? partsOffered(parts, setting) : []).filter((each) => groupOf(each) === 'valve'),
+  };
   const { before, offered } =
-    places.find(
+    [...places, valves].find(
       (place) =>
         draft.group === 'other' || place.offered.some((each) => groupOf(each) === draft.group),
     ) ?? last;
-  const open = new Set<Group>([...places.flatMap((place) => place.offered.map(groupOf)), 'other']);
+  const replacing = new Set(places.flatMap((place) => place.offered.map(groupOf)));
+  const open = new Set<Group>([...replacing, ...valves.offered.map(groupOf), 'other']);
   const wanted = [
     draft.group,
     part && groupOf(part),
     draft.parts?.length === 0 && 'other',
-    'valve',
+    replacing.has('valve') && 'valve',
     usual,
     ...open,
   ] as const;

@@ -74,3 +74,33 @@ test('clearing all numbers keeps the settings', async () => {
   expect(device.storage.json('tab:rolling')).toBeNull();
   expect(device.storage.json('settings').decimals).toBe(3);
 });
+
+test('a tube’s gap is changed on its own screen', async () => {
+  const inputs = { od: 2, branchOd: 1.75, wall: 0.12, length: 18 };
+  await launch({
+    ...pipe('butt-weld', '4', { rootGap: 1 / 8 }),
+    ...tab('branch', inputs, { tube: true, angleDeg: 90 }),
+  });
+  await tap('tab-cut', 'mode-branch');
+  expect(result('cut')).toHaveTextContent('17-1/4″');
+  await tap('open-gap', 'gap-0', 'sheet-done');
+  expect(result('cut')).toHaveTextContent('17-3/8″');
+  await tap('open-recent');
+  expect(get('recent-1')).toHaveTextContent(/cut 17-3\/8″.*Tube · no gap/);
+});
+
+test('the yellow card says when a cut is off a wye', async () => {
+  const endA = { kind: 'fitting', code: 'WYE', port: 'branch' };
+  await launch({ ...pipe('pvc-dwv', '3'), ...tab('simple', { offset: 12 }, { endA }) });
+  await tap('tab-simple');
+  expect(get('result-cut')).toHaveTextContent(/off a wye.*10-1\/4″/);
+});
+
+test('a rack that is too close asks for the spread that clears all its lines', async () => {
+  await launch({
+    ...pipe('butt-weld', '2'),
+    ...tab('rack', { offset: 24, spread: 2 }, { sizes: ['4', '6'] }),
+  });
+  await tap('tab-simple', 'mode-rack');
+  expect(get('message')).toHaveTextContent(/Lines 2 and 3 .* over 5-9\/16″/);
+});

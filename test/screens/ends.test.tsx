@@ -171,3 +171,20 @@ test('a listed piece moved to another pipe loses its ends and its equation', asy
   await tap('open-list', 'edit-piece-1', 'piece-pipe', 'size-6', 'sheet-done', 'save');
   expect(get('piece-1')).toHaveTextContent('#112″');
 });
+
+test('a valve goes straight on after its flange', async () => {
+  await launch({
+    ...pipe('butt-weld', '4', { rootGap: 1 / 8 }),
+    ...tab('cut', { travel: 48, takeoutA: 6.125 }),
+  });
+  await tap(
+    'tab-cut',
+    'calc-B',
+    'group-flange',
+    'fitting-WN150',
+    'group-valve',
+    'valve-gate',
+    'sheet-done',
+  );
+  expect(result('cut')).toHaveTextContent('29-5/8″');
+});

@@ -20,6 +20,7 @@ test('a tap ticks one of several, and can be undone', async () => {
   );
   await tap('open-list', 'piece-1', 'piece-1');
   expect(get('piece-1')).toHaveTextContent(/5 of 8 cut/);
+  expect(get('toast')).toHaveTextContent('#1: 5 of 8 cut');
   await tap('undo');
   expect(get('piece-1')).toHaveTextContent(/4 of 8 cut/);
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { taps } from '../support/jobs';
-import { get, launch, tap } from '../support/launch';
+import { get, launch, tap, wait } from '../support/launch';
 import { pipe, spool, tab } from '../support/records';
 
 const ON_SPOOL = {
@@ -100,4 +100,42 @@ test('a leg changed after + List says that the list is out of date, until it is 
   expect(get('message')).toHaveTextContent(/list/);
   await go('add-to-list');
   expect(screen.queryByTestId('message')).toBeNull();
+});
+
+test('the list marks a piece that its spool has changed, after a restart too, and updates it', async () => {
+  const device = await launch(ON_SPOOL);
+  await go('leg-north [36] leg-up [24] key-done add-to-list spool-leg-2 [26] key-done');
+  await wait(1000);
+  await go('open-spools new-spool tab-rolling');
+  await screen.unmount();
+  await launch({}, device);
+  await go('open-list');
+  expect(get('piece-1')).not.toHaveTextContent(/changed/);
+  expect(get('piece-2')).toHaveTextContent(/20-7\/8″Its spool has changed/);
+  await go('update-pieces');
+  expect(get('piece-2')).toHaveTextContent(/22-7\/8″/);
+  expect(screen.queryByText(/changed/)).toBeNull();
+});
+
+test('+ List counts only what changed, and a cut piece of a deleted leg gives up its number', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go('leg-north [36] leg-up [24] leg-east [30] key-done add-to-list');
+  await go('spool-leg-3 [31] key-done add-to-list');
+  expect(get('toast')).toHaveTextContent('Updated 1 piece');
+  await go('open-list piece-1 back spool-leg-1 leg-more delete add-to-list');
+  expect(storage.json('cutlist').pieces.map(({ name }) => name)).toEqual([
+    'Spool 1, deleted leg',
+    'Spool 1, leg 1',
+    'Spool 1, leg 2',
+  ]);
+});
+
+test.each([
+  ['port-run', 'down'],
+  ['port-branch', 'south'],
+])('where a line turns north at a tee by its %s, the branch starts %s', async (port, way) => {
+  await launch(ON_SPOOL);
+  await go(`leg-down [24] leg-end group-tee ${port} sheet-done leg-north [40] key-done`);
+  await go('spool-leg-1 leg-more branch-1 [20] key-done');
+  expect(get('spool-leg-3')).toHaveTextContent(new RegExp(`20″ ${way}.*17-3/8″`));
 });

@@ -181,3 +181,15 @@ test('Simple draws travel at the true angle', () => {
   ).points;
   expect(Math.atan2(ay - by, bx - ax)).toBeCloseTo(Math.PI / 8);
 });
+
+test('an iso’s figure lies nearer its own leg than any other', () => {
+  fc.assert(
+    fc.property(DRAWINGS.spool, between(SIZE.diagram, 300), (draw, height) => {
+      const { labels, targets } = draw({ width: 320, height });
+      for (const { letter, box } of labels.filter((label) => label.letter)) {
+        const middle = [box.x + box.width / 2, box.y + box.height / 2];
+        expect(drawing.nearest(targets, middle, Infinity).id).toBe(Number(letter));
+      }
+    }),
+  );
+});

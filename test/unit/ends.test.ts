@@ -120,7 +120,7 @@ test.each([
   ['REDUCER::4', FOUR, 'other size'],
   ['SLIP-ON', FOUR, 'setback'],
   ['LR90', on('pvc-dwv', '4'), 'No LR 90 is listed for 4″ PVC DWV'],
-  ['TEE:branch', on('copper', '2'), 'No Tee, branch is listed'],
+  ['TEE:branch', on('copper', '2'), 'No Tee (branch) is listed'],
 ])('[%s] has no takeout (case %#), and says why', (words, setting, why) => {
   expect(faultOf(fitEnd(stackOf(words), setting), INCHES)).toContain(why);
 });

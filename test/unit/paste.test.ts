@@ -37,6 +37,7 @@ test.each([
   ['| Mark | Length | Qty |\n|---|---|---|\n| A | 30" | 2 |\n| Total | 60" | 2 |', 'A 2@30'],
   ['A\t2\t17 7/8\nB\t4\t20', 'A 2@17.875; B 4@20'],
   ['6 x 6', '6@6'],
+  ['12"\n30"\n6"', '1@12; 1@30; 1@6'],
 ])('%j reads as %s', (text, pieces) => {
   const { question, readings } = read(text).value;
   expect([question, ...readings.map(brief)]).toEqual([undefined, pieces]);
@@ -56,6 +57,8 @@ test.each([
     /which column is the length/i,
     ['12@6; 10@8', '6@12; 8@10', '1@6; 1@12; 1@8; 1@10'],
   ],
+  ['3"\n48 1/2\n4"\n60', /Is 3" a size of pipe/, ['1@48.5; 1@60', '1@3; 1@48.5; 1@4; 1@60']],
+  ['2"\n30"\n12"', /a size of pipe/, ['1@30; 1@12', '1@2; 1@30; 1@12']],
   ['4 x 6', /which number is the length/, ['6@4', '4@6']],
   ['2 x 36\n30 x 3', /which number/, ['36@2; 3@30', '2@36; 30@3', '2@36; 3@30']],
 ])('%j is asked about', (text, question, answers) => {
@@ -67,6 +70,7 @@ test.each([
   ['1" black', { family: 'threaded-150', size: '1', material: 'black' }],
   ['2" sch 40 CS', { family: 'butt-weld', size: '2', schedule: '40', material: 'CS' }],
   ['4 inch carbon', { family: 'butt-weld', size: '4', material: 'carbon' }],
+  ['DN80', { family: 'copper', size: '3' }],
   ['2":', { family: 'copper', size: '2' }],
 ])('the heading %s starts a pipe', (heading, pipe) => {
   expect(read(`${heading}\n30`).value.readings[0].pieces.map((piece) => piece.pipe)).toEqual([

@@ -8,18 +8,20 @@ import { SCROLLING } from './scrolling';
 /** Less than this out of sight is only padding. */
 const SLACK = 12;
 
+interface Props extends ComponentPropsWithRef<typeof ScrollView> {
+  /** When its content gets shorter, what is in view stays where it is. */
+  steady?: boolean;
+}
+
 /** A scroll view that shows, at its foot, when there is more below. */
-export function Scroller({
-  style,
-  onLayout,
-  onContentSizeChange,
-  ...rest
-}: ComponentPropsWithRef<typeof ScrollView>) {
+export function Scroller({ style, onLayout, steady, contentContainerStyle, ...rest }: Props) {
   const styles = useStyles();
   const [below, setBelow] = useState<'more' | 'no more' | null>(null);
+  const [minHeight, setMinHeight] = useState(0);
   const sizes = useRef({ view: Infinity, content: 0, scrolled: 0 });
   const note = (change: Partial<typeof sizes.current>) => {
     const { view, content, scrolled } = Object.assign(sizes.current, change);
+    if (steady && view < Infinity) setMinHeight(Math.floor(Math.min(content, view + scrolled)));
     setBelow(
       content - view <= SLACK ? null : content - view - scrolled > SLACK ? 'more' : 'no more',
     );
@@ -29,6 +31,7 @@ export function Scroller({
       <ScrollView
         {...SCROLLING}
         {...rest}
+        contentContainerStyle={[contentContainerStyle, steady && { minHeight }]}
         persistentScrollbar
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => note({ scrolled: nativeEvent.contentOffset.y })}
@@ -36,10 +39,7 @@ export function Scroller({
           note({ view: event.nativeEvent.layout.height });
           onLayout?.(event);
         }}
-        onContentSizeChange={(width, height) => {
-          note({ content: height });
-          onContentSizeChange?.(width, height);
-        }}
+        onContentSizeChange={(_, content) => note({ content })}
       />
       {below && (
         <View style={styles.foot}>

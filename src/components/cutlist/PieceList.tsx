@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useOutdated } from '../../hooks/useOutdated';
 import {
   endsInUnits,
   listSummary,
@@ -71,6 +72,7 @@ const PieceRow = memo(function PieceRow({
 }: Omit<Props, 'selected'> & { piece: Piece; selected?: boolean }) {
   const display = useDisplay();
   const { tick } = useCutList();
+  const warning = useOutdated(piece.number);
   const done = piece.cut === piece.quantity;
   const selecting = selected !== undefined;
   return (
@@ -82,6 +84,8 @@ const PieceRow = memo(function PieceRow({
         detail={[!done && pieceProgress(piece), endsInUnits(piece, display)]
           .filter(Boolean)
           .join('\n')}
+        warning={warning}
+        tally={selecting ? 0 : piece.cut}
         done={done}
         ticked={selected ?? done}
         onTick={(ticked) => (selecting ? onSelect([piece], ticked) : tick(piece.number, ticked))}

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useOutdated } from '../../hooks/useOutdated';
 import { useStickPlans } from '../../hooks/useStickPlans';
 import { formatLength } from '../../services/calc';
 import {
+  isOfUse,
   leftoverName,
   listSummary,
   pieceTitle,
@@ -43,22 +45,28 @@ export function PlanList({ onStock }: Props) {
       ...unplacedOf(group).map((piece) => (
         <Message key={`long ${piece.number}`} reason={tooLongName(piece, display)} />
       )),
-      ...group.sticks.flatMap((stick) => [
-        <GroupHeading
-          key={`${group.key} ${stick.number}`}
-          minor
-          title={stickTitle(stick)}
-          detail={`${stickSource(stick, display)} · ${leftoverName(stick, display)}`}
-        />,
-        <StickBar key={`${group.key} bar ${stick.number}`} stick={stick} />,
-        ...stick.cuts.flatMap((cut) =>
-          cut.copy === null ? (
-            []
-          ) : (
-            <CutRow key={`${cut.number}.${cut.copy}`} {...cut} name={names.get(cut.number) ?? ''} />
+      ...group.sticks
+        .filter(isOfUse)
+        .flatMap((stick) => [
+          <GroupHeading
+            key={`${group.key} ${stick.number}`}
+            minor
+            title={stickTitle(stick)}
+            detail={`${stickSource(stick, display)} · ${leftoverName(stick, display)}`}
+          />,
+          <StickBar key={`${group.key} bar ${stick.number}`} stick={stick} />,
+          ...stick.cuts.flatMap((cut) =>
+            cut.copy === null ? (
+              []
+            ) : (
+              <CutRow
+                key={`${cut.number}.${cut.copy}`}
+                {...cut}
+                name={names.get(cut.number) ?? ''}
+              />
+            ),
           ),
-        ),
-      ]),
+        ]),
     ];
   });
   const working = (
@@ -102,6 +110,7 @@ function PlanHeading({ group, onStock }: Props & { group: PipeGroup }) {
 
 function CutRow({ number, name, copy, length, sawn }: PlacedCut & { name: string }) {
   const display = useDisplay();
+  const warning = useOutdated(number);
   const { tick } = useCutList();
   return (
     <Row>
@@ -109,6 +118,7 @@ function CutRow({ number, name, copy, length, sawn }: PlacedCut & { name: string
         testID={`cut-${number}-${copy}`}
         title={pieceTitle({ number, name })}
         amount={formatLength(length, display)}
+        warning={warning}
         done={sawn}
         ticked={sawn}
         onTick={(ticked) => tick(number, ticked, copy ?? undefined)}

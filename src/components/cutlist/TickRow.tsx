@@ -12,6 +12,10 @@ interface Props {
   title: string;
   amount: string;
   detail?: string;
+  /** Why it should not be cut as it reads. */
+  warning?: string;
+  /** How many of several are ticked. */
+  tally?: number;
   /** It has been cut, whatever its box is being used for. */
   done: boolean;
   ticked: boolean;
@@ -19,31 +23,46 @@ interface Props {
 }
 
 /** A length in large type that a tap ticks off. */
-export function TickRow({ testID, title, amount, done, ticked, onTick, detail }: Props) {
+export function TickRow({
+  testID,
+  title,
+  amount,
+  done,
+  ticked,
+  onTick,
+  detail,
+  warning,
+  tally,
+}: Props) {
   const styles = useStyles();
   const { columnWidth } = useMetrics();
   return (
     <Touchable
       role="checkbox"
       testID={testID}
-      label={[title, amount, detail].filter(Boolean).join(', ')}
+      label={[!ticked && tally, title, amount, warning, detail].filter(Boolean).join(', ')}
       selected={ticked}
       onPress={() => onTick(!ticked)}
       style={styles.row}
     >
-      <CheckBox checked={ticked} />
+      <CheckBox checked={ticked} tally={tally} />
       <View style={styles.words}>
         <Text variant="label" tone="muted" style={styles.title}>
           {title}
         </Text>
         <Text
           variant="figure"
-          tone={done ? 'muted' : 'ink'}
+          tone={done ? 'muted' : warning ? 'error' : 'ink'}
           fit={columnWidth - 124}
           style={[styles.amount, done && styles.struck]}
         >
           {amount}
         </Text>
+        {warning ? (
+          <Text variant="tag" tone="error" style={styles.detail}>
+            {warning}
+          </Text>
+        ) : null}
         {detail ? (
           <Text variant="small" tone="muted" style={styles.detail}>
             {detail}

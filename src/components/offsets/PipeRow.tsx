@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useAppStates } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { usePipe } from '../../hooks/usePipe';
-import { fitUpName, type End } from '../../services/catalog';
+import { fitUpName, hasCutElbow, type End } from '../../services/catalog';
 import type { Select } from '../../services/store';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
@@ -11,7 +11,7 @@ import { PipeButton } from '../pipe/PipeButton';
 
 interface Props {
   worked: Select<{ angleDeg: number | null; ends: (End | null)[] }>;
-  onMarkElbow(angleDeg: number): void;
+  onMarkElbow(): void;
 }
 
 /** Names an offset's pipe, fittings and gap, and leads to the marks for a cut elbow. */
@@ -22,17 +22,11 @@ export function PipeRow({ worked, onMarkElbow, children }: PropsWithChildren<Pro
   );
   const fitUp =
     pipe && [...new Set(ends.map((end) => fitUpName(pipe, end, display)))].join(' and ');
-  const isCutElbow = ends.some((end) => end?.parts[0]?.part.kind === 'cut-elbow');
   return (
     <Row>
       <PipeButton angleDeg={angleDeg} detail={fitUp ?? 'to get the length to cut'} />
-      {isCutElbow && angleDeg !== null && (
-        <Button
-          testID="open-elbow"
-          variant="tag"
-          label={'Mark\nelbow'}
-          onPress={() => onMarkElbow(angleDeg)}
-        />
+      {hasCutElbow(ends) && (
+        <Button testID="open-elbow" variant="tag" label={'Mark\nelbow'} onPress={onMarkElbow} />
       )}
       {children}
     </Row>

@@ -9,7 +9,7 @@ import { Row } from '../controls/Row';
 interface Props {
   ways: Select<WaysOut | undefined>;
   onAngle(angleDeg: number): void;
-  onElbows?(angleDeg: number): void;
+  onElbows?(): void;
 }
 
 /** Under an offset that is too tight, what would fit. */
@@ -34,7 +34,7 @@ export function TightWays({ ways, onAngle, onElbows }: Props) {
           testID="back-to-back"
           variant="tag"
           label={`Mark two ${formatAngle(backToBack)} elbows\nto weld back to back`}
-          onPress={() => onElbows?.(backToBack)}
+          onPress={() => onElbows?.()}
         />
       ) : null}
     </Row>

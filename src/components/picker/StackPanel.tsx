@@ -50,7 +50,7 @@ export function StackPanel({ draft }: { draft: EndDraft }) {
         ? rows.length === 1 && figureSource(last, pipe.family)
         : parts
           ? 'An open end: nothing comes off.'
-          : 'Pick a fitting.');
+          : `Pick a fitting.${draft.groups.all.has('valve') ? ' For a valve, pick its flange first.' : ''}`);
 
   return (
     <View testID="stack" style={styles.panel}>

@@ -26,4 +26,4 @@ export function NinetyChoices({
   );
 }
 
-const styles = StyleSheet.create({ share: { flexGrow: 1, minWidth: 170 } });
+const styles = StyleSheet.create({ share: { flexGrow: 1, minWidth: 156 } });

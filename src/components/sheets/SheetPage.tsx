@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
@@ -39,8 +39,6 @@ export function SheetPage({
   children,
 }: PropsWithChildren<Props>) {
   const typing = useTyping('sheet');
-  // The body never shrinks: scrolled to its end, a pick that removes choices would move the rest.
-  const [minHeight, setMinHeight] = useState(0);
   return (
     <>
       <Row style={typing ? styles.hidden : styles.head}>
@@ -53,10 +51,8 @@ export function SheetPage({
         <Scroller
           tabIndex={0}
           style={typing && !dense && styles.hidden}
-          contentContainerStyle={
-            dense ? [styles.close, styles.filling] : [styles.body, { minHeight }]
-          }
-          onContentSizeChange={dense ? undefined : (_, height) => setMinHeight(Math.floor(height))}
+          contentContainerStyle={dense ? [styles.close, styles.filling] : styles.body}
+          steady={!dense}
         >
           {children}
         </Scroller>

@@ -14,11 +14,13 @@ import {
   legTitle,
   stepLength,
   wayAcross,
+  wayOffTee,
+  type TeePlace,
   type Spool,
   type Way,
   type WorkedLeg,
 } from '../../services/spool';
-import { legsOf, spoolOf, type Field } from '../../services/store';
+import { legsOf, shopOf, spoolOf, type Field } from '../../services/store';
 import { Message } from '../content/Message';
 import { Section } from '../content/Section';
 import { Button } from '../controls/Button';
@@ -47,11 +49,21 @@ export function LegSheet({ worked, onClose }: { worked: WorkedLeg; onClose(): vo
     onClose();
     spool.addAndType(edit);
   };
+  const branch = (tee: TeePlace) =>
+    add((now) => {
+      const state = store.shown();
+      const way = wayOffTee(now, shopOf(state), legsOf(state), tee);
+      return addLeg(now, way ?? wayAcross(leg), undefined, tee);
+    });
   const remove = () => {
     const count = spoolOf(store.shown()).legs.length;
     spool.change((now) => deleteLeg(now, leg.id));
+    const also = [
+      leg.end?.length && 'the parts at its end',
+      spoolOf(store.shown()).legs.length < count - 1 && 'its branch',
+    ].filter(Boolean);
     showToast({
-      text: `Deleted leg ${number}${spoolOf(store.shown()).legs.length < count - 1 ? ' and its branch' : ''}`,
+      text: `Deleted leg ${number}${also.length > 0 ? `, with ${also.join(' and ')}` : ''}`,
     });
     onClose();
   };
@@ -107,7 +119,7 @@ export function LegSheet({ worked, onClose }: { worked: WorkedLeg; onClose(): vo
                 ? `Branch from the tee under ${END_TITLE[tee.end]}`
                 : 'Branch from its tee'
             }
-            onPress={() => add((now) => addLeg(now, wayAcross(leg), undefined, tee))}
+            onPress={() => branch(tee)}
           />
         ))}
         <CheckRow

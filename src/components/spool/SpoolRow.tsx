@@ -11,13 +11,10 @@ import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
 import { Row } from '../controls/Row';
 import { PlusList } from '../cutlist/AddToListButton';
+import { SpoiledSheet } from '../cutlist/SpoiledSheet';
 import { PipeName } from '../pipe/PipeName';
 import { PipePage } from '../pipe/PipePage';
-import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
-import { SheetPage } from '../sheets/SheetPage';
-
-const SPOILED = 'Already cut, and changed';
 
 /** The spool's pipe, its materials, any `children`, and + List. */
 export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMaterials(): void }>) {
@@ -73,15 +70,7 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
           />
         </Sheet>
       )}
-      {spoiled.length > 0 && (
-        <Sheet label={SPOILED} onClose={() => setSpoiled([])}>
-          <SheetPage title={SPOILED} buttons={<DoneButton onPress={() => setSpoiled([])} />}>
-            {spoiled.map((reason) => (
-              <Message key={reason} reason={reason} />
-            ))}
-          </SheetPage>
-        </Sheet>
-      )}
+      <SpoiledSheet spoiled={spoiled} onClose={() => setSpoiled([])} />
     </Row>
   );
 }

@@ -37,9 +37,17 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
   const { choices, edit } = useCalculator(tab);
   const pipe = usePipe();
   const hasPipe = pipe !== null;
-  const openElbow = useOpenElbow();
+  const openElbow = useOpenElbow(tab);
   const unlisted = useAppState(
     (state) => worked(state).ends.includes(null) && worked(state).angleDeg,
+  );
+  // The pipe's row names it too, but gives way to the keypad.
+  const branch = useAppState((state) =>
+    worked(state).fitUp.parts.some(Boolean)
+      ? worked(state).angleDeg === 90
+        ? 'tee'
+        : 'wye'
+      : undefined,
   );
   const takeAngle = (angleDeg: number) => edit(exactAngle(angleDeg));
   const fromRun = choices.angleMode === 'run';
@@ -78,6 +86,7 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
 
           {hasPipe && (
             <CutCard
+              label={branch && `Cut, off a ${branch}`}
               cut={(state) => worked(state).cut}
               pieces={(state) => listed(worked(state), state.settings)}
             />
@@ -89,7 +98,7 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
         <>
           {pipe && unlisted ? <MeasureNote pipe={pipe} angleDeg={unlisted} /> : null}
 
-          <TightWays ways={offset.ways} onAngle={takeAngle} onElbows={openElbow} />
+          <TightWays ways={offset.ways} onAngle={takeAngle} onElbows={() => openElbow(true)} />
           {hasPipe && <TroubleNotice record="fittings" />}
         </>
       }

@@ -8,10 +8,11 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useKeypad } from '../../contexts/KeypadContext';
 import { useAppStore } from '../../contexts/StoreContext';
 import { useShowToast } from '../../contexts/ToastContext';
+import { useElbowAngle } from '../../hooks/useElbowAngle';
+import type { AngleSource } from '../../services/calculators';
 import { pipeInWords, recall } from '../../services/recent';
 import type { Calculation, TabName } from '../../services/records';
 import type { ArticleName } from '../../services/reference';
-import { exactAngle } from '../../services/solvers';
 import { showJob, tabOf, type JobName } from '../../services/store';
 
 type PageName =
@@ -58,12 +59,12 @@ export function useOpenJob() {
   };
 }
 
-/** Goes to Elbow, with an unrounded angle filled in. */
-export function useOpenElbow() {
+/** Goes to Elbow, with the angle of this offset's elbows filled in. */
+export function useOpenElbow(tab: AngleSource['tab']) {
   const openJob = useOpenJob();
-  const store = useAppStore();
-  return (angleDeg: number) => {
-    store.edit('elbow', exactAngle(angleDeg));
+  const carry = useElbowAngle();
+  return (backToBack = false) => {
+    carry({ tab, backToBack });
     openJob('elbow');
   };
 }

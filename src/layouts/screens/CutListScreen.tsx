@@ -9,6 +9,7 @@ import { Choices } from '../../components/controls/Choices';
 import { Row } from '../../components/controls/Row';
 import { AddPiecesButtons } from '../../components/cutlist/AddPiecesButtons';
 import { HandOnButtons } from '../../components/cutlist/HandOnButtons';
+import { OutdatedNotice } from '../../components/cutlist/OutdatedNotice';
 import { PieceList } from '../../components/cutlist/PieceList';
 import { PieceSheet } from '../../components/cutlist/PieceSheet';
 import { PlanList } from '../../components/cutlist/PlanList';
@@ -114,6 +115,7 @@ export function CutListScreen() {
       controls={
         <>
           <TroubleNotice record={name} />
+          <OutdatedNotice />
           {!locked && controls}
           {editing && <PieceSheet opened={editing} onClose={() => setEditing(null)} />}
           {stocking && <StockSheet group={stocking} onClose={() => setStockKey(null)} />}

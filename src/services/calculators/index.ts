@@ -7,3 +7,4 @@ export * from './spool';
 export * from './spoolEntry';
 export * from './jump';
 export * from './rack';
+export * from './elbowAngle';

@@ -43,7 +43,11 @@ const worked = remembered((state: AppState) => {
 
 const round = () => fields;
 const fields: Field[] = [
-  inputField('jump', 'height', 'Height', { round, kind: 'distance' }),
+  inputField('jump', 'height', 'Height', {
+    round,
+    kind: 'distance',
+    placeholder: () => 'From center',
+  }),
   inputField('jump', 'width', 'Width', { round, kind: 'distance' }),
   inputField('jump', 'clearance', 'Clearance', { round }),
 ];

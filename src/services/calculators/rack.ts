@@ -34,7 +34,9 @@ const worked = remembered((state: AppState) => {
   const fitted = fittedLines(triangle.pipe, count, sizes, angleDeg, state.fittings.items);
   const spreads = SPREADS.slice(0, count - 1).map((name) => inputs[name] ?? inputs.spread);
   const least = (i: number) => ((fitted[i]?.od ?? 0) + (fitted[i + 1]?.od ?? 0)) / 2;
-  const touches = spreads.findIndex((spread, i) => spread !== null && spread <= least(i) + HAIR);
+  const [touches = -1] = spreads
+    .flatMap((spread, i) => (spread !== null && spread <= least(i) + HAIR ? i : []))
+    .sort((a, b) => least(b) - least(a));
   const sound = job !== null && touches < 0 && !spreads.includes(null);
   const open = fitEnd([], settingOf(state));
 
@@ -64,7 +66,7 @@ const worked = remembered((state: AppState) => {
     touches < 0
       ? undefined
       : `Lines ${touches + 1} and ${touches + 2} would touch. Their spread must be over ${formatLength(least(touches), state.settings)}`;
-  return { ...triangle, lines, sound, touching };
+  return { ...triangle, ends: lines[0]?.ends ?? [], lines, sound, touching };
 });
 
 export type RackLine = ReturnType<typeof worked>['lines'][number];

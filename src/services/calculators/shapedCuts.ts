@@ -1,11 +1,9 @@
 import { answerOf, formatLength, reasonOf } from '../calc';
-import { gapInWords } from '../catalog';
 import { wallKey } from '../records';
 import {
   branchFaults,
   branchWrap,
   chosenAngle,
-  rootGapOf,
   measuredWall,
   measuresWall,
   miterWrap,
@@ -68,13 +66,9 @@ const radius: Field = {
   error: (state) => workedMiter(state).lengthError,
 };
 
-/** A typed diameter takes the place of the pipe's row, which is what names the gap. */
-const gapOfThePipe = ({ pipe, settings }: AppState) => gapInWords(rootGapOf(pipe), settings);
-
 const miterOd: Field = inputField('miter', 'od', 'Tube OD', {
   kind: 'wall',
   round: () => [miterOd],
-  source: gapOfThePipe,
 });
 
 export const MITER = {
@@ -109,7 +103,7 @@ function round(state: AppState): Field[] {
 export const BRANCH = {
   round,
   worked: workedBranch,
-  od: inputField('branch', 'od', 'Header OD', { round, source: gapOfThePipe, kind: 'wall' }),
+  od: inputField('branch', 'od', 'Header OD', { round, kind: 'wall' }),
   branchOd: inputField('branch', 'branchOd', 'Branch OD', {
     round,
     kind: 'wall',

@@ -95,6 +95,9 @@ export const partsTurning = (setting: Setting, angleDeg: number) =>
     )
     .filter((part) => turns(fitEnd([part], setting), angleDeg));
 
+export const hasCutElbow = (ends: (End | null)[]) =>
+  ends.some((end) => end?.parts[0]?.part.kind === 'cut-elbow');
+
 export const noFittingAt = (pipe: Pipe, angleDeg: number, display: Display) =>
   `No ${formatAngle(angleDeg)} fitting is listed for ${pipeName(pipe, display)}.`;
 

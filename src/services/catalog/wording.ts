@@ -119,7 +119,7 @@ export function faultOf({ fault, family }: End, display: Display): string | unde
     'other-size': 'Pick the reducer’s other size',
     setback: 'Enter the slip-on’s setback from its face',
     length: 'Enter the part’s length',
-    unlisted: `No ${name} is listed for ${size ? pipeName({ family, size }, display) : FAMILY[family].name}`,
+    unlisted: `No ${name.replace(/, (\w+)$/, ' ($1)')} is listed for ${size ? pipeName({ family, size }, display) : FAMILY[family].name}`,
     deleted: `${name} is no longer in My fittings`.replace('My fitting: ', ''),
     joint: `${name} does not join what comes before it`,
     pipe: `${name} was for another pipe`,

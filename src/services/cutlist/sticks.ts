@@ -49,3 +49,7 @@ export const wholeDrops = ({ drops }: Stock, sticks: Stick[]) =>
     (rest, used) => rest.filter((_, i) => i !== rest.indexOf(used)),
     drops,
   );
+
+/** False once all its pieces have left the list, and only scrap is left of it. */
+export const isOfUse = (stick: Stick) =>
+  stick.cuts.some(({ copy }) => copy !== null) || (!stick.spent && leftOf(stick) >= WORTH_KEEPING);

@@ -128,8 +128,11 @@ export function nearest<Line extends { from: Point; to: Point }>(
   point: Point,
   reach: number,
 ) {
-  const gaps = lines.map(({ from, to }) =>
-    Math.min(...sample(16, (share) => distance(between(from, to, share), point))),
-  );
+  const gaps = lines.map(({ from, to }) => {
+    const [across, down] = [to[0] - from[0], to[1] - from[1]];
+    const share =
+      ((point[0] - from[0]) * across + (point[1] - from[1]) * down) / (across ** 2 + down ** 2);
+    return distance(between(from, to, Math.max(0, Math.min(1, share || 0))), point);
+  });
   return lines[gaps.indexOf(Math.min(reach, ...gaps))];
 }

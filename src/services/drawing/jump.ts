@@ -95,7 +95,9 @@ export const drawJump =
         lettered('O', figure('Offset', offset), over.place, 'offset'),
         lettered('S', figure('Start', start), [back.place, beside(back.place.to, RIGHT)], 'run'),
         label(
-          job ? `${formatLength(height, display)} high` : ['Height is to here', 'Height'],
+          job
+            ? ['from center', 'high'].map((words) => `${formatLength(height, display)} ${words}`)
+            : ['Height is to here', 'Height'],
           beside(at(0, height), DOWN),
         ),
         job && label(`${formatLength(width, display)} wide`, beside(at(0, 0), UP)),

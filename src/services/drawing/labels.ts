@@ -24,6 +24,8 @@ export interface LabelRequest extends Pick<Label, 'letter' | 'tone'> {
   /** What it can say, the fullest first. */
   texts: string[];
   places: Place[];
+  /** Whether, with its middle here, it would be taken for something else's. */
+  misleads?(middle: Point): boolean;
 }
 
 /** The farthest that a label lies from what it names, and the least air round it. */
@@ -92,7 +94,7 @@ export function compose(
   const requests = wanted.flatMap((request) => request || []);
   const labels: (Label | undefined)[] = [];
 
-  function place({ places, letter, tone }: LabelRequest, i: number, text = '') {
+  function place({ places, letter, tone, misleads }: LabelRequest, i: number, text = '') {
     const width = (letter ? SIZE.mark : 0) + (text ? textWidth(text, 'tag') + 4 : 0);
     for (const { at, box } of spots(
       places,
@@ -103,7 +105,8 @@ export function compose(
       const taken =
         labels.some((other, j) => other && j !== i && overlaps(other.box, box)) ||
         keepOut.some((other) => overlaps(other, box)) ||
-        obstacles.some((touches) => touches(box));
+        obstacles.some((touches) => touches(box)) ||
+        misleads?.([box.x + box.width / 2, box.y + box.height / 2]);
       if (!taken && width <= frame.width) return (labels[i] = { text, letter, tone, at, box });
     }
     return undefined;

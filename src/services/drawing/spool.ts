@@ -11,7 +11,7 @@ import {
   type Vector,
 } from '../calc';
 import { LEG_ENDS, stepLength, WAY, type WorkedLeg } from '../spool';
-import { between, fit, inset, move, sample, sideOf, type Point } from './geometry';
+import { between, fit, inset, move, nearest, sample, sideOf, type Point } from './geometry';
 import { beside, compose, label, lettered } from './labels';
 import { squareTo } from './pipe/line';
 import { drawStack, elbowLook, measureStack, reachOf, widening, type PartLook } from './pipe/parts';
@@ -186,6 +186,11 @@ export const drawSpool =
       };
     });
 
+    const targets = drawn.map(({ target }) => target);
+    const labels = drawn.map((each) => ({
+      ...each.label,
+      misleads: (middle: Point) => nearest(targets, middle, Infinity) !== each.target,
+    }));
     const north = flat(seen(WAY.north));
     const compass: Point = [34, frame.height - 24];
     const tip = move(compass, north, 16);
@@ -204,9 +209,9 @@ export const drawSpool =
           ...paint(drawn.flatMap(({ solids }) => solids)),
           arrow(move(compass, north, -16), tip, 'muted'),
         ],
-        [label('N', beside(tip, north), 'muted'), ...drawn.map((each) => each.label)],
+        [label('N', beside(tip, north), 'muted'), ...labels],
         buttons,
       ),
-      targets: drawn.map(({ target }) => target),
+      targets,
     };
   };

@@ -65,9 +65,10 @@ const KINDS: [RegExp, Family?][] = [
 
 export const namesPipe = (text: string) => KINDS.some(([words]) => words.test(text));
 
-/** A heading as people type one: `2" sch 40 CS`, `4 inch carbon`, `2":`. Its other words become the material. */
+/** A heading as people type one: `2" sch 40 CS`, `4 inch carbon`, `2":`, `DN50`. Its other words become the material. */
 export function readHeading(text: string, usual: Pipe | null): Pipe | undefined {
-  const [, sizeWords = '', words = ''] = SIZE_THEN_WORDS.exec(text) ?? [];
+  const [, sizeWords = '', words = ''] =
+    SIZE_THEN_WORDS.exec(text.replace(/^dn ?\d+$/i, '$&:')) ?? [];
   const size = readSize(sizeWords.trim());
   const rest = words
     .replace(WALL, '')

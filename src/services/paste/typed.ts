@@ -1,7 +1,7 @@
 import { incomplete, invalid, type Result } from '../calc';
 import type { NewPiece } from '../cutlist';
 import { gather, isTotal, pieceOf, visible } from './pieces';
-import { namesPipe, readHeading, readPipe } from './pipes';
+import { namesPipe, readHeading, readPipe, readSize } from './pipes';
 import type { PasteSetting, Reading, Readings } from './types';
 
 const MAX_LINE = 160;
@@ -95,8 +95,7 @@ function readLines(lines: string[], order: Order, setting: PasteSetting): Readin
   });
 }
 
-/** A list as people type one: a piece to a line, with its quantity and name in any usual place. */
-export function readTyped(lines: string[], setting: PasteSetting): Readings {
+function readInEachOrder(lines: string[], setting: PasteSetting): Readings {
   const first = readLines(lines, 'first', setting);
   if (!lines.some((line) => /\d\s*[x×*]\s*\d/i.test(line.slice(0, MAX_LINE))))
     return { readings: [first] };
@@ -116,5 +115,43 @@ export function readTyped(lines: string[], setting: PasteSetting): Readings {
         ? [{ ...larger, choice: 'The larger one, on each line' }]
         : []),
     ],
+  };
+}
+
+const INCH_MARK = /["”″]$/;
+
+/** The lines such as `3"` that may be headings: the list starts with one, and it is very short or the only kind with a mark. */
+function loneSizes(lines: string[]) {
+  const numbered = lines.map(tidy).filter((line) => /^[\d¼-¾(]/.test(line));
+  const isSize = (line: string) => INCH_MARK.test(line) && readSize(line) !== undefined;
+  const isShort = (line: string) => /^(?:[1-6¼-¾](?!\d))/.test(line);
+  const [first = '', second = ''] = numbered;
+  if (!isSize(first) || !second) return new Set<string>();
+  const othersAreBare = numbered.every((line) => isSize(line) || !/["”″]/.test(line));
+  const sizes = new Set(
+    numbered.filter((line) => isSize(line) && (othersAreBare || isShort(line))),
+  );
+  return sizes.has(first) && !sizes.has(second) ? sizes : new Set<string>();
+}
+
+/** A list as people type one: a piece to a line, with its quantity and name in any usual place. */
+export function readTyped(lines: string[], setting: PasteSetting): Readings {
+  const asLengths = readInEachOrder(lines, setting);
+  const sizes = loneSizes(lines);
+  if (sizes.size === 0) return asLengths;
+  const asSizes = readInEachOrder(
+    lines.map((raw) => (sizes.has(tidy(raw)) ? `${tidy(raw)}:` : raw)),
+    setting,
+  );
+  const answers = (answer: string, { readings }: Readings) =>
+    readings.map((reading) => ({
+      ...reading,
+      choice: [answer, reading.choice].filter(Boolean).join('. '),
+    }));
+  return {
+    question: [`Is ${[...sizes][0]} a size of pipe, or a length to cut?`, asLengths.question]
+      .filter(Boolean)
+      .join(' '),
+    readings: [...answers('A size of pipe', asSizes), ...answers('A length', asLengths)],
   };
 }

@@ -12,9 +12,9 @@ import {
   TAPE,
   type OffsetCalculator,
 } from '../calculators';
-import { fitUpName, partsName, pipeName, sizeName } from '../catalog';
+import { fitUpName, gapInWords, partsName, pipeName, sizeName } from '../catalog';
 import { NO_PIPE, type Calculation, type CalculatorName } from '../records';
-import { formatCutAngle, OFFSET_TITLE, SIDES } from '../solvers';
+import { branchLength, formatCutAngle, OFFSET_TITLE, rootGapOf, SIDES } from '../solvers';
 import { calculatorOf, pipeOf, type AppState, type Field } from '../store';
 
 /** A calculator's answer, and what it was worked from. */
@@ -26,6 +26,9 @@ interface Account {
   /** A number is a length. */
   answer: [label: string, value: number | string | undefined | null];
 }
+
+const cutOf = (name: string, inches: number | null | undefined, { settings }: AppState) =>
+  inches ? `${name} ${formatLength(inches, settings)}` : null;
 
 const offsetAccount =
   ({ tab, worked, fields, run }: OffsetCalculator) =>
@@ -66,11 +69,16 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     };
   },
   jump(state) {
-    const { job } = JUMP.worked(state);
+    const { job, slant, top } = JUMP.worked(state);
     return {
       title: 'Jump-over',
       lengths: JUMP.fields,
-      choices: [job && formatAngle(job.angleDeg), job?.round ? 'round' : null],
+      choices: [
+        job && formatAngle(job.angleDeg),
+        job?.round ? 'round' : null,
+        cutOf('slants', answerOf(slant.cut)?.length, state),
+        cutOf('top', answerOf(top.cut)?.length, state),
+      ],
       answer: ['Start', job?.start],
     };
   },
@@ -129,7 +137,7 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     return {
       title: 'Branch',
       lengths: BRANCH.round(state),
-      choices: [wrap?.title],
+      choices: [wrap?.title, cutOf('cut', job && branchLength(job), state)],
       answer: ['Takeout', job?.takeout],
     };
   },
@@ -187,7 +195,8 @@ export function describeCalculation(state: AppState, calculation: Calculation) {
     const measure = read(stage);
     return measure && `${label.replace(/ [/(].*/, '')} ${scale(stage).show(measure)[0]}`;
   });
-  const { gave } = calculation;
+  const { gave, record } = calculation;
+  const isTube = 'tube' in record && record.tube;
   const was =
     gave !== null &&
     !(Math.abs(Number(value) - gave) < HAIR) &&
@@ -195,7 +204,9 @@ export function describeCalculation(state: AppState, calculation: Calculation) {
   return {
     title,
     inputs: [...typed, ...choices, was].filter(Boolean).join(' · '),
-    pipe: pipeInWords(stage),
+    pipe: isTube
+      ? `Tube · ${gapInWords(rootGapOf(stage.pipe), state.settings)}`
+      : pipeInWords(stage),
     answerLabel,
     answer: typeof value === 'number' ? formatLength(value, state.settings) : (value ?? '—'),
   };

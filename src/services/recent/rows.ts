@@ -7,7 +7,7 @@ import { typedLengths } from './describe';
 /** How many rows stay. As many again can be pinned. */
 export const MAX_RECENT = 200;
 
-const IGNORED = ['updatedAt', 'cutMode', 'simpleMode'];
+const IGNORED = ['updatedAt', 'cutMode', 'simpleMode', 'angleFrom'];
 
 const contentOf = ({ record, pipe }: Calculation) =>
   JSON.stringify([record, pipe], (key, value: unknown) =>

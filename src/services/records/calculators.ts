@@ -109,7 +109,20 @@ export const CALCULATORS = {
     },
     toStackedEnds,
   ),
-  elbow: calculator('elbow', {}, {}),
+  elbow: calculator(
+    'elbow',
+    {},
+    {
+      /** The offset that its angle was carried over from. */
+      angleFrom: blank(
+        v.object({
+          tab: v.picklist(['rolling', 'simple', 'rack', 'jump']),
+          backToBack: v.boolean(),
+        }),
+      ),
+    },
+    gainedDefaults,
+  ),
   miter: calculator(
     'miter',
     { radius: length, length, od: length },

@@ -1,9 +1,19 @@
 import { answerOf, formatLength, roundAsShown, type Display } from '../calc';
 import { MAX_NAME } from '../catalog';
-import { deletePieces, isSameSteel, revisePieces, type CutList, type NewPiece } from '../cutlist';
+import {
+  deletePieces,
+  isSameSteel,
+  revisePieces,
+  type CutList,
+  type NewPiece,
+  type Piece,
+} from '../cutlist';
 import { pieceFrom } from '../solvers';
 import type { Spool } from './types';
 import type { WorkedLeg } from './work';
+
+/** How a piece's name ends, until the user gives it another. */
+const LEG = /, (?:leg \d+|deleted leg)$/;
 
 type SpoolPiece = NewPiece & { exact: number };
 
@@ -47,12 +57,14 @@ export const piecesOf = (
     };
   });
 
-const isFrom = ({ stamp }: Spool, { source }: NewPiece) => source?.startsWith(`${stamp}/`);
+export const stampOf = ({ source }: NewPiece) => source?.split('/')[0];
 
-/** Whether any of these pieces is still to cut, at a length that its leg of this spool no longer has. */
-export function anyStale(pieces: NewPiece[], spool: Spool, legs: WorkedLeg[]) {
+const isFrom = ({ stamp }: Spool, piece: NewPiece) => stampOf(piece) === stamp;
+
+/** Those of these pieces that are still to cut, at a length that their leg of this spool no longer has. */
+export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[]) {
   const latest = new Map(cutsOf(spool, legs).map((cut) => [cut.source, cut]));
-  return pieces.some(
+  return pieces.filter(
     (piece) =>
       isFrom(spool, piece) &&
       piece.cut < piece.quantity &&
@@ -70,7 +82,12 @@ export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], disp
     deletePieces(list, new Set(gone.map(({ number }) => number))),
     (listed) => {
       const piece = listed.source === undefined ? undefined : latest.get(listed.source);
-      if (!piece) return undefined;
+      // Another leg has a deleted one's number.
+      const isDeleted = !spool.legs.some(({ id }) => listed.source === `${spool.stamp}/${id}`);
+      if (!piece)
+        return isFrom(spool, listed) && isDeleted
+          ? { ...listed, name: listed.name.replace(LEG, ', deleted leg') }
+          : undefined;
       const { exact, ...facts } = piece;
       return {
         ...facts,
@@ -78,7 +95,7 @@ export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], disp
         length: (holds(listed.length, piece) ? listed : piece).length,
         // What the user added in the list stays.
         pipe: (isSameSteel(piece.pipe, listed.pipe) ? listed : piece).pipe,
-        name: (/, leg \d+$/.test(listed.name) ? piece : listed).name,
+        name: (LEG.test(listed.name) ? piece : listed).name,
       };
     },
   );

@@ -13,6 +13,8 @@ import {
   ok,
   withHint,
   type Cut,
+  ORIGIN,
+  reversed,
   type Result,
 } from '../calc';
 import {
@@ -26,9 +28,10 @@ import {
   type PipeSetup,
 } from '../catalog';
 import { leastInWords } from '../solvers';
+import { stepOf } from './edits';
 import { SLACK } from './joints';
 import { doublesBack, portsTaken, routeLeg, type Routed, type Shop } from './route';
-import { LEG_ENDS, type Spool, type TeePlace } from './types';
+import { WAY, WAYS, LEG_ENDS, type Spool, type TeePlace } from './types';
 
 export { isSideways } from './route';
 
@@ -154,3 +157,18 @@ export const freeTees = (all: WorkedLeg[], { route, ends }: WorkedLeg): TeePlace
       return [0, 1].every((port) => taken.includes(port)) ? [] : place;
     }),
   );
+
+/** A way that a new branch can leave one of a leg's tees by, away from the leg that goes on from it. */
+export function wayOffTee(spool: Spool, shop: Shop, legs: WorkedLeg[], branchOf: TeePlace) {
+  const { route, next } = legs.find((each) => each.route.leg.id === branchOf.leg) ?? {};
+  const onward =
+    (branchOf.end === 'end' ? next?.axis : route?.parent && reversed(route.parent.axis)) ?? ORIGIN;
+  const routes = legs.map((each) => each.route);
+  return [...WAYS]
+    .sort((a, b) => dot(WAY[a], onward) - dot(WAY[b], onward))
+    .find(
+      (way) =>
+        routeLeg({ id: 0, steps: [stepOf(way)], branchOf }, routes, spool, shop).joint.status ===
+        'ok',
+    );
+}

@@ -32,8 +32,8 @@ export const listTitle = (state: AppState, name = openListName(state)) =>
   listOf(state, name).name || (listNames(state).length > 1 ? `List ${numberOf(name)}` : '');
 
 /** ` to Roof`, for saying where pieces went. */
-export const toList = (state: AppState, name = openListName(state)) =>
-  listTitle(state, name) && ` to ${isolated(listTitle(state, name))}`;
+export const toList = (state: AppState, name = openListName(state), word = 'to') =>
+  listTitle(state, name) && ` ${word} ${isolated(listTitle(state, name))}`;
 
 const grouped = remembered((list: CutList) =>
   remembered((settings: AppState['settings']) => groupByPipe(list, firstStock(settings))),

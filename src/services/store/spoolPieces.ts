@@ -1,48 +1,105 @@
 import { andThen, countOf, ok } from '../calc';
-import { checkPiece, savePieces } from '../cutlist';
-import { anyStale, piecesOf, relisted } from '../spool';
+import { checkPiece, countUncut, savePieces, type CutList } from '../cutlist';
+import type { SpoolName } from '../records';
+import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, checkRoom, listNames, listOf, openListName, toList } from './lists';
-import { legsOf, spoolOf, spoolTitle } from './spools';
+import { documentsOf, remembered } from './select';
+import { legsOf, openSpoolName, spoolOf, spoolTitle } from './spools';
 import type { AppState } from './state';
 
 const allPieces = (state: AppState) =>
   listNames(state).flatMap((name) => listOf(state, name).pieces);
 
+const piecesFrom = (state: AppState, name?: SpoolName) =>
+  piecesOf(spoolTitle(state, name), spoolOf(state, name), legsOf(state, name), state.settings);
+
 export const isListedStale = (state: AppState) =>
-  anyStale(allPieces(state), spoolOf(state), legsOf(state));
+  staleAmong(allPieces(state), spoolOf(state), legsOf(state)).length > 0;
+
+const stampsToCut = remembered(
+  ({ pieces }: CutList) =>
+    new Set(pieces.flatMap((piece) => (countUncut([piece]) > 0 && stampOf(piece)) || [])),
+);
+
+/** The spools that have been read, and that the open list has pieces to cut from. */
+const listedSpools = (state: AppState) =>
+  (stampsToCut(listOf(state)).size > 0 ? documentsOf(state, 'spool') : []).filter((name) =>
+    stampsToCut(listOf(state)).has(spoolOf(state, name).stamp),
+  );
+
+/** A spool to read next, while the open list has pieces whose own is not in. The open one is the likeliest. */
+export function spoolToCheck(state: AppState) {
+  if (listedSpools(state).length === stampsToCut(listOf(state)).size) return undefined;
+  return [openSpoolName(state), ...documentsOf(state, 'spool').reverse()].find(
+    (name) => state.trouble[name] === 'unread',
+  );
+}
+
+/** The numbers of the open list's pieces that their spools have changed since. */
+export const outdatedPieces = remembered(
+  (state: AppState) =>
+    new Set(
+      listedSpools(state)
+        .flatMap((name) =>
+          staleAmong(listOf(state).pieces, spoolOf(state, name), legsOf(state, name)),
+        )
+        .map(({ number }) => number),
+    ),
+);
+
+/** The open list, brought up to date with all of its spools. */
+export const updatedList = (state: AppState) =>
+  listedSpools(state).reduce(
+    (before, name) => {
+      const { list, spoiled } = relisted(
+        before.list,
+        spoolOf(state, name),
+        piecesFrom(state, name),
+        state.settings,
+      );
+      return { list, spoiled: [...before.spoiled, ...spoiled] };
+    },
+    { list: listOf(state), spoiled: [] as string[] },
+  );
 
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
 export function listSpool(store: AppStore) {
   const state = store.shown();
-  const [spool, legs] = [spoolOf(state), legsOf(state)];
-  const pieces = piecesOf(spoolTitle(state), spool, legs, state.settings);
-  const listed = new Set(allPieces(state).map(({ source }) => source));
+  const pieces = piecesFrom(state);
+  const listed = new Map(allPieces(state).map(({ source, length }) => [source, length]));
   const added = pieces.filter(({ source }) => !listed.has(source));
-  const uncut = legs.filter(({ cut }) => cut.status !== 'ok').length;
+  const uncut = legsOf(state).filter(({ cut }) => cut.status !== 'ok').length;
 
   const refusal = pieces.map(checkPiece).find((checked) => checked.status === 'invalid');
   return andThen(refusal ?? checkRoom(state, added.length), () => {
     const spoiled = listNames(state).flatMap((name) => {
-      const update = relisted(listOf(state, name), spool, pieces, state.settings);
+      const update = relisted(listOf(state, name), spoolOf(state), pieces, state.settings);
       changeList(store, name, () => ok(update.list));
       return update.spoiled;
+    });
+    const updates = listNames(state).map((name) => {
+      const { length } = listOf(store.shown(), name).pieces.filter(
+        (piece) =>
+          pieces.some(({ source }) => source === piece.source) &&
+          piece.length !== listed.get(piece.source),
+      );
+      return length > 0 && `Updated ${countOf(length, 'piece')}${toList(state, name, 'on')}`;
     });
     const removed = allPieces(state).length - allPieces(store.shown()).length;
     const said = [
       added.length > 0 && `Added ${countOf(added.length, 'piece')}${toList(state)}`,
-      pieces.length > added.length && `Updated ${countOf(pieces.length - added.length, 'piece')}`,
+      ...updates,
       removed > 0 && `Removed ${removed}`,
       uncut > 0 && `No cut for ${countOf(uncut, 'leg')}`,
     ];
+    const text =
+      said.filter(Boolean).join('. ') ||
+      (pieces.length > 0 ? 'Its pieces are up to date' : 'No pipe to cut');
+    const fresh = added.map(({ exact, ...piece }) => piece);
     return andThen(
-      changeList(store, openListName(state), (list) =>
-        savePieces(
-          list,
-          added.map(({ exact, ...piece }) => piece),
-        ),
-      ),
-      () => ok({ spoiled, text: said.filter(Boolean).join('. ') || 'No pipe to cut' }),
+      changeList(store, openListName(state), (list) => savePieces(list, fresh)),
+      () => ok({ spoiled, text }),
     );
   });
 }

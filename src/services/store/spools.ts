@@ -29,6 +29,11 @@ export const spoolOf = (state: AppState, name = openSpoolName(state)) =>
 export const spoolTitle = (state: AppState, name = openSpoolName(state)) =>
   spoolOf(state, name).name || `Spool ${numberOf(name)}`;
 
+export const shopOf = ({ fittings, settings }: AppState) => ({
+  saved: fittings.items,
+  display: settings,
+});
+
 const lastWorked = remembered((_pipe: Spool['pipe']) => ({
   fittings: {},
   lengths: '',
@@ -36,17 +41,13 @@ const lastWorked = remembered((_pipe: Spool['pipe']) => ({
   legs: [] as WorkedLeg[],
 }));
 
-/** The open spool's legs. A key works only those that it changes. */
-export function legsOf(state: AppState) {
-  const [spool, { fittings, settings }] = [spoolOf(state), state];
+/** A spool's legs. A key works only those that it changes. */
+export function legsOf(state: AppState, name?: SpoolName) {
+  const [spool, { fittings, settings }] = [spoolOf(state, name), state];
   const last = lastWorked(spool.pipe);
   const sameShop = last.fittings === fittings && last.lengths === settings.lengths;
   if (sameShop && last.spool === spool) return last.legs;
-  const legs = workSpool(
-    spool,
-    { saved: fittings.items, display: settings },
-    sameShop ? last.legs : [],
-  );
+  const legs = workSpool(spool, shopOf(state), sameShop ? last.legs : []);
   return Object.assign(last, { fittings, lengths: settings.lengths, spool, legs }).legs;
 }
 

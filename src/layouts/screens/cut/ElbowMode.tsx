@@ -1,5 +1,6 @@
 import { Message } from '../../../components/content/Message';
 import { Row } from '../../../components/controls/Row';
+import { AngleLink } from '../../../components/offsets/AngleLink';
 import { NinetyChoices } from '../../../components/pipe/NinetyChoices';
 import { PipeButton } from '../../../components/pipe/PipeButton';
 import { LengthCard } from '../../../components/results/LengthCard';
@@ -28,7 +29,7 @@ export function ElbowMode() {
 
   const pipeRow = (
     <>
-      {wrongPipe ? <Message reason={wrongPipe} /> : null}
+      {wrongPipe ? <Message reason={wrongPipe} /> : <AngleLink />}
       <Row wrap>
         <PipeButton detail={pipe ? undefined : 'to mark its elbow'} />
         {pipe && !wrongPipe && <NinetyChoices pipe={pipe} onChange={store.choosePipe} />}
@@ -66,7 +67,11 @@ export function ElbowMode() {
       draw={(state) => faintUnless(elbowOf(state), drawElbow(elbowOf(state), state.settings))}
       rows={[
         { key: 'pipe', node: pipeRow },
-        angleRow({ label: 'Angle', choice: choices, onChange: edit }),
+        angleRow({
+          label: 'Angle',
+          choice: choices,
+          onChange: (angle) => edit({ ...angle, angleFrom: null }),
+        }),
       ]}
       modes={<ModeSwitch tab="cut" />}
     />

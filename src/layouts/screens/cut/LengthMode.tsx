@@ -85,7 +85,7 @@ export function LengthMode() {
     <>
       <CalculatorLayout
         tab="cut"
-        title="Cut"
+        title="Cut length"
         cardCount={1}
         cards={
           <CutCard

@@ -2,6 +2,7 @@ import { Message } from '../../../components/content/Message';
 import { Button } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { FieldRow } from '../../../components/fields/FieldRow';
+import { GapButton } from '../../../components/pipe/GapButton';
 import { PipeButton } from '../../../components/pipe/PipeButton';
 import { useAppState } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
@@ -9,6 +10,7 @@ import { useDisplay } from '../../../hooks/useDisplay';
 import { usePipe } from '../../../hooks/usePipe';
 import { formatFine } from '../../../services/calc';
 import { BRANCH, MITER } from '../../../services/calculators';
+import { fitUpName } from '../../../services/catalog';
 import { outsideDiameter } from '../../../services/solvers';
 import type { ControlRow } from '../../calculator/Budgeted';
 import { useOpenPage } from '../../navigation/routes';
@@ -21,7 +23,8 @@ function MarksRow({ tab }: { tab: keyof typeof SHAPED }) {
   const ready = useAppState((state) => SHAPED[tab].worked(state).wrap !== null);
   const display = useDisplay();
   const openPage = useOpenPage();
-  const od = outsideDiameter(usePipe());
+  const pipe = usePipe();
+  const od = outsideDiameter(pipe);
   const tube = (
     <Button
       testID="tube"
@@ -45,7 +48,8 @@ function MarksRow({ tab }: { tab: keyof typeof SHAPED }) {
   );
   if (choices.tube) {
     return (
-      <FieldRow fields={[SHAPED[tab].od]}>
+      <FieldRow fields={[SHAPED[tab].od]} beside={214}>
+        <GapButton />
         {tube}
         {marks}
       </FieldRow>
@@ -59,6 +63,7 @@ function MarksRow({ tab }: { tab: keyof typeof SHAPED }) {
           detail={[
             tab === 'branch' && 'Header',
             od.status === 'ok' && `OD ${formatFine(od.value, display)}`,
+            tab === 'miter' && pipe && fitUpName(pipe, null, display),
           ]
             .filter(Boolean)
             .join(' · ')}

@@ -18,7 +18,7 @@ const JOBS: Record<JobIcon, string> = {
   rack: 'Rack of lines',
   jump: 'Jump-over',
   grade: 'Grade and hangers',
-  length: 'Cut between fittings',
+  length: 'Cut length',
   spool: 'Spool and iso',
   elbow: 'Cut-down elbow',
   miter: 'Miter',

@@ -35,7 +35,7 @@ function topCut(state: AppState) {
 
 export function JumpMode() {
   const { choices, edit } = useCalculator('jump');
-  const openElbow = useOpenElbow();
+  const openElbow = useOpenElbow('jump');
   const { pipe, unlisted } = useAppStates((state) => {
     const { ends, angleDeg, ...rest } = JUMP.worked(state);
     return { pipe: rest.pipe, unlisted: ends.includes(null) && angleDeg };

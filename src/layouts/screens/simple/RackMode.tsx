@@ -38,14 +38,9 @@ function triangle(state: AppState) {
     : '';
 }
 
-function firstLine(state: AppState) {
-  const { angleDeg, lines } = RACK.worked(state);
-  return { angleDeg, ends: lines[0]?.ends ?? [] };
-}
-
 export function RackMode() {
   const { choices, edit } = useCalculator('rack');
-  const openElbow = useOpenElbow();
+  const openElbow = useOpenElbow('rack');
   const [editing, setEditing] = useState<number | null>(null);
   const lines = Array.from({ length: choices.count });
   return (
@@ -70,7 +65,7 @@ export function RackMode() {
           {
             key: 'pipe',
             node: (
-              <PipeRow worked={firstLine} onMarkElbow={openElbow}>
+              <PipeRow worked={RACK.worked} onMarkElbow={openElbow}>
                 <Button
                   testID="open-lines"
                   variant="tag"
