@@ -88,10 +88,16 @@ export function useCutList() {
 
     /** Gives the lengths of its spools to the list, and says which pieces already cut that spoils. */
     followSpools() {
-      const { list, spoiled } = updatedList(store.shown());
+      const { list, spoiled, unlisted } = updatedList(store.shown());
       const removed = listOf(store.shown()).pieces.length - list.pieces.length;
       showToast({
-        text: `Updated${removed > 0 ? `, and removed ${removed} with no cut now` : ''}`,
+        text: [
+          'Updated',
+          removed > 0 && `Removed ${removed}`,
+          unlisted > 0 && `Not listed: ${countOf(unlisted, 'leg')}. Tap + List on the spool`,
+        ]
+          .filter(Boolean)
+          .join('. '),
         undo: reversibly(() => list),
       });
       return spoiled;

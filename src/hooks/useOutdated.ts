@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useAppState, useAppStore } from '../contexts/StoreContext';
-import { outdatedPieces, spoolToCheck } from '../services/store';
+import { OUTDATED, outdatedPieces, spoolToCheck } from '../services/store';
 
-/** How many of the open list's pieces their spools have changed. It has those spools read. */
+/** How many of the open list's pieces differ from their spools. It has those spools read. */
 export function useOutdatedCount() {
   const store = useAppStore();
   const unread = useAppState(spoolToCheck);
@@ -15,4 +15,4 @@ export function useOutdatedCount() {
 
 /** The warning for a piece that is one of them. */
 export const useOutdated = (number: number) =>
-  useAppState((state) => outdatedPieces(state).has(number)) ? 'Its spool has changed' : undefined;
+  useAppState((state) => outdatedPieces(state).has(number)) ? OUTDATED : undefined;

@@ -23,7 +23,7 @@ export function Screen({ inTabs, children }: PropsWithChildren<{ inTabs?: boolea
 function Foot({ inTabs }: { inTabs?: boolean }) {
   const { insets, keypadHeight, gap } = useMetrics();
   const height = useTyping() ? keypadHeight + 2 : gap + (inTabs ? 0 : insets.bottom);
-  return <View style={{ height }} />;
+  return <View style={{ height, pointerEvents: 'none' }} />;
 }
 
 const useStyles = themed((colors) =>

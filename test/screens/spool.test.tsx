@@ -110,11 +110,13 @@ test('the list marks a piece that its spool has changed, after a restart too, an
   await screen.unmount();
   await launch({}, device);
   await go('open-list');
-  expect(get('piece-1')).not.toHaveTextContent(/changed/);
-  expect(get('piece-2')).toHaveTextContent(/20-7\/8″Its spool has changed/);
+  expect(get('piece-1')).not.toHaveTextContent(/another length/);
+  expect(get('piece-2')).toHaveTextContent(/20-7\/8″Its spool gives another length/);
+  await go('copy-list');
+  expect(device.copied).toMatch(/20-7\/8″ \(CHECK/);
   await go('update-pieces');
   expect(get('piece-2')).toHaveTextContent(/22-7\/8″/);
-  expect(screen.queryByText(/changed/)).toBeNull();
+  expect(screen.queryByText(/another length|differ/)).toBeNull();
 });
 
 test('+ List counts only what changed, and a cut piece of a deleted leg gives up its number', async () => {
@@ -138,4 +140,16 @@ test.each([
   await go(`leg-down [24] leg-end group-tee ${port} sheet-done leg-north [40] key-done`);
   await go('spool-leg-1 leg-more branch-1 [20] key-done');
   expect(get('spool-leg-3')).toHaveTextContent(new RegExp(`20″ ${way}.*17-3/8″`));
+});
+
+test('a cut piece is marked too, Update names a leg that is not listed, and a deleted spool leaves its last lengths', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go(
+    'leg-north [36] key-done add-to-list open-list piece-1 back leg-up [24] key-done open-list',
+  );
+  expect(get('piece-1')).toHaveTextContent(/another length/);
+  await go('update-pieces');
+  expect(get('toast')).toHaveTextContent(/Not listed: 1 leg/);
+  await go('sheet-done back spool-leg-1 [40] key-done open-spools edit-spool-1 delete');
+  expect(storage.json('cutlist').pieces).toMatchObject([{ length: 36.875, cut: 0 }]);
 });

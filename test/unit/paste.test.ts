@@ -59,6 +59,7 @@ test.each([
   ],
   ['3"\n48 1/2\n4"\n60', /Is 3" a size of pipe/, ['1@48.5; 1@60', '1@3; 1@48.5; 1@4; 1@60']],
   ['2"\n30"\n12"', /a size of pipe/, ['1@30; 1@12', '1@2; 1@30; 1@12']],
+  ['2" pipe\n30\n3"\n40', /a size of pipe/, ['1@30; 1@40', '1@30; 1@3; 1@40']],
   ['4 x 6', /which number is the length/, ['6@4', '4@6']],
   ['2 x 36\n30 x 3', /which number/, ['36@2; 3@30', '2@36; 30@3', '2@36; 3@30']],
 ])('%j is asked about', (text, question, answers) => {
@@ -73,7 +74,7 @@ test.each([
   ['DN80', { family: 'copper', size: '3' }],
   ['2":', { family: 'copper', size: '2' }],
 ])('the heading %s starts a pipe', (heading, pipe) => {
-  expect(read(`${heading}\n30`).value.readings[0].pieces.map((piece) => piece.pipe)).toEqual([
+  expect(read(`${heading}\n30"`).value.readings[0].pieces.map((piece) => piece.pipe)).toEqual([
     pipe,
   ]);
 });
@@ -84,6 +85,11 @@ test.each(['two at 30"', '12" pipe', '2" x 48"', '24, 36, 48'])(
     expect(read(`30\n42\n${line}`).value.readings[0].unread).toMatchObject([{ line: 3 }]);
   },
 );
+
+test('a bare number under a DN size is not taken for inches', () => {
+  expect(read('DN80\n1200').value.readings[0].unread[0].reason).toMatch(/may be millimeters/);
+  expect(brief(read('DN80\n508', 'mm').value.readings[0])).toBe('1@20');
+});
 
 test('what is left of a started stick arrives as a drop', () => {
   const text = listAsText(

@@ -5,7 +5,7 @@ import { useOpen } from '../../hooks/useOpen';
 import { useStickPlans } from '../../hooks/useStickPlans';
 import { listAsText, needsPlanning } from '../../services/cutlist';
 import { cutListDocument } from '../../services/print';
-import { groupsOf, listOf } from '../../services/store';
+import { groupsOf, groupsToHandOn, listOf } from '../../services/store';
 import { Button } from '../controls/Button';
 import { PrintSheet } from '../sheets/PrintSheet';
 
@@ -18,7 +18,7 @@ export function HandOnButtons({ withPlan }: { withPlan: boolean }) {
   const copyList = () => {
     const state = store.shown();
     void copy(
-      listAsText(listOf(state).name, groupsOf(state), state.settings, withPlan),
+      listAsText(listOf(state).name, groupsToHandOn(state), state.settings, withPlan),
       withPlan ? 'the stick plan' : 'the cut list',
     );
   };
@@ -32,6 +32,7 @@ export function HandOnButtons({ withPlan }: { withPlan: boolean }) {
 }
 
 function PrintListSheet({ onClose }: { onClose(): void }) {
+  const store = useAppStore();
   const display = useDisplay();
   const name = useAppState((state) => listOf(state).name);
   const groups = useStickPlans();
@@ -41,7 +42,9 @@ function PrintListSheet({ onClose }: { onClose(): void }) {
       describe={() =>
         groups ? 'Each pipe’s pieces, followed by its stick plan.' : 'Planning the sticks…'
       }
-      build={groups && ((paper) => cutListDocument(name, groups, paper, display))}
+      build={
+        groups && ((paper) => cutListDocument(name, groupsToHandOn(store.shown()), paper, display))
+      }
       onClose={onClose}
     />
   );

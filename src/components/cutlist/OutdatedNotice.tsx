@@ -16,7 +16,7 @@ export function OutdatedNotice() {
       {count > 0 && (
         <Remedy
           testID="update-pieces"
-          reason={`A spool has changed ${countOf(count, 'piece')}`}
+          reason={`The spool and the list differ on ${countOf(count, 'piece')}`}
           action="Update"
           onPress={() => setSpoiled(followSpools())}
         />

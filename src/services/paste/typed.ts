@@ -70,6 +70,7 @@ const tidy = (raw: string) =>
 
 function readLines(lines: string[], order: Order, setting: PasteSetting): Reading {
   let { pipe } = setting;
+  let underDn = false;
   const headingIn = (raw: string) =>
     readPipe(tidy(raw).replace(/:$/, '')) ?? readHeading(tidy(raw), setting.pipe);
   return gather(lines, String, (raw, i) => {
@@ -78,6 +79,7 @@ function readLines(lines: string[], order: Order, setting: PasteSetting): Readin
     const named = headingIn(raw);
     pipe = named ?? pipe;
     if (named) {
+      underDn = /^dn/i.test(line);
       const next = lines.slice(i + 1, i + 5).find(visible);
       return next && !headingIn(next)
         ? incomplete
@@ -88,6 +90,8 @@ function readLines(lines: string[], order: Order, setting: PasteSetting): Readin
     if (/\d, \d+,/.test(line)) return invalid('Put each length on a line of its own');
     if (isTotal(line)) return invalid('It is a total, and not a piece');
     if (!/[\d¼-¾⅛-⅞]/.test(line)) return invalid('It has no number');
+    if (underDn && setting.bareUnit !== 'mm' && /^[\d.x×*@ ]+$/.test(line))
+      return invalid('Under a DN size it may be millimeters. Add mm or ″, or show millimeters');
     const tries = splits(line).map(([amount, name]) =>
       readAmount(amount, name, order, { ...setting, pipe }),
     );
@@ -120,24 +124,28 @@ function readInEachOrder(lines: string[], setting: PasteSetting): Readings {
 
 const INCH_MARK = /["”″]$/;
 
-/** The lines such as `3"` that may be headings: the list starts with one, and it is very short or the only kind with a mark. */
+/**
+ * The lines such as `3"` that may be headings. The list starts with a heading, and each is very
+ * short or the only kind of line with a mark.
+ */
 function loneSizes(lines: string[]) {
-  const numbered = lines.map(tidy).filter((line) => /^[\d¼-¾(]/.test(line));
+  const numbered = lines.map(tidy).filter((line) => /^(?:[\d¼-¾(]|dn ?\d)/i.test(line));
   const isSize = (line: string) => INCH_MARK.test(line) && readSize(line) !== undefined;
-  const isShort = (line: string) => /^(?:[1-6¼-¾](?!\d))/.test(line);
+  const isShort = (line: string) => /^[1-6¼-¾](?!\d)/.test(line);
   const [first = '', second = ''] = numbered;
-  if (!isSize(first) || !second) return new Set<string>();
+  const isHeaded = readHeading(first, null) !== undefined;
+  if (!second || !(isHeaded || isSize(first))) return [];
   const othersAreBare = numbered.every((line) => isSize(line) || !/["”″]/.test(line));
-  const sizes = new Set(
-    numbered.filter((line) => isSize(line) && (othersAreBare || isShort(line))),
+  const sizes = numbered.filter(
+    (line) => isSize(line) && (isShort(line) || (othersAreBare && !isHeaded)),
   );
-  return sizes.has(first) && !sizes.has(second) ? sizes : new Set<string>();
+  return (isHeaded || sizes.includes(first)) && !sizes.includes(second) ? sizes : [];
 }
 
 /** A list as people type one: a piece to a line, with its quantity and name in any usual place. */
 export function readTyped(lines: string[], setting: PasteSetting): Readings {
   const asLengths = readInEachOrder(lines, setting);
-  const sizes = loneSizes(lines);
+  const sizes = new Set(loneSizes(lines));
   if (sizes.size === 0) return asLengths;
   const asSizes = readInEachOrder(
     lines.map((raw) => (sizes.has(tidy(raw)) ? `${tidy(raw)}:` : raw)),

@@ -51,7 +51,11 @@ function outletFor(part: Placed, { turn, taken = [] }: Corner) {
     turns
       ? `The legs turn ${formatAngle(turn)}, and their fitting ${turns}`
       : 'Its tee has no outlet left',
-    part.shape === 'tee' ? 'Pick the port that the pipe goes into' : undefined,
+    part.shape !== 'tee'
+      ? undefined
+      : free.length === 1
+        ? 'Turn this leg to the tee’s free outlet'
+        : 'Pick the port that the pipe goes into',
   );
 }
 

@@ -18,8 +18,7 @@ const LEG = /, (?:leg \d+|deleted leg)$/;
 type SpoolPiece = NewPiece & { exact: number };
 
 /** Whether a listed length is still a leg's, whichever units it was rounded in. */
-const holds = (length: number, now?: { exact: number }) =>
-  now !== undefined &&
+const holds = (length: number, now: { exact: number }) =>
   (['inches', 'mm'] as const).some((lengths) => roundAsShown(now.exact, { lengths }) === length);
 
 /** Each leg that has a cut, and its `exact` length with any field-fit allowance left on. */
@@ -61,16 +60,20 @@ export const stampOf = ({ source }: NewPiece) => source?.split('/')[0];
 
 const isFrom = ({ stamp }: Spool, piece: NewPiece) => stampOf(piece) === stamp;
 
-/** Those of these pieces that are still to cut, at a length that their leg of this spool no longer has. */
+/** Those of these pieces whose leg of this spool has another length, or if they are still to cut, none. */
 export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[]) {
   const latest = new Map(cutsOf(spool, legs).map((cut) => [cut.source, cut]));
-  return pieces.filter(
-    (piece) =>
-      isFrom(spool, piece) &&
-      piece.cut < piece.quantity &&
-      !holds(piece.length, latest.get(piece.source ?? '')),
-  );
+  return pieces.filter((piece) => {
+    const now = latest.get(piece.source ?? '');
+    return now ? !holds(piece.length, now) : isFrom(spool, piece) && piece.cut === 0;
+  });
 }
+
+/** Another leg has a deleted one's number. */
+const renamedIfDeleted = (piece: Piece, { stamp, legs }: Spool) =>
+  legs.some(({ id }) => piece.source === `${stamp}/${id}`)
+    ? piece
+    : { ...piece, name: piece.name.replace(LEG, ', deleted leg').slice(-MAX_NAME) };
 
 /** Brings a list's pieces of one spool up to date. `spoiled` are those already cut that will no longer do. */
 export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], display: Display) {
@@ -82,12 +85,7 @@ export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], disp
     deletePieces(list, new Set(gone.map(({ number }) => number))),
     (listed) => {
       const piece = listed.source === undefined ? undefined : latest.get(listed.source);
-      // Another leg has a deleted one's number.
-      const isDeleted = !spool.legs.some(({ id }) => listed.source === `${spool.stamp}/${id}`);
-      if (!piece)
-        return isFrom(spool, listed) && isDeleted
-          ? { ...listed, name: listed.name.replace(LEG, ', deleted leg') }
-          : undefined;
+      if (!piece) return isFrom(spool, listed) ? renamedIfDeleted(listed, spool) : undefined;
       const { exact, ...facts } = piece;
       return {
         ...facts,

@@ -1,9 +1,9 @@
 import { andThen, countOf, ok } from '../calc';
-import { checkPiece, countUncut, savePieces, type CutList } from '../cutlist';
+import { checkPiece, savePieces, type CutList } from '../cutlist';
 import type { SpoolName } from '../records';
 import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
-import { changeList, checkRoom, listNames, listOf, openListName, toList } from './lists';
+import { changeList, checkRoom, groupsOf, listNames, listOf, openListName, toList } from './lists';
 import { documentsOf, remembered } from './select';
 import { legsOf, openSpoolName, spoolOf, spoolTitle } from './spools';
 import type { AppState } from './state';
@@ -14,29 +14,28 @@ const allPieces = (state: AppState) =>
 const piecesFrom = (state: AppState, name?: SpoolName) =>
   piecesOf(spoolTitle(state, name), spoolOf(state, name), legsOf(state, name), state.settings);
 
-export const isListedStale = (state: AppState) =>
-  staleAmong(allPieces(state), spoolOf(state), legsOf(state)).length > 0;
+export const isListedStale = (state: AppState, name?: SpoolName) =>
+  staleAmong(allPieces(state), spoolOf(state, name), legsOf(state, name)).length > 0;
 
-const stampsToCut = remembered(
-  ({ pieces }: CutList) =>
-    new Set(pieces.flatMap((piece) => (countUncut([piece]) > 0 && stampOf(piece)) || [])),
+const stampsIn = remembered(
+  ({ pieces }: CutList) => new Set(pieces.flatMap((piece) => stampOf(piece) ?? [])),
 );
 
-/** The spools that have been read, and that the open list has pieces to cut from. */
+/** The spools that have been read, and that the open list has pieces from. */
 const listedSpools = (state: AppState) =>
-  (stampsToCut(listOf(state)).size > 0 ? documentsOf(state, 'spool') : []).filter((name) =>
-    stampsToCut(listOf(state)).has(spoolOf(state, name).stamp),
+  (stampsIn(listOf(state)).size > 0 ? documentsOf(state, 'spool') : []).filter((name) =>
+    stampsIn(listOf(state)).has(spoolOf(state, name).stamp),
   );
 
 /** A spool to read next, while the open list has pieces whose own is not in. The open one is the likeliest. */
 export function spoolToCheck(state: AppState) {
-  if (listedSpools(state).length === stampsToCut(listOf(state)).size) return undefined;
+  if (listedSpools(state).length === stampsIn(listOf(state)).size) return undefined;
   return [openSpoolName(state), ...documentsOf(state, 'spool').reverse()].find(
     (name) => state.trouble[name] === 'unread',
   );
 }
 
-/** The numbers of the open list's pieces that their spools have changed since. */
+/** The numbers of the open list's pieces that differ from their spools. */
 export const outdatedPieces = remembered(
   (state: AppState) =>
     new Set(
@@ -48,20 +47,43 @@ export const outdatedPieces = remembered(
     ),
 );
 
-/** The open list, brought up to date with all of its spools. */
-export const updatedList = (state: AppState) =>
-  listedSpools(state).reduce(
+export const OUTDATED = 'Its spool gives another length';
+
+/** The open list's pipes for Copy and Print, with a word on each piece that is outdated. */
+export const groupsToHandOn = (state: AppState) =>
+  groupsOf(state).map((group) => ({
+    ...group,
+    pieces: group.pieces.map((piece) =>
+      outdatedPieces(state).has(piece.number)
+        ? { ...piece, ends: `CHECK: ${OUTDATED}. ${piece.ends}`.trim() }
+        : piece,
+    ),
+  }));
+
+/** The open list, brought up to date with all of its spools, and how many of their legs are on no list. */
+export function updatedList(state: AppState) {
+  const listed = new Set(allPieces(state).map(({ source }) => source));
+  return listedSpools(state).reduce(
     (before, name) => {
-      const { list, spoiled } = relisted(
-        before.list,
-        spoolOf(state, name),
-        piecesFrom(state, name),
-        state.settings,
-      );
-      return { list, spoiled: [...before.spoiled, ...spoiled] };
+      const pieces = piecesFrom(state, name);
+      const { list, spoiled } = relisted(before.list, spoolOf(state, name), pieces, state.settings);
+      const unlisted = before.unlisted + pieces.filter(({ source }) => !listed.has(source)).length;
+      return { list, unlisted, spoiled: [...before.spoiled, ...spoiled] };
     },
-    { list: listOf(state), spoiled: [] as string[] },
+    { list: listOf(state), unlisted: 0, spoiled: [] as string[] },
   );
+}
+
+/** Brings every list up to date with one spool, and says which pieces already cut that spoils. */
+export function relistSpool(store: AppStore, spool?: SpoolName) {
+  const state = store.shown();
+  const pieces = piecesFrom(state, spool);
+  return listNames(state).flatMap((name) => {
+    const update = relisted(listOf(state, name), spoolOf(state, spool), pieces, state.settings);
+    changeList(store, name, () => ok(update.list));
+    return update.spoiled;
+  });
+}
 
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
 export function listSpool(store: AppStore) {
@@ -73,11 +95,7 @@ export function listSpool(store: AppStore) {
 
   const refusal = pieces.map(checkPiece).find((checked) => checked.status === 'invalid');
   return andThen(refusal ?? checkRoom(state, added.length), () => {
-    const spoiled = listNames(state).flatMap((name) => {
-      const update = relisted(listOf(state, name), spoolOf(state), pieces, state.settings);
-      changeList(store, name, () => ok(update.list));
-      return update.spoiled;
-    });
+    const spoiled = relistSpool(store);
     const updates = listNames(state).map((name) => {
       const { length } = listOf(store.shown(), name).pieces.filter(
         (piece) =>
