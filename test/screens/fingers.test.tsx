@@ -1,5 +1,4 @@
 import { fireEvent } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
 
 import { get, launch, result, tap } from '../support/launch';
 import { nativeFingers } from '../support/nativeTouches';
@@ -52,11 +51,13 @@ test('a key shows its finger, and a pointer’s click after it types nothing mor
   await launch();
   await tap('field-set');
   const { land, lift } = nativeFingers();
-  const { backgroundColor } = StyleSheet.flatten(get('key-7').props.style);
   await land('key-7');
-  expect(get('key-7')).not.toHaveStyle({ backgroundColor });
+  expect(get('pressed-key')).toHaveStyle({
+    opacity: 0.45,
+    transform: [{ translateX: '300%' }, { translateY: 56 }],
+  });
   await lift('key-7');
   await fireEvent(get('key-7'), 'click', { nativeEvent: { pointerType: 'touch' } });
-  expect(get('key-7')).toHaveStyle({ backgroundColor });
+  expect(get('pressed-key')).not.toBeVisible();
   expect(get('field-set')).toHaveTextContent(/Rise7″/);
 });

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -55,8 +55,6 @@ export const Key = memo(function Key({
   onClick,
 }: Props) {
   const styles = useStyles();
-  const [pressed, setPressed] = useState(false);
-  const lift = () => setPressed(false);
   const room = useMetrics().controlsWidth * width - 8;
   const [text, label] = NAMED[name] ?? [caption ?? name];
   const [, look = 'command', tone = 'ink', size] = LOOKS.find(([kind]) => kind.test(name)) ?? [];
@@ -75,10 +73,7 @@ export const Key = memo(function Key({
       aria-label={accessibleName(label ?? text)}
       aria-disabled={disabled}
       onClick={disabled ? undefined : (event: Click) => onClick(name, event)}
-      onTouchStart={() => setPressed(true)}
-      onTouchEnd={lift}
-      onTouchCancel={lift}
-      style={[styles.key, styles[look], place, disabled ? DISABLED : pressed && styles.pressed]}
+      style={[styles.key, styles[look], place, disabled && DISABLED]}
     >
       {name === 'back' ? (
         <Icon name="backspace" size={26} />
@@ -111,6 +106,5 @@ const useStyles = themed((colors) =>
     command: { backgroundColor: colors.command },
     operator: { backgroundColor: colors.operator },
     done: { backgroundColor: colors.ink },
-    pressed: { backgroundColor: colors.outline },
   }),
 );

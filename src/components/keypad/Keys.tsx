@@ -10,6 +10,7 @@ import { problemOf, scaleOf, type AppState } from '../../services/store';
 import { SIZE } from '../../services/theme';
 import { ALL_KEYS, KEY_ROWS, keyAt, keyLayout, keyMayFollow } from '../../services/touch/keyLayout';
 import { Key, type Click } from './Key';
+import { Shade, type ShadeKey } from './Shade';
 
 const SUM_KEYS = ['add', 'subtract', 'multiply', 'divide', 'half-od'];
 
@@ -40,6 +41,7 @@ export function Keys() {
   const guard = useBounceGuard();
   const press = useKeyPress();
   const view = useRef<ComponentRef<typeof View>>(null);
+  const shade = useRef<ShadeKey>(null);
   /** When each finger that is down landed. Those that land together are reported once a key. */
   const landed = useRef(new Map<number, number>());
 
@@ -49,17 +51,17 @@ export function Keys() {
       if (!box || landed.current.get(finger.id) === finger.time) continue;
       landed.current.set(finger.id, finger.time);
       const now = padOf(store.state.getState());
-      const key = keyAt(
-        keyLayout(now),
-        (finger.x - box.x) / box.width,
-        (finger.y - box.y) / box.height,
-      );
-      if (key && !isOff(key, now) && guard.admits(finger, key, (last) => keyMayFollow(key, last)))
+      const layout = keyLayout(now);
+      const key = keyAt(layout, (finger.x - box.x) / box.width, (finger.y - box.y) / box.height);
+      if (key && !isOff(key, now) && guard.admits(finger, key, (last) => keyMayFollow(key, last))) {
+        shade.current?.(layout.get(key));
         press(key);
+      }
     }
   };
   const lift = (event: GestureResponderEvent) => {
     for (const { id } of fingersOf(event)) landed.current.delete(id);
+    if (landed.current.size === 0) shade.current?.();
     suppressClick(event);
   };
   const activate = (key: string, event: Click) => {
@@ -97,6 +99,7 @@ export function Keys() {
           onClick={activate}
         />
       ))}
+      <Shade ref={shade} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
 import type { Select } from '../../services/store';
-import { RADIUS, SIZE, SPACE, TYPE, type Tone } from '../../services/theme';
+import { RADIUS, SPACE, type Tone } from '../../services/theme';
 import { APART } from '../content/apart';
 import { LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
@@ -15,9 +15,6 @@ import { LiveTouchable } from '../controls/LiveTouchable';
 import { Badge } from './Badge';
 import { cardView } from './cardView';
 import { GAP, PADDING } from './fitCard';
-
-const TWO_LINES = TYPE.label.lineHeight + TYPE.small.lineHeight;
-const STACKED_LINES = TYPE.tag.lineHeight + 2 * TYPE.small.lineHeight;
 
 interface Props {
   name: string;
@@ -36,20 +33,14 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
   const store = useAppStore();
   const copy = useCopy();
 
-  const view = cardView(shown, { label, letter, width, hero: height === SIZE.heroCard, textScale });
-  const { variant, long, smallLine, mainScale, smallScale, empty } = useAppStates(
+  const view = cardView(shown, { label, letter, width, height, textScale });
+  const { variant, labelVariant, mainScale, smallScale, ownLine, empty, minHeight } = useAppStates(
     (state) => view(state).form,
   );
-  const stacked = smallLine === 'stacked';
   const yellow = tone === 'onCut' && !empty;
-  const minHeight = Math.max(
-    height,
-    TYPE[variant].lineHeight * mainScale,
-    (stacked ? STACKED_LINES : TWO_LINES) * smallScale + SPACE.sm,
-  );
   const small = { variant: 'small', tone: yellow ? tone : 'muted', maxScale: smallScale } as const;
   const otherForms = !empty && (
-    <Text {...small} style={long && styles[smallLine === 'above' ? 'main' : 'below']}>
+    <Text {...small} style={ownLine && styles[ownLine === 'above' ? 'main' : 'below']}>
       <Text {...small} testID={`result-${name}-decimal`}>
         <LiveWords text={(state) => view(state).decimal} />
       </Text>
@@ -71,20 +62,19 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       onLongPress={() => copyForm('decimal')}
       style={[styles.card, yellow && styles.yellow, empty && styles.empty, { width, minHeight }]}
     >
-      <View style={[styles.face, long ? styles.wrapped : APART.filling, empty && styles.inOutline]}>
+      <View
+        style={[styles.face, ownLine ? styles.wrapped : APART.filling, empty && styles.inOutline]}
+      >
         <View style={styles.caption}>
           {letter ? <Badge letter={letter} tone={tone} /> : null}
           <View style={styles.words}>
-            <Text
-              variant={stacked ? 'tag' : 'label'}
-              tone={yellow ? tone : empty ? 'muted' : 'ink'}
-            >
+            <Text variant={labelVariant} tone={yellow ? tone : empty ? 'muted' : 'ink'}>
               {label}
             </Text>
-            {!long && otherForms}
+            {!ownLine && otherForms}
           </View>
         </View>
-        {smallLine === 'above' && otherForms}
+        {ownLine === 'above' && otherForms}
         <Text
           testID={`result-${name}-main`}
           variant={variant}
@@ -94,7 +84,7 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
         >
           <LiveWords text={(state) => view(state).main} />
         </Text>
-        {smallLine === 'below' && otherForms}
+        {ownLine === 'below' && otherForms}
       </View>
     </LiveTouchable>
   );

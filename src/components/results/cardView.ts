@@ -2,38 +2,51 @@ import memoizeOne from 'memoize-one';
 
 import type { Shown } from '../../services/calc';
 import { remembered, type AppState, type Select } from '../../services/store';
+import { SIZE, TYPE } from '../../services/theme';
 import { scaleFor } from '../content/Text';
 import { fitCard, PADDING } from './fitCard';
+
+const AIR = 6;
 
 interface Card {
   label: string;
   letter?: string;
   width: number;
-  hero: boolean;
+  height: number;
   textScale: number;
 }
 
-function viewOf(answer: Shown | null, { label, letter, width, hero, textScale }: Card) {
+function viewOf(answer: Shown | null, { label, letter, width, height, textScale }: Card) {
   const main = answer?.main ?? '—';
-  const content = { label, badge: Boolean(letter), main, shown: answer, hero };
-  const { smallLine, ...large } = fitCard(content, width, textScale);
+  const content = {
+    label,
+    badge: Boolean(letter),
+    main,
+    shown: answer,
+    hero: height === SIZE.heroCard,
+  };
+  const { smallLine, labelVariant, ...large } = fitCard(content, width, textScale);
   const variant = answer ? large.variant : 'body';
   const long = smallLine === 'below' || smallLine === 'above';
   const decimal = answer?.decimal ?? '';
   const other = answer?.other ? `${smallLine === 'stacked' ? '\n' : ' · '}${answer.other}` : '';
   const small = decimal + other;
   const fit = width - 2 * PADDING;
+  const mainScale = scaleFor(main, { variant, fit }, textScale);
+  const smallScale = scaleFor(small, { variant: 'small', fit: long ? fit : undefined }, textScale);
+  const caption = TYPE.label.lineHeight + (smallLine === 'stacked' ? 2 : 1) * TYPE.small.lineHeight;
   return {
     main,
     decimal,
     other,
     form: {
       variant,
-      long,
-      smallLine,
+      labelVariant,
+      mainScale,
+      smallScale,
+      ownLine: long && smallLine,
       empty: !answer,
-      mainScale: scaleFor(main, { variant, fit }, textScale),
-      smallScale: scaleFor(small, { variant: 'small', fit: long ? fit : undefined }, textScale),
+      minHeight: Math.max(height, TYPE[variant].lineHeight * mainScale, caption * smallScale + AIR),
     },
     name: {
       summary: `${label}, ${answer ? main : 'no result yet'}`,

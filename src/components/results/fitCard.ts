@@ -37,5 +37,6 @@ export function fitCard(
         : title > beside && title + both <= room
           ? 'above'
           : 'below';
-  return { variant, smallLine } as const;
+  const labelVariant = smallLine === 'stacked' && title > beside ? 'tag' : 'label';
+  return { variant, labelVariant, smallLine } as const;
 }
