@@ -61,7 +61,7 @@ export function Keys() {
   };
   const lift = (event: GestureResponderEvent) => {
     for (const { id } of fingersOf(event)) landed.current.delete(id);
-    if (landed.current.size === 0) shade.current?.();
+    shade.current?.();
     suppressClick(event);
   };
   const activate = (key: string, event: Click) => {
