@@ -38,20 +38,23 @@ function sizesInUnits(words: string, display: Display) {
 }
 
 // One row after another has the same ends.
-const reworded = memoizeOne((ends: string, lengths: Display['lengths'], decimals: Display['decimals']) =>
-  ends.replace(FIGURES, (words, length?: string, of?: string, sizes?: string) => {
-    const display = { lengths, decimals };
-    if (sizes) return sizesInUnits(sizes, display);
-    const measure = length
-      ? answerOf(readLength(length, { bareUnit: 'inches', fine: true }))
-      : null;
-    return measure
-      ? (of === 'takeout' ? formatLength : formatFine)(snapped(measure.value), display)
-      : words;
-  }));
+const reworded = memoizeOne(
+  (ends: string, lengths: Display['lengths'], decimals: Display['decimals']) =>
+    ends.replace(FIGURES, (words, length?: string, of?: string, sizes?: string) => {
+      const display = { lengths, decimals };
+      if (sizes) return sizesInUnits(sizes, display);
+      const measure = length
+        ? answerOf(readLength(length, { bareUnit: 'inches', fine: true }))
+        : null;
+      return measure
+        ? (of === 'takeout' ? formatLength : formatFine)(snapped(measure.value), display)
+        : words;
+    }),
+);
 
 /** A piece's ends, which it keeps in the words of their day, in the units that are shown now. */
-export const endsInUnits = ({ ends }: PieceFacts, { lengths, decimals }: Display) => reworded(ends, lengths, decimals);
+export const endsInUnits = ({ ends }: PieceFacts, { lengths, decimals }: Display) =>
+  reworded(ends, lengths, decimals);
 
 /** The same for its equation. One that would no longer come to the piece's length is left out. */
 export function equationInUnits({ equation, length }: PieceFacts, display: Display): string {
