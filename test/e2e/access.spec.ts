@@ -1,8 +1,7 @@
 import { testAccess } from '../support/checks';
 import { expect, test } from '../support/e2e';
-import { TOURS } from '../support/scenes';
 
-for (const tour of Object.keys(TOURS)) testAccess(tour, 'light');
+testAccess('fresh', 'light');
 
 test('a result is announced in words, and its diagram is described', async ({ app, page }) => {
   await app.enter({ set: 12, roll: 16 });

@@ -1,7 +1,13 @@
-// What test/e2e checks on the smallest phone and in the light theme, on the others and in the dark.
 import { DEVICES, testAccess, testFit } from '../support/checks';
 import { TOURS } from '../support/scenes';
 
-for (const device of Object.values(DEVICES).slice(1))
-  for (const textScale of [1, 2]) testFit(device, textScale);
-for (const tour of Object.keys(TOURS)) testAccess(tour, 'dark');
+// `npm test` has the smallest phone at normal text, and the fresh screens in the light.
+for (const device of Object.values(DEVICES)) {
+  if (device !== DEVICES.small) testFit(device, 1);
+  testFit(device, 2);
+}
+
+for (const tour of Object.keys(TOURS)) {
+  if (tour !== 'fresh') testAccess(tour, 'light');
+  testAccess(tour, 'dark');
+}
