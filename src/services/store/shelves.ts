@@ -5,7 +5,7 @@ import { numberOf, type DocumentName, type ListName, type SpoolName } from '../r
 import type { AppStore } from './appStore';
 import { addList, changeList, listNames, listOf, listTitle, openList, openListName } from './lists';
 import { documentsOf } from './select';
-import { isListedStale, relistSpool } from './spoolPieces';
+import { flagPiecesOf } from './spoolPieces';
 import { addSpool, emptySpool, openSpoolName, spoolOf, spoolTitle } from './spools';
 import type { AppState, Select } from './state';
 
@@ -72,8 +72,7 @@ export const SPOOLS: Shelf<SpoolName> = {
     ),
   remove(store, name) {
     const [spool, wasOpen] = [spoolOf(store.shown(), name), openSpoolName(store.shown()) === name];
-    // Nothing would be left to say that its pieces are out of date.
-    if (isListedStale(store.shown(), name)) relistSpool(store, name);
+    flagPiecesOf(store, name);
     store.changeKept(name, () => ok(null));
     if (wasOpen) SPOOLS.open(store, SPOOLS.names(store.shown())[0] ?? name);
     return () => {

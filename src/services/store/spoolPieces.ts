@@ -1,5 +1,5 @@
 import { andThen, countOf, ok } from '../calc';
-import { checkPiece, savePieces, type CutList } from '../cutlist';
+import { checkPiece, savePieces, type CutList, type Piece } from '../cutlist';
 import type { SpoolName } from '../records';
 import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
@@ -14,8 +14,8 @@ const allPieces = (state: AppState) =>
 const piecesFrom = (state: AppState, name?: SpoolName) =>
   piecesOf(spoolTitle(state, name), spoolOf(state, name), legsOf(state, name), state.settings);
 
-export const isListedStale = (state: AppState, name?: SpoolName) =>
-  staleAmong(allPieces(state), spoolOf(state, name), legsOf(state, name)).length > 0;
+export const isListedStale = (state: AppState) =>
+  staleAmong(allPieces(state), spoolOf(state), legsOf(state)).length > 0;
 
 const stampsIn = remembered(
   ({ pieces }: CutList) => new Set(pieces.flatMap((piece) => stampOf(piece) ?? [])),
@@ -49,14 +49,17 @@ export const outdatedPieces = remembered(
 
 export const OUTDATED = 'Its spool gives another length';
 
+const CHECK = `CHECK: ${OUTDATED}.`;
+
+const flagged = (piece: Piece) =>
+  piece.ends.startsWith(CHECK) ? piece : { ...piece, ends: `${CHECK} ${piece.ends}`.trim() };
+
 /** The open list's pipes for Copy and Print, with a word on each piece that is outdated. */
 export const groupsToHandOn = (state: AppState) =>
   groupsOf(state).map((group) => ({
     ...group,
     pieces: group.pieces.map((piece) =>
-      outdatedPieces(state).has(piece.number)
-        ? { ...piece, ends: `CHECK: ${OUTDATED}. ${piece.ends}`.trim() }
-        : piece,
+      outdatedPieces(state).has(piece.number) ? flagged(piece) : piece,
     ),
   }));
 
@@ -74,15 +77,15 @@ export function updatedList(state: AppState) {
   );
 }
 
-/** Brings every list up to date with one spool, and says which pieces already cut that spoils. */
-export function relistSpool(store: AppStore, spool?: SpoolName) {
+/** For a spool that is about to go: writes the warning on those of its pieces that differ from it. */
+export function flagPiecesOf(store: AppStore, spool: SpoolName) {
   const state = store.shown();
-  const pieces = piecesFrom(state, spool);
-  return listNames(state).flatMap((name) => {
-    const update = relisted(listOf(state, name), spoolOf(state, spool), pieces, state.settings);
-    changeList(store, name, () => ok(update.list));
-    return update.spoiled;
-  });
+  for (const name of listNames(state)) {
+    const list = listOf(state, name);
+    const stale = staleAmong(list.pieces, spoolOf(state, spool), legsOf(state, spool));
+    const pieces = list.pieces.map((piece) => (stale.includes(piece) ? flagged(piece) : piece));
+    if (stale.length > 0) changeList(store, name, () => ok({ ...list, pieces }));
+  }
 }
 
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
@@ -95,7 +98,11 @@ export function listSpool(store: AppStore) {
 
   const refusal = pieces.map(checkPiece).find((checked) => checked.status === 'invalid');
   return andThen(refusal ?? checkRoom(state, added.length), () => {
-    const spoiled = relistSpool(store);
+    const spoiled = listNames(state).flatMap((name) => {
+      const update = relisted(listOf(state, name), spoolOf(state), pieces, state.settings);
+      changeList(store, name, () => ok(update.list));
+      return update.spoiled;
+    });
     const updates = listNames(state).map((name) => {
       const { length } = listOf(store.shown(), name).pieces.filter(
         (piece) =>
