@@ -17,8 +17,8 @@ export function expo(args, { env = {}, ...options } = {}) {
 }
 
 /** Every address in the export is relative, so it can be served from any path. */
-export const exportWeb = (root, folder, options) =>
-  expo(['export', '--platform', 'web', '--output-dir', folder], {
+export const exportWeb = (root, folder, { flags = [], ...options } = {}) =>
+  expo(['export', '--platform', 'web', '--output-dir', folder, ...flags], {
     ...options,
     cwd: root,
     env: { WEB_BASE_URL: '.' },
