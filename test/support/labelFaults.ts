@@ -1,4 +1,4 @@
-import { LABEL_REACH } from '../../src/services/drawing/labels';
+import { LABEL_REACH } from '../../src/services/drawing/spots';
 
 const { abs, atan2, ceil, hypot, max, PI } = Math;
 

@@ -1,4 +1,7 @@
-/** Screen coordinates: y grows downward. */
+/**
+ * Screen coordinates: y grows downward. What runs for every point reads one by index, because
+ * without a JIT, destructuring an array runs an iterator.
+ */
 export type Point = readonly [x: number, y: number];
 
 export interface Box {
@@ -13,13 +16,18 @@ export const DOWN: Point = [0, 1];
 export const LEFT: Point = [-1, 0];
 export const RIGHT: Point = [1, 0];
 
-export const move = ([x, y]: Point, [dx, dy]: Point, distance = 1): Point => [
-  x + dx * distance,
-  y + dy * distance,
+export const clamp = (value: number, least: number, most: number) =>
+  Math.max(least, Math.min(most, value));
+
+export const move = (from: Point, by: Point, distance = 1): Point => [
+  from[0] + by[0] * distance,
+  from[1] + by[1] * distance,
 ];
 
-export const between = (from: Point, to: Point, share = 0.5): Point =>
-  move(from, [to[0] - from[0], to[1] - from[1]], share);
+export const between = (from: Point, to: Point, share = 0.5): Point => [
+  from[0] + (to[0] - from[0]) * share,
+  from[1] + (to[1] - from[1]) * share,
+];
 
 export const polar = (angle: number): Point => [Math.cos(angle), Math.sin(angle)];
 
@@ -46,21 +54,28 @@ export function inset(
 }
 
 export function boundsOf(points: Point[]): Box {
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const [x, y] of points) {
-    [left, right] = [Math.min(left, x), Math.max(right, x)];
-    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  const xs = points.map((point) => point[0]);
+  const ys = points.map((point) => point[1]);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
+
+/** A box with this much more on each side. */
+export const grown = ({ x, y, width, height }: Box, across: number, down = across): Box => ({
+  x: x - across,
+  y: y - down,
+  width: width + 2 * across,
+  height: height + 2 * down,
+});
 
 /** A mapping that centers `points` in `box`, as large as they go with their proportions kept. */
 export function fit(points: Point[], box: Box, mostScale = Number.MAX_VALUE) {
   const { x: left, y: top, width, height } = boundsOf(points);
   const scale = Math.min(box.width / width, box.height / height, mostScale);
-  const place = ([x, y]: Point): Point => [
-    box.x + box.width / 2 + (x - left - width / 2) * scale,
-    box.y + box.height / 2 + (y - top - height / 2) * scale,
+  const place = (point: Point): Point => [
+    box.x + box.width / 2 + (point[0] - left - width / 2) * scale,
+    box.y + box.height / 2 + (point[1] - top - height / 2) * scale,
   ];
   return { place, scale };
 }
@@ -69,13 +84,13 @@ export const overlaps = (a: Box, b: Box) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 /** Whether a line of the given half-width passes through a box. */
-export function crosses([ax, ay]: Point, [bx, by]: Point, halfWidth: number, box: Box): boolean {
-  const [reachX, reachY] = [box.width / 2 + halfWidth, box.height / 2 + halfWidth];
-  const [halfX, halfY] = [(bx - ax) / 2, (by - ay) / 2];
-  const [apartX, apartY] = [
-    ax + halfX - box.x - box.width / 2,
-    ay + halfY - box.y - box.height / 2,
-  ];
+export function crosses(from: Point, to: Point, halfWidth: number, box: Box): boolean {
+  const reachX = box.width / 2 + halfWidth;
+  const reachY = box.height / 2 + halfWidth;
+  const halfX = (to[0] - from[0]) / 2;
+  const halfY = (to[1] - from[1]) / 2;
+  const apartX = from[0] + halfX - box.x - box.width / 2;
+  const apartY = from[1] + halfY - box.y - box.height / 2;
   return (
     Math.abs(apartX) < reachX + Math.abs(halfX) &&
     Math.abs(apartY) < reachY + Math.abs(halfY) &&
@@ -87,7 +102,9 @@ const hundredths = (value: number) => Math.round(value * 100) / 100;
 
 /** SVG path data through the points. */
 export const pathOf = (points: Point[]) =>
-  points.map(([x, y], i) => `${i ? 'L' : 'M'}${hundredths(x)} ${hundredths(y)}`).join('');
+  points
+    .map((point, i) => `${i ? 'L' : 'M'}${hundredths(point[0])} ${hundredths(point[1])}`)
+    .join('');
 
 /** The corners of the rectangle between two opposite ones. */
 export const rectangle = ([left, top]: Point, [right, bottom]: Point): Point[] => [
@@ -97,9 +114,9 @@ export const rectangle = ([left, top]: Point, [right, bottom]: Point): Point[] =
   [left, bottom],
 ];
 
-export const boxAround = ([x, y]: Point, width: number, height: number): Box => ({
-  x: x - width / 2,
-  y: y - height / 2,
+export const boxAround = (middle: Point, width: number, height: number): Box => ({
+  x: middle[0] - width / 2,
+  y: middle[1] - height / 2,
   width,
   height,
 });
@@ -109,9 +126,9 @@ export const within = ({ x, y, width, height }: Box, frame: Pick<Box, 'width' | 
 
 /** Whether a point is inside a closed outline. */
 export const encloses = (outline: Point[], [x, y]: Point) =>
-  outline.reduce((inside, [ax, ay], i) => {
-    const [bx, by] = outline.at(i - 1) ?? [ax, ay];
-    return inside !== (ay > y !== by > y && x < ax + ((bx - ax) * (y - ay)) / (by - ay));
+  outline.reduce((inside, a, i) => {
+    const b = outline.at(i - 1) ?? a;
+    return inside !== (a[1] > y !== b[1] > y && x < between(a, b, (y - a[1]) / (b[1] - a[1]))[0]);
   }, false);
 
 export const distance = (from: Point, to: Point) => Math.hypot(to[0] - from[0], to[1] - from[1]);
@@ -122,17 +139,23 @@ export function sideOf(from: Point, to: Point, toward: Point): Point {
   return y * toward[0] - x * toward[1] >= 0 ? [y, -x] : [-y, x];
 }
 
+interface Line {
+  from: Point;
+  to: Point;
+}
+
+/** How far a point is from the nearest part of a line. */
+export function gapTo({ from, to }: Line, point: Point) {
+  const across = to[0] - from[0];
+  const down = to[1] - from[1];
+  const x = point[0] - from[0];
+  const y = point[1] - from[1];
+  const share = clamp((x * across + y * down) / (across ** 2 + down ** 2) || 0, 0, 1);
+  return Math.hypot(x - across * share, y - down * share);
+}
+
 /** The line that is nearest to a point, if any is within `reach` of it. */
-export function nearest<Line extends { from: Point; to: Point }>(
-  lines: Line[],
-  point: Point,
-  reach: number,
-) {
-  const gaps = lines.map(({ from, to }) => {
-    const [across, down] = [to[0] - from[0], to[1] - from[1]];
-    const share =
-      ((point[0] - from[0]) * across + (point[1] - from[1]) * down) / (across ** 2 + down ** 2);
-    return distance(between(from, to, Math.max(0, Math.min(1, share || 0))), point);
-  });
+export function nearest<Each extends Line>(lines: Each[], point: Point, reach: number) {
+  const gaps = lines.map((line) => gapTo(line, point));
   return lines[gaps.indexOf(Math.min(reach, ...gaps))];
 }

@@ -1,24 +1,7 @@
 import { SIZE, textWidth, TYPE, type Tone } from '../theme';
-import {
-  between,
-  boundsOf,
-  boxAround,
-  crosses,
-  encloses,
-  move,
-  overlaps,
-  polar,
-  type Box,
-  type Point,
-} from './geometry';
+import type { Box, Point } from './geometry';
+import { findSpot, obstacleOf, type Obstacle, type Place } from './spots';
 import type { Drawing, Frame, Label, Stroke } from './types';
-
-/** The line or point that a label names, and the side of it where the label reads best. */
-export interface Place {
-  from: Point;
-  to: Point;
-  side: Point;
-}
 
 export interface LabelRequest extends Pick<Label, 'letter' | 'tone'> {
   /** What it can say, the fullest first. */
@@ -28,56 +11,8 @@ export interface LabelRequest extends Pick<Label, 'letter' | 'tone'> {
   misleads?(middle: Point): boolean;
 }
 
-/** The farthest that a label lies from what it names, and the least air round it. */
-export const LABEL_REACH = 14;
-const AIR = 1.5;
-
 /** With more labels than this, none is moved once it is placed. */
 const FEW = 12;
-
-const GAPS = [3, 8, LABEL_REACH];
-const TURNS = [0, 0.7, -0.7, 1.57, -1.57];
-const SHARES = [0.5, 0.35, 0.65, 0.2, 0.8, 0, 1];
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(most, value));
-
-/** The spots for a label of this size, the most wanted first. Its nearest edge or corner is what keeps the gap. */
-function* spots(places: Place[], width: number, height: number, frame: Frame) {
-  for (const turn of TURNS)
-    for (const { from, to, side } of places) {
-      const way = polar(Math.atan2(side[1], side[0]) + turn);
-      const toCenter: Point = [clamp(way[0] * 4, -1, 1) * width, clamp(way[1] * 4, -1, 1) * height];
-      for (const gap of GAPS)
-        for (const share of from === to ? [0] : SHARES) {
-          const at = between(from, to, share);
-          const box = boxAround(move(move(at, way, gap), toCenter, 0.5), width, height);
-          box.x = clamp(box.x, 0, frame.width - width);
-          box.y = clamp(box.y, 0, frame.height - height);
-          yield { at, box };
-        }
-    }
-}
-
-/** A test for whether a box touches a stroke, or lies on one that is solid. */
-function obstacle({ points, width, fill, fillOpacity = 1 }: Stroke) {
-  const solid = Boolean(fill) && fillOpacity === 1;
-  if (!solid && width === 0) return [];
-  const reach = width / 2 + AIR;
-  const tight = boundsOf(points);
-  const bounds = {
-    x: tight.x - reach,
-    y: tight.y - reach,
-    width: tight.width + 2 * reach,
-    height: tight.height + 2 * reach,
-  };
-  return (box: Box) =>
-    overlaps(bounds, box) &&
-    (points.some((point, i) =>
-      crosses((fill ? points.at(i - 1) : points[i - 1]) ?? point, point, reach, box),
-    ) ||
-      (solid && encloses(points, [box.x, box.y])));
-}
 
 /**
  * Finishes a drawing by placing its labels, each beside what it names and touching nothing. Those
@@ -90,26 +25,18 @@ export function compose(
   wanted: (LabelRequest | null | false)[],
   keepOut: Box[] = [],
 ): Drawing {
-  const obstacles = strokes.flatMap(obstacle);
+  const fixed = [...keepOut.map((bounds) => ({ bounds })), ...strokes.flatMap(obstacleOf)];
   const requests = wanted.flatMap((request) => request || []);
   const labels: (Label | undefined)[] = [];
 
   function place({ places, letter, tone, misleads }: LabelRequest, i: number, text = '') {
     const width = (letter ? SIZE.mark : 0) + (text ? textWidth(text, 'tag') + 4 : 0);
-    for (const { at, box } of spots(
-      places,
-      width,
-      letter ? SIZE.mark : TYPE.tag.lineHeight,
-      frame,
-    )) {
-      const taken =
-        labels.some((other, j) => other && j !== i && overlaps(other.box, box)) ||
-        keepOut.some((other) => overlaps(other, box)) ||
-        obstacles.some((touches) => touches(box)) ||
-        misleads?.([box.x + box.width / 2, box.y + box.height / 2]);
-      if (!taken && width <= frame.width) return (labels[i] = { text, letter, tone, at, box });
-    }
-    return undefined;
+    const height = letter ? SIZE.mark : TYPE.tag.lineHeight;
+    const obstacles = labels
+      .flatMap<Obstacle>((other, j) => (other && j !== i ? { bounds: other.box } : []))
+      .concat(fixed);
+    const spot = findSpot(places, { width, height }, frame, obstacles, misleads);
+    return spot && (labels[i] = { text, letter, tone, ...spot });
   }
 
   requests.forEach(

@@ -11,7 +11,7 @@ import {
   type Vector,
 } from '../calc';
 import { LEG_ENDS, stepLength, WAY, type WorkedLeg } from '../spool';
-import { between, fit, inset, move, nearest, sample, sideOf, type Point } from './geometry';
+import { between, fit, gapTo, inset, move, sample, sideOf, type Point } from './geometry';
 import { beside, compose, label, lettered } from './labels';
 import { squareTo } from './pipe/line';
 import { drawStack, elbowLook, measureStack, reachOf, widening, type PartLook } from './pipe/parts';
@@ -187,9 +187,13 @@ export const drawSpool =
     });
 
     const targets = drawn.map(({ target }) => target);
-    const labels = drawn.map((each) => ({
+    const labels = drawn.map((each, i) => ({
       ...each.label,
-      misleads: (middle: Point) => nearest(targets, middle, Infinity) !== each.target,
+      misleads(middle: Point) {
+        const own = gapTo(each.target, middle);
+        // Off a corner, a label reads as the earlier leg's.
+        return targets.some((other, j) => gapTo(other, middle) < own + (j < i ? HAIR : -HAIR));
+      },
     }));
     const north = flat(seen(WAY.north));
     const compass: Point = [34, frame.height - 24];

@@ -32,39 +32,46 @@ interface Ring {
 const LIGHT: Point = [-0.9, -1.3];
 
 /** From 1, where the left edge of a body heading this way is in the light, to −1. */
-const litSide = ([x, y]: Point) => Math.max(-1, Math.min(1, y * LIGHT[0] - x * LIGHT[1]));
+const litSide = (heading: Point) =>
+  Math.max(-1, Math.min(1, heading[1] * LIGHT[0] - heading[0] * LIGHT[1]));
 
-export const flat = ([x, y]: Vector): Point => [x, y];
+export const flat = (vector: Vector): Point => [vector[0], vector[1]];
 
-function headingOf([x, y]: Vector): Point {
-  const length = Math.hypot(x, y);
-  return length > 1e-6 ? [x / length, y / length] : [1, 0];
+function headingOf(axis: Vector): Point {
+  const length = Math.hypot(axis[0], axis[1]);
+  return length > 1e-6 ? [axis[0] / length, axis[1] / length] : [1, 0];
 }
 
-/** The point at `angle` round a ring, 0 being its left edge. It is an ellipse as far as the axis tilts. */
-function onRing({ at, axis, radius }: Ring, angle: number): Point {
-  const [x, y] = headingOf(axis);
-  const across = move(flat(at), [y, -x], radius * Math.cos(angle));
-  return move(across, [x, y], radius * Math.abs(axis[2]) * Math.sin(angle));
-}
+/** The point that is so far to the `left` and so far `ahead`, for something with that heading. */
+const stepFrom = (at: Vector, heading: Point, left: number, ahead: number): Point => [
+  at[0] + heading[1] * left + heading[0] * ahead,
+  at[1] - heading[0] * left + heading[1] * ahead,
+];
 
-const halfRing = (ring: Ring, from: number) =>
-  sample(Math.abs(ring.axis[2]) > 0.02 ? 8 : 1, (share) => onRing(ring, from + share * Math.PI));
+/** Half of a ring, `from` an angle round it, 0 being its left edge. It is an ellipse as far as the axis tilts. */
+function halfRing({ at, axis, radius }: Ring, from: number) {
+  const heading = headingOf(axis);
+  const tilt = Math.abs(axis[2]);
+  return sample(tilt > 0.02 ? 8 : 1, (share) => {
+    const angle = from + share * Math.PI;
+    return stepFrom(at, heading, radius * Math.cos(angle), radius * tilt * Math.sin(angle));
+  });
+}
 
 /** The line that runs along a body, `across` from −1 to 1, less any part that a tight bend folds under. */
 function seam(rings: Ring[], across: (lit: number) => number): Point[] {
   const isStraight = rings[0]?.axis === rings.at(-1)?.axis;
   return rings.flatMap(({ at, axis, radius }, i) => {
-    const [x, y] = headingOf(axis);
-    const lit = litSide([x, y]);
+    const heading = headingOf(axis);
+    const lit = litSide(heading);
     const offset = radius * across(isStraight ? Math.sign(lit) : lit);
-    const point = move(flat(at), [y, -x], offset);
+    const point = stepFrom(at, heading, offset, 0);
     const inside = (ring: Ring) =>
       ring.axis !== axis &&
       Math.hypot(ring.at[0] - point[0], ring.at[1] - point[1]) < Math.abs(offset) - 0.15;
     if (i > 0 && i < rings.length - 1) return rings.some(inside) ? [] : [point];
     // At an end it stops on the visible half of the rim.
-    return [move(point, [x, y], -axis[2] * Math.sqrt(Math.max(0, radius ** 2 - offset ** 2)))];
+    return [move(point, heading, -axis[2] * Math.sqrt(Math.max(0, radius ** 2 - offset ** 2)))];
   });
 }
 
