@@ -21,7 +21,7 @@ export function Scroller({ style, onLayout, steady, contentContainerStyle, ...re
   const sizes = useRef({ view: Infinity, content: 0, scrolled: 0 });
   const note = (change: Partial<typeof sizes.current>) => {
     const { view, content, scrolled } = Object.assign(sizes.current, change);
-    if (steady && view < Infinity) setMinHeight(Math.floor(Math.min(content, view + scrolled)));
+    if (steady) setMinHeight(scrolled > 0 ? Math.floor(Math.min(content, view + scrolled)) : 0);
     setBelow(
       content - view <= SLACK ? null : content - view - scrolled > SLACK ? 'more' : 'no more',
     );

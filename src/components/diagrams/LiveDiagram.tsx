@@ -4,7 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { useAppState, useFollowed } from '../../contexts/StoreContext';
 import { useAtRest } from '../../hooks/useAtRest';
 import type { Draw } from '../../services/drawing';
-import type { RecordName } from '../../services/records';
+import { BOOKKEEPING, type RecordName } from '../../services/records';
 import { FIRST_STATE, problemOf, type AppState, type Select } from '../../services/store';
 import { Diagram } from './Diagram';
 
@@ -23,12 +23,21 @@ const basisOf = (state: AppState, of: RecordName) => ({
   entry: problemOf(state) && state.entry,
 });
 
+type Parts = Record<string, unknown>;
+
+const differs = (a?: object | null, b?: object | null) =>
+  a !== b &&
+  Object.keys({ ...a, ...b }).some(
+    (key) => !BOOKKEEPING.includes(key) && (a as Parts)?.[key] !== (b as Parts)?.[key],
+  );
+
 /** A diagram that is redrawn after the cards, once typing pauses. Until then it shows no figures, so never an old one. */
 export function LiveDiagram({ of, draw, ...rest }: Props) {
   const followed = useFollowed();
   const [drawn, setDrawn] = useState(() => basisOf(followed.getState(), of));
   const isOutdated = (state: AppState) =>
-    state[of] !== drawn.record || !shallow(basisOf(state, of), drawn);
+    differs(state[of], drawn.record) ||
+    !shallow({ ...basisOf(state, of), record: drawn.record }, drawn);
   const outdated = useAppState(isOutdated);
   useAtRest((state) => isOutdated(state) && setDrawn(basisOf(state, of)));
 

@@ -1,11 +1,8 @@
 import { useAppState } from '../../contexts/StoreContext';
 import { useElbowAngle } from '../../hooks/useElbowAngle';
 import { formatAngle } from '../../services/calc';
-import { angleFor, movedOn } from '../../services/calculators';
-import { OFFSET_TITLE } from '../../services/solvers';
+import { angleFor, movedOn, TITLE } from '../../services/calculators';
 import { Remedy } from '../content/Remedy';
-
-const TITLES = { ...OFFSET_TITLE, rack: 'Rack', jump: 'Jump-over' };
 
 /** Says when the offset that an elbow was marked for has moved on, or has been given another pipe or 90. */
 export function AngleLink() {
@@ -16,7 +13,7 @@ export function AngleLink() {
     source && (
       <Remedy
         testID="update-angle"
-        reason={`${TITLES[source.tab]} ${angleDeg ? `now needs ${formatAngle(angleDeg)}` : 'no longer needs this angle'}`}
+        reason={`${TITLE[source.tab]} ${angleDeg ? `now needs ${formatAngle(angleDeg)}` : 'no longer needs this angle'}`}
         action={angleDeg ? 'Update' : 'Keep it'}
         onPress={() => carry(source)}
       />

@@ -24,7 +24,7 @@ const numbered = (id: string, from: number, count: number) =>
 export function RackSheet({ first, onClose }: { first: number; onClose(): void }) {
   const store = useAppStore();
   const pipe = usePipeChoice();
-  const { choices, edit } = useCalculator('rack');
+  const { choices, edit } = useCalculator('rack', 'sizes', 'count');
   const touching = useAppState((state) => RACK.worked(state).touching);
   const [picked, setPicked] = useState(first);
   const { sizes, count } = choices;

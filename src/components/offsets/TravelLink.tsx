@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useTravelLink } from '../../hooks/useTravelLink';
 import { formatLength } from '../../services/calc';
-import { OFFSET_TITLE, type OffsetTab } from '../../services/solvers';
+import { TITLE } from '../../services/calculators';
+import type { OffsetTab } from '../../services/solvers';
 import { Button } from '../controls/Button';
 
 export function TravelLink({ source }: { source: OffsetTab }) {
   const display = useDisplay();
   const { travel, stale, carry } = useTravelLink(source);
-  const title = OFFSET_TITLE[source];
+  const title = TITLE[source];
   const update =
     travel === null ? 'It has no travel now' : `Update to ${formatLength(travel, display)}`;
   return (

@@ -2,7 +2,8 @@ import { useAppStore } from '../../contexts/StoreContext';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOpen } from '../../hooks/useOpen';
 import { usePipeChoice } from '../../hooks/usePipe';
-import { FAMILY, gapInWords } from '../../services/catalog';
+import { gapInWords } from '../../services/catalog';
+import { hasRootGap } from '../../services/solvers';
 import { Button } from '../controls/Button';
 import { DoneButton } from '../sheets/DoneButton';
 import { Sheet } from '../sheets/Sheet';
@@ -15,13 +16,13 @@ export function GapButton() {
   const pipe = usePipeChoice();
   const display = useDisplay();
   const sheet = useOpen();
-  if (FAMILY[pipe.family].joint !== 'butt-weld') return null;
+  if (!hasRootGap(pipe)) return null;
   return (
     <>
       <Button
         testID="open-gap"
         variant="tag"
-        label={gapInWords(pipe.rootGap, display).replace(/ gap$/, '\ngap')}
+        label={gapInWords(pipe.rootGap, display, '\n')}
         onPress={sheet.open}
         style={NARROW}
       />

@@ -1,4 +1,5 @@
 import { useAppStore } from '../../contexts/StoreContext';
+import { TITLE } from '../../services/calculators';
 import type { CalculatorName } from '../../services/records';
 import { ConfirmButton } from './ConfirmButton';
 
@@ -15,7 +16,7 @@ const ALSO: Partial<Record<CalculatorName, string>> = {
   branch: 'the angle, the branch’s size and wall, the stations and Tube',
 };
 
-export function ResetButton({ tab, title }: { tab: CalculatorName; title: string }) {
+export function ResetButton({ tab }: { tab: CalculatorName }) {
   const store = useAppStore();
   const also = ALSO[tab] ? `, and ${ALSO[tab]}` : '';
   return (
@@ -23,7 +24,7 @@ export function ResetButton({ tab, title }: { tab: CalculatorName; title: string
       testID="reset"
       kind="quiet"
       label="Reset"
-      question={`Reset ${title}?`}
+      question={`Reset ${TITLE[tab]}?`}
       consequence={`This clears the numbers on this screen${also}. Your pipe and the other calculators stay as they are.`}
       action="Reset"
       onConfirm={() => store.reset(tab)}

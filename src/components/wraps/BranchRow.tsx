@@ -31,7 +31,7 @@ const DIAMETERS = [
 
 /** Names the branch pipe, and opens the sheet that picks its size, wall and layout diameter. */
 export function BranchRow({ fault }: { fault?: string }) {
-  const { choices, edit } = useCalculator('branch');
+  const { choices, edit } = useCalculator('branch', 'branchSize', 'laidOutOn', 'schedule');
   const display = useDisplay();
   const pipe = usePipeChoice();
   const sheet = useOpen();

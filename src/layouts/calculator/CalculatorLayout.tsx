@@ -5,6 +5,7 @@ import { ResetButton } from '../../components/sheets/ResetButton';
 import { CardSizeContext } from '../../contexts/CardSizeContext';
 import { HeightsProvider } from '../../contexts/HeightsContext';
 import { useMetrics } from '../../contexts/MetricsContext';
+import { TITLE } from '../../services/calculators';
 import type { Draw } from '../../services/drawing';
 import type { CalculatorName } from '../../services/records';
 import type { Select } from '../../services/store';
@@ -17,7 +18,6 @@ import { cardSize } from './verticalBudget';
 
 interface Props {
   tab: CalculatorName;
-  title: string;
   cards: ReactNode;
   cardCount: number;
   /** The last card is the one that matters most, and stays in view with the notes when not all of them can. */
@@ -35,7 +35,6 @@ interface Props {
 /** Results on top, the diagram in the height that is left, and controls under the thumb. */
 export function CalculatorLayout({
   tab,
-  title,
   cards,
   cardCount,
   favorLastCard,
@@ -50,8 +49,8 @@ export function CalculatorLayout({
   return (
     <HeightsProvider>
       <Screen inTabs>
-        <BudgetedHeader rows={rows} title={title}>
-          <ResetButton tab={tab} title={title} />
+        <BudgetedHeader rows={rows} title={TITLE[tab]}>
+          <ResetButton tab={tab} />
         </BudgetedHeader>
         <Panes>
           <CardSizeContext value={cardSize(cardCount, metrics)}>

@@ -2,29 +2,28 @@ import { useState, type ReactElement } from 'react';
 
 import { Choices } from '../../components/controls/Choices';
 import { useAppState, useAppStore } from '../../contexts/StoreContext';
+import { TITLE } from '../../services/calculators';
 import { modeOf, MODES, showJob, type Mode } from '../../services/store';
 import { Kept } from '../Kept';
 
 const TITLES: Record<Mode, string> = {
+  ...TITLE,
   single: 'One line',
-  rack: 'Rack',
-  jump: 'Jump-over',
   length: 'Length',
   spool: 'Spool',
-  elbow: 'Elbow',
-  miter: 'Miter',
-  branch: 'Branch',
 };
 
-export function ModeSwitch({ tab }: { tab: keyof typeof MODES }) {
+/** On the screen of one `mode`, the way to the others of its tab. */
+export function ModeSwitch({ mode }: { mode: Mode }) {
   const store = useAppStore();
+  const modes = Object.values<readonly Mode[]>(MODES).find((each) => each.includes(mode)) ?? [];
   return (
-    <Choices<Mode>
+    <Choices
       look="segments"
       label="What to lay out"
-      choices={MODES[tab].map((value) => ({ value, text: TITLES[value], testID: `mode-${value}` }))}
-      value={useAppState((state) => modeOf(state, tab))}
-      onChange={(mode) => showJob(store, mode)}
+      choices={modes.map((value) => ({ value, text: TITLES[value], testID: `mode-${value}` }))}
+      value={mode}
+      onChange={(other) => showJob(store, other)}
     />
   );
 }

@@ -16,8 +16,9 @@ import { useCalculator } from '../../hooks/useCalculator';
 import { usePipe } from '../../hooks/usePipe';
 import { showAngle } from '../../services/calc';
 import type { OffsetCalculator } from '../../services/calculators';
+import { isWye } from '../../services/catalog';
 import type { Draw } from '../../services/drawing';
-import { exactAngle, listed, OFFSET_TITLE } from '../../services/solvers';
+import { exactAngle, listed } from '../../services/solvers';
 import type { AppState, Select } from '../../services/store';
 import { useOpenElbow } from '../navigation/routes';
 import { angleRow } from './angleRow';
@@ -34,7 +35,7 @@ interface Props {
 /** All that Rolling and Simple share: the angle, the pipe, and the way from travel to a cut. */
 export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
   const { tab, worked } = offset;
-  const { choices, edit } = useCalculator(tab);
+  const { edit } = useCalculator(tab);
   const pipe = usePipe();
   const hasPipe = pipe !== null;
   const openElbow = useOpenElbow(tab);
@@ -42,15 +43,12 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
     (state) => worked(state).ends.includes(null) && worked(state).angleDeg,
   );
   // The pipe's row names it too, but gives way to the keypad.
-  const branch = useAppState((state) =>
-    worked(state).fitUp.parts.some(Boolean)
-      ? worked(state).angleDeg === 90
-        ? 'tee'
-        : 'wye'
-      : undefined,
-  );
+  const branch = useAppState((state) => {
+    const part = worked(state).fitUp.parts.find(Boolean);
+    return part && (isWye(part) ? 'wye' : 'tee');
+  });
   const takeAngle = (angleDeg: number) => edit(exactAngle(angleDeg));
-  const fromRun = choices.angleMode === 'run';
+  const fromRun = useAppState((state) => worked(state).fromRun);
   const angle = (state: AppState) => {
     const { job } = worked(state);
     return job && showAngle(job.angleDeg);
@@ -59,7 +57,6 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
   return (
     <CalculatorLayout
       tab={tab}
-      title={OFFSET_TITLE[tab]}
       cardCount={2 + [firstCard, hasPipe].filter(Boolean).length}
       favorLastCard={hasPipe}
       cards={
@@ -119,13 +116,14 @@ export function OffsetLayout({ offset, draw, firstCard, modes }: Props) {
           ),
         },
         { key: 'fields', fields: offset.fields },
-        angleRow({
-          label: 'Angle',
-          choice: choices,
-          onChange: edit,
-          runField: offset.run,
-          besideRun: <StockAngleButton offset={offset} onUse={takeAngle} />,
-        }),
+        angleRow(
+          {
+            tab,
+            runField: offset.run,
+            besideRun: <StockAngleButton offset={offset} onUse={takeAngle} />,
+          },
+          fromRun,
+        ),
       ]}
     />
   );

@@ -120,13 +120,7 @@ export function CutListScreen() {
           {editing && <PieceSheet opened={editing} onClose={() => setEditing(null)} />}
           {stocking && <StockSheet group={stocking} onClose={() => setStockKey(null)} />}
           {lists.isOpen && (
-            <ShelfSheet
-              asksName
-              shelf={LISTS}
-              title="Your lists"
-
-              onClose={lists.close}
-            />
+            <ShelfSheet asksName shelf={LISTS} title="Your lists" onClose={lists.close} />
           )}
         </>
       }

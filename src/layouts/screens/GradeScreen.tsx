@@ -38,18 +38,13 @@ function HangersButton() {
 }
 
 export function GradeScreen() {
-  const { choices, edit } = useCalculator('grade');
+  const { choices, edit } = useCalculator('grade', 'gradeMode');
   const mode = choices.gradeMode ?? 'drop';
-  const chips = {
-    key: 'chips',
-
-    node: <GradeChips />,
-  };
+  const chips = { key: 'chips', node: <GradeChips /> };
 
   return (
     <CalculatorLayout
       tab="grade"
-      title="Grade"
       cardCount={mode === 'grade' ? 3 : 1}
       cards={<GradeCards mode={mode} />}
       announcement={GRADE.announcement}

@@ -6,7 +6,6 @@ import {
   endAt,
   fillEnd,
   leastInWords,
-  OFFSET_TITLE,
   SIDES,
   type Side,
 } from '../solvers';
@@ -21,6 +20,7 @@ import {
   type Field,
 } from '../store';
 import { inputField } from './inputField';
+import { TITLE } from './titles';
 
 const worked = remembered((state: AppState) => {
   const record = calculatorOf(state, 'cut');
@@ -42,7 +42,7 @@ const travel = inputField('cut', 'travel', 'Travel', {
   source(state) {
     const { travelFrom } = calculatorOf(state, 'cut');
     return travelFrom
-      ? `from ${OFFSET_TITLE[travelFrom]}`
+      ? `from ${TITLE[travelFrom]}`
       : worked(state).ends.map(measuredTo).join(' to ');
   },
 });

@@ -8,3 +8,4 @@ export * from './spoolEntry';
 export * from './jump';
 export * from './rack';
 export * from './elbowAngle';
+export * from './titles';

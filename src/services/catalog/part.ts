@@ -63,3 +63,7 @@ export interface Fitted {
 /** The port straight on, by which another part can follow. */
 export const throughPort = ({ others }: Fitted) =>
   others.find(({ turn, takeout }) => turn === 0 && takeout !== null);
+
+/** Of a part shaped as a tee, whether its branch slants. */
+export const isWye = ({ others }: { others: Pick<Port, 'turn'>[] }) =>
+  others.some(({ turn }) => turn % 90 !== 0);

@@ -22,20 +22,13 @@ export const GAP_NAME = {
 export const sizesName = (sizes: string[], { lengths }: Display) =>
   lengths === 'mm' ? `DN${sizes.map((size) => steelPipe(size).dn).join('×')}` : sizes.join('×');
 
-/** A part on pipe of this size: `LR 45`, `4×3 wye, branch`, `Gate valve 150`. */
-export function partName(
-  part: Part,
-  family: Family,
-  size: string | null,
-  display: Display,
-): string {
+function bareName(part: Part, family: Family, size: string | null, display: Display): string {
   switch (part.kind) {
     case 'fitting': {
-      const { shape, rating } = FITTING[part.code];
+      const { rating } = FITTING[part.code];
       const sizes = size ? sizesOfPart(part, size) : [];
       const name = fittingName(part.code, family);
       const sized = sizes.length > 1 ? `${sizesName(sizes, display)} ${name.toLowerCase()}` : name;
-      if (shape === 'tee') return `${sized}, ${PORT_NAME[portOf(part)]}`;
       return !rating && ratingOf(part) ? `${sized} ${ratingOf(part)}` : sized;
     }
     case 'valve':
@@ -47,10 +40,20 @@ export function partName(
     case 'length':
       return 'Typed length';
     case 'mine':
-      return `My fitting: ${isolated(part.name)}`;
+      return isolated(part.name);
     case 'fixed':
       return part.name;
   }
+}
+
+const portName = (part: Part) =>
+  part.kind === 'fitting' && FITTING[part.code].shape === 'tee' && PORT_NAME[portOf(part)];
+
+/** A part on pipe of this size: `LR 45`, `4×3 wye, branch`, `Gate valve 150`. */
+export function partName(part: Part, family: Family, size: string | null, display: Display) {
+  const name = bareName(part, family, size, display);
+  if (part.kind === 'mine') return `My fitting: ${name}`;
+  return portName(part) ? `${name}, ${portName(part)}` : name;
 }
 
 /** A placed part, with its size where that is not the `known` one. */
@@ -73,13 +76,13 @@ export function placedName(
 export function nameOnTheShelf(placed: Placed, family: Family, display: Display) {
   const { part, near, shape } = placed;
   if (part.kind === 'length') return `Part ${formatLength(near.takeout, display)} long`;
-  const name = partName(part, family, near.size, display);
+  const name = (shape === 'tee' ? bareName : partName)(part, family, near.size, display);
   const size = near.size && !name.includes('×') ? `${sizeName(near.size, display)} ` : '';
-  return size + (shape === 'tee' ? name.replace(/, \w+$/, '') : name);
+  return size + name;
 }
 
-export const gapInWords = (gap: number, display: Display) =>
-  gap ? `${formatFine(gap, display)} gap` : 'no gap';
+export const gapInWords = (gap: number, display: Display, between = ' ') =>
+  `${gap ? formatFine(gap, display) : 'no'}${between}gap`;
 
 /** `1/8″ gap` or `no gap` at a weld or a coupling, and nothing at a joint that never has one. */
 export function gapName(joint: Joint, gap: number, display: Display): string | null {
@@ -114,13 +117,14 @@ export function faultOf({ fault, family }: End, display: Display): string | unde
   if (!fault) return undefined;
   const { part, size, lack } = fault;
   const name = partName(part, family, size, display);
+  const bare = bareName(part, family, size, display);
   return {
     size: 'Pick a pipe size',
     'other-size': 'Pick the reducer’s other size',
     setback: 'Enter the slip-on’s setback from its face',
     length: 'Enter the part’s length',
-    unlisted: `No ${name.replace(/, (\w+)$/, ' ($1)')} is listed for ${size ? pipeName({ family, size }, display) : FAMILY[family].name}`,
-    deleted: `${name} is no longer in My fittings`.replace('My fitting: ', ''),
+    unlisted: `No ${portName(part) ? `${bare} (${portName(part)})` : bare} is listed for ${size ? pipeName({ family, size }, display) : FAMILY[family].name}`,
+    deleted: `${bare} is no longer in My fittings`,
     joint: `${name} does not join what comes before it`,
     pipe: `${name} was for another pipe`,
   }[lack];

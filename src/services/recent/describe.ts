@@ -10,16 +10,16 @@ import {
   ROLLING,
   SIMPLE,
   TAPE,
+  TITLE,
   type OffsetCalculator,
 } from '../calculators';
 import { fitUpName, gapInWords, partsName, pipeName, sizeName } from '../catalog';
 import { NO_PIPE, type Calculation, type CalculatorName } from '../records';
-import { branchLength, formatCutAngle, OFFSET_TITLE, rootGapOf, SIDES } from '../solvers';
+import { branchLength, formatCutAngle, rootGapOf, SIDES } from '../solvers';
 import { calculatorOf, pipeOf, type AppState, type Field } from '../store';
 
 /** A calculator's answer, and what it was worked from. */
 interface Account {
-  title: string;
   lengths: Field[];
   /** What was chosen, as against measured. */
   choices: (string | null | undefined)[];
@@ -31,11 +31,10 @@ const cutOf = (name: string, inches: number | null | undefined, { settings }: Ap
   inches ? `${name} ${formatLength(inches, settings)}` : null;
 
 const offsetAccount =
-  ({ tab, worked, fields, run }: OffsetCalculator) =>
+  ({ worked, fields, run }: OffsetCalculator) =>
   (state: AppState): Account => {
     const { job, cut, fromRun, ends, pipe } = worked(state);
     return {
-      title: OFFSET_TITLE[tab],
       lengths: fromRun ? [...fields, run] : fields,
       choices: [
         job && formatAngle(job.angleDeg),
@@ -53,7 +52,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     const { job, lines, fromRun } = RACK.worked(state);
     const cut = lines[0] && answerOf(lines[0].cut);
     return {
-      title: 'Rack',
       lengths: [
         ...RACK.fields,
         ...(fromRun ? [RACK.run] : []),
@@ -71,7 +69,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   jump(state) {
     const { job, slant, top } = JUMP.worked(state);
     return {
-      title: 'Jump-over',
       lengths: JUMP.fields,
       choices: [
         job && formatAngle(job.angleDeg),
@@ -86,7 +83,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     const { mode, slope, unit } = GRADE.worked(state);
     const grade = slope && formatGrade(slope.inPerFt, unit);
     return {
-      title: 'Grade',
       lengths: GRADE.fields[mode].filter((field) => field !== GRADE.grade),
       choices: mode === 'grade' ? [] : [grade],
       answer:
@@ -96,7 +92,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   cut(state) {
     const { cut, ends, pipe } = CUT.worked(state);
     return {
-      title: 'Cut length',
       lengths: [CUT.travel, ...SIDES.filter((_, i) => !ends[i]).map((side) => CUT.takeouts[side])],
       choices: ends.map(
         (end, i) => end && `${SIDES[i]}: ${partsName(end, state.settings, pipe?.size)}`,
@@ -107,7 +102,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   elbow(state) {
     const { job } = ELBOW.worked(state);
     return {
-      title: 'Elbow',
       lengths: [],
       choices: [job && formatAngle(job.angleDeg)],
       answer: ['Outside', job?.outerArc],
@@ -117,7 +111,6 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
     const { job } = MITER.worked(state);
     const { tube, welds, inputs } = calculatorOf(state, 'miter');
     return {
-      title: 'Miter',
       lengths: [
         ...(tube ? [MITER.od] : []),
         ...(welds === 1 ? [MITER.length] : inputs.radius ? [MITER.radius] : []),
@@ -135,14 +128,12 @@ const ACCOUNTS: Record<CalculatorName, (state: AppState) => Account> = {
   branch(state) {
     const { wrap, job } = BRANCH.worked(state);
     return {
-      title: 'Branch',
       lengths: BRANCH.round(state),
       choices: [wrap?.title, cutOf('cut', job && branchLength(job), state)],
       answer: ['Takeout', job?.takeout],
     };
   },
   tape: (state) => ({
-    title: 'Tape math',
     lengths: [TAPE.field],
     choices: [],
     answer: ['Total', TAPE.total(state)],
@@ -170,10 +161,10 @@ export function calculationIn(state: AppState, tab: CalculatorName): Calculation
 /** Equal for two calculations exactly when they were worked from the same typed lengths. */
 export function typedLengths(state: AppState, calculation: Calculation): string {
   const stage = staged(state, calculation);
-  const { title, lengths } = ACCOUNTS[calculation.record.tab](stage);
+  const { lengths } = ACCOUNTS[calculation.record.tab](stage);
   const { record } = calculation;
   return [
-    title,
+    record.tab,
     record.tab === 'branch' && record.branchSize,
     ...lengths.flatMap(({ id, read }) => [id, read(stage)?.value]),
   ].join();
@@ -189,7 +180,7 @@ export function pipeInWords(state: AppState): string {
 /** A row of Recent, in the units of the moment. */
 export function describeCalculation(state: AppState, calculation: Calculation) {
   const stage = staged(state, calculation);
-  const { title, lengths, choices, answer } = ACCOUNTS[calculation.record.tab](stage);
+  const { lengths, choices, answer } = ACCOUNTS[calculation.record.tab](stage);
   const [answerLabel, value] = answer;
   const typed = lengths.map(({ label, read, scale }) => {
     const measure = read(stage);
@@ -202,7 +193,7 @@ export function describeCalculation(state: AppState, calculation: Calculation) {
     !(Math.abs(Number(value) - gave) < HAIR) &&
     `It gave ${formatLength(gave, state.settings)} before My fittings changed`;
   return {
-    title,
+    title: TITLE[record.tab],
     inputs: [...typed, ...choices, was].filter(Boolean).join(' · '),
     pipe: isTube
       ? `Tube · ${gapInWords(rootGapOf(stage.pipe), state.settings)}`

@@ -1,17 +1,15 @@
 import { andThen, invalid, ok, type Result } from '../calc';
 import { cleanName } from '../catalog';
-import type { Calculation, RecentItem } from '../records';
+import { BOOKKEEPING, type Calculation, type RecentItem } from '../records';
 import type { AppState } from '../store';
 import { typedLengths } from './describe';
 
 /** How many rows stay. As many again can be pinned. */
 export const MAX_RECENT = 200;
 
-const IGNORED = ['updatedAt', 'cutMode', 'simpleMode', 'angleFrom'];
-
 const contentOf = ({ record, pipe }: Calculation) =>
   JSON.stringify([record, pipe], (key, value: unknown) =>
-    IGNORED.includes(key) ? undefined : value,
+    BOOKKEEPING.includes(key) ? undefined : value,
   );
 
 export const isSameCalculation = (a: Calculation | null, b: Calculation | null) =>

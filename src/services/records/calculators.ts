@@ -158,6 +158,9 @@ export type CalculatorPatch<Name extends CalculatorName> = Partial<
 
 export const CALCULATOR_NAMES = Object.keys(CALCULATORS) as CalculatorName[];
 
+/** What a calculator's record holds that is no part of its calculation. */
+export const BOOKKEEPING = ['updatedAt', 'cutMode', 'simpleMode', 'angleFrom'];
+
 /** A calculator that has no record: never edited, or reset. */
 export const freshCalculator = <Name extends CalculatorName>(tab: Name, angleDeg: number) =>
   CALCULATORS[tab].read(

@@ -16,8 +16,6 @@ import { chosenAngle } from './angleChoice';
 
 export type OffsetTab = 'rolling' | 'simple';
 
-export const OFFSET_TITLE: Record<OffsetTab, string> = { rolling: 'Rolling', simple: 'Simple' };
-
 function offsetOf(state: CalculatorStates[OffsetTab | 'rack']): number | null {
   if (state.tab !== 'rolling') return state.inputs.offset;
   const { set, roll } = state.inputs;

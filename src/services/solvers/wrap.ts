@@ -94,5 +94,6 @@ export const sizeOrDiameter = (size: string | null | undefined, od: number, disp
   size ? sizeName(size, display) : `${formatFine(od, display)} OD`;
 
 /** Only butt-weld pipe has a root gap to pick. */
-export const rootGapOf = ({ family, rootGap }: PipeChoice) =>
-  FAMILY[family].joint === 'butt-weld' ? rootGap : 0;
+export const hasRootGap = ({ family }: PipeChoice) => FAMILY[family].joint === 'butt-weld';
+
+export const rootGapOf = (pipe: PipeChoice) => (hasRootGap(pipe) ? pipe.rootGap : 0);

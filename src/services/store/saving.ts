@@ -172,9 +172,9 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
     async loadLists() {
       const unread = () =>
         documentsOf(getState(), 'cutlist').filter((name) => getState().trouble[name] === 'unread');
+      // A survey that stalled may yet find more.
+      if (!getState().surveyed) void surveying?.then(() => read(...unread()));
       await read(...unread());
-      // A survey that stalled may find more.
-      void surveying?.then(() => read(...unread()));
     },
 
     changeSettings(changes: Partial<Settings>) {

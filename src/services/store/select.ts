@@ -39,7 +39,7 @@ export function patched<Name extends CalculatorName>(
   patch: CalculatorPatch<Name>,
 ): Partial<Records> {
   const current = calculatorOf(state, tab);
-  const inputs = { ...current.inputs, ...patch.inputs };
+  const inputs = patch.inputs ? { ...current.inputs, ...patch.inputs } : current.inputs;
   const updatedAt = new Date().toISOString();
   return { [tab]: { ...current, ...patch, inputs, updatedAt } } as Partial<CalculatorStates>;
 }

@@ -46,7 +46,7 @@ function announcement(state: AppState) {
 }
 
 export function BranchMode() {
-  const { choices, edit } = useCalculator('branch');
+  const { choices } = useCalculator('branch', 'tube');
   const { branch, angle, hasWall } = useAppStates((state) => ({
     ...BRANCH.worked(state).faults,
     hasWall: BRANCH.round(state).includes(BRANCH.wall),
@@ -64,7 +64,6 @@ export function BranchMode() {
   return (
     <CalculatorLayout
       tab="branch"
-      title="Branch"
       cardCount={3}
       favorLastCard={typing}
       cards={
@@ -95,9 +94,9 @@ export function BranchMode() {
               ...(hasWall ? [{ key: 'wall', fields: [wall] }] : []),
               { key: 'branch', fields: [length], node: listedBranch },
             ]),
-        angleRow({ label: 'Branch angle', choice: choices, onChange: edit, error: angle }),
+        angleRow({ tab: 'branch', label: 'Branch angle', error: angle }),
       ]}
-      modes={<ModeSwitch tab="cut" />}
+      modes={<ModeSwitch mode="branch" />}
     />
   );
 }

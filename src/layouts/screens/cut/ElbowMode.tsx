@@ -5,7 +5,6 @@ import { NinetyChoices } from '../../../components/pipe/NinetyChoices';
 import { PipeButton } from '../../../components/pipe/PipeButton';
 import { LengthCard } from '../../../components/results/LengthCard';
 import { useAppState, useAppStore } from '../../../contexts/StoreContext';
-import { useCalculator } from '../../../hooks/useCalculator';
 import { usePipe } from '../../../hooks/usePipe';
 import { ELBOW } from '../../../services/calculators';
 import { describeElbow, drawElbow, ELBOW_MARKS, faintUnless } from '../../../services/drawing';
@@ -22,7 +21,6 @@ function announcement(state: AppState) {
 }
 
 export function ElbowMode() {
-  const { choices, edit } = useCalculator('elbow');
   const store = useAppStore();
   const pipe = usePipe();
   const wrongPipe = useAppState((state) => ELBOW.worked(state).wrongPipe);
@@ -40,7 +38,6 @@ export function ElbowMode() {
   return (
     <CalculatorLayout
       tab="elbow"
-      title="Elbow"
       cardCount={4}
       cards={
         <>
@@ -68,12 +65,11 @@ export function ElbowMode() {
       rows={[
         { key: 'pipe', node: pipeRow },
         angleRow({
-          label: 'Angle',
-          choice: choices,
-          onChange: (angle) => edit({ ...angle, angleFrom: null }),
+          tab: 'elbow',
+          onChange: (angle) => store.edit('elbow', { ...angle, angleFrom: null }),
         }),
       ]}
-      modes={<ModeSwitch tab="cut" />}
+      modes={<ModeSwitch mode="elbow" />}
     />
   );
 }

@@ -85,7 +85,6 @@ export function LengthMode() {
     <>
       <CalculatorLayout
         tab="cut"
-        title="Cut length"
         cardCount={1}
         cards={
           <CutCard
@@ -118,7 +117,7 @@ export function LengthMode() {
           },
           ...SIDES.map(takeoutRow),
         ]}
-        modes={<ModeSwitch tab="cut" />}
+        modes={<ModeSwitch mode="length" />}
       />
       {calcSide && <CalcSheet side={calcSide} onClose={() => setCalcSide(null)} />}
     </>

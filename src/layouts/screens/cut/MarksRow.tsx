@@ -19,7 +19,7 @@ const SHAPED = { miter: MITER, branch: BRANCH };
 
 /** The pipe of a miter or a branch, or for tube its diameter, and the way to its marks once there are some. */
 function MarksRow({ tab }: { tab: keyof typeof SHAPED }) {
-  const { choices, edit } = useCalculator(tab);
+  const { choices, edit } = useCalculator(tab, 'tube');
   const ready = useAppState((state) => SHAPED[tab].worked(state).wrap !== null);
   const display = useDisplay();
   const openPage = useOpenPage();

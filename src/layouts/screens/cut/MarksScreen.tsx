@@ -37,7 +37,7 @@ const PARTS = [
 /** The tape marks for the miter or branch on the Cut tab. */
 export function MarksScreen() {
   const tab = useAppState((state) => (modeOf(state, 'cut') === 'miter' ? 'miter' : 'branch'));
-  const { choices, edit } = useCalculator(tab);
+  const { choices, edit } = useCalculator(tab, 'stations');
   const end = useAppState((state) => (tab === 'miter' ? MITER : BRANCH).worked(state).wrap);
   const branch = useAppState((state) => (tab === 'branch' ? BRANCH.worked(state).job : null));
   const [ofHole, setOfHole] = useState(false);

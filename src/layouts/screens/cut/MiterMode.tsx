@@ -9,7 +9,7 @@ import { countOf, fixed, formatLength, WELD_COUNTS } from '../../../services/cal
 import { MITER } from '../../../services/calculators';
 import { drawMiter, faintUnless } from '../../../services/drawing';
 import { formatCutAngle, miterPieces, piecesInWords } from '../../../services/solvers';
-import type { AppState } from '../../../services/store';
+import { calculatorOf, type AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
 import { ModeSwitch } from '../../calculator/Modes';
@@ -23,6 +23,12 @@ const WELDS = WELD_COUNTS.map((value) => ({
 }));
 
 const miterOf = (state: AppState) => MITER.worked(state).job;
+
+const draw = (state: AppState) =>
+  faintUnless(
+    miterOf(state),
+    drawMiter(miterOf(state), calculatorOf(state, 'miter').stations, state.settings),
+  );
 
 function cutAngle(state: AppState) {
   const job = miterOf(state);
@@ -48,12 +54,11 @@ function pieces(state: AppState) {
 }
 
 export function MiterMode() {
-  const { choices, edit } = useCalculator('miter');
+  const { choices, edit } = useCalculator('miter', 'welds', 'tube');
   const fields = [choices.welds > 1 ? MITER.radius : MITER.length];
   return (
     <CalculatorLayout
       tab="miter"
-      title="Miter"
       cardCount={2}
       cards={
         <>
@@ -69,9 +74,7 @@ export function MiterMode() {
       }
       notes={<Note testID="note" text={note} />}
       announcement={announcement}
-      draw={(state) =>
-        faintUnless(miterOf(state), drawMiter(miterOf(state), choices.stations, state.settings))
-      }
+      draw={draw}
       rows={[
         marksRow('miter', choices.tube),
         {
@@ -94,9 +97,9 @@ export function MiterMode() {
             />
           ),
         },
-        angleRow({ label: 'Total turn', choice: choices, onChange: edit }),
+        angleRow({ tab: 'miter', label: 'Total turn' }),
       ]}
-      modes={<ModeSwitch tab="cut" />}
+      modes={<ModeSwitch mode="miter" />}
     />
   );
 }

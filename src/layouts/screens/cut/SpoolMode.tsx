@@ -77,7 +77,7 @@ function OpenSpool({ name, onShelf }: { name: SpoolName; onShelf(): void }) {
           {!locked && !open && <LegList last={entry.last} />}
           <Toast />
         </View>
-        <ControlsPane modes={<ModeSwitch tab="cut" />}>
+        <ControlsPane modes={<ModeSwitch mode="spool" />}>
           {controls}
           <Directions entry={entry} />
         </ControlsPane>

@@ -8,12 +8,10 @@ import { CardSizeContext } from '../../../contexts/CardSizeContext';
 import { useKeypad } from '../../../contexts/KeypadContext';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { formatLength } from '../../../services/calc';
-import { TAPE } from '../../../services/calculators';
+import { TAPE, TITLE } from '../../../services/calculators';
 import type { AppState } from '../../../services/store';
 import { SIZE } from '../../../services/theme';
 import { Page } from '../../Page';
-
-const TITLE = 'Tape math';
 
 function announcement(state: AppState) {
   const total = TAPE.total(state);
@@ -26,8 +24,8 @@ export function TapeMathScreen() {
   useEffect(() => keypad.open(TAPE.field, 'screen'), [keypad]);
   return (
     <Page
-      title={TITLE}
-      actions={<ResetButton tab="tape" title={TITLE} />}
+      title={TITLE.tape}
+      actions={<ResetButton tab="tape" />}
       controls={<FieldRow whole fields={[TAPE.field]} />}
     >
       <CardSizeContext value={{ width: columnWidth, height: SIZE.heroCard }}>

@@ -34,7 +34,7 @@ function topCut(state: AppState) {
 }
 
 export function JumpMode() {
-  const { choices, edit } = useCalculator('jump');
+  const { choices, edit } = useCalculator('jump', 'round');
   const openElbow = useOpenElbow('jump');
   const { pipe, unlisted } = useAppStates((state) => {
     const { ends, angleDeg, ...rest } = JUMP.worked(state);
@@ -43,7 +43,6 @@ export function JumpMode() {
   return (
     <CalculatorLayout
       tab="jump"
-      title="Jump-over"
       cardCount={4}
       favorLastCard
       cards={
@@ -96,9 +95,9 @@ export function JumpMode() {
           ),
         },
         { key: 'fields', fields: JUMP.fields },
-        angleRow({ label: 'Angle', choice: choices, onChange: edit }),
+        angleRow({ tab: 'jump' }),
       ]}
-      modes={<ModeSwitch tab="simple" />}
+      modes={<ModeSwitch mode="jump" />}
     />
   );
 }

@@ -8,6 +8,7 @@ import { RackSheet } from '../../../components/offsets/RackSheet';
 import { TightWays } from '../../../components/offsets/TightWays';
 import { TurnButtons } from '../../../components/offsets/TurnButtons';
 import { Note } from '../../../components/results/Note';
+import { useAppState } from '../../../contexts/StoreContext';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { formatAngle, formatLength } from '../../../services/calc';
 import { RACK } from '../../../services/calculators';
@@ -39,7 +40,8 @@ function triangle(state: AppState) {
 }
 
 export function RackMode() {
-  const { choices, edit } = useCalculator('rack');
+  const { choices, edit } = useCalculator('rack', 'count');
+  const fromRun = useAppState((state) => RACK.worked(state).fromRun);
   const openElbow = useOpenElbow('rack');
   const [editing, setEditing] = useState<number | null>(null);
   const lines = Array.from({ length: choices.count });
@@ -47,7 +49,6 @@ export function RackMode() {
     <>
       <CalculatorLayout
         tab="rack"
-        title="Rack"
         cardCount={lines.length}
         cards={lines.map((_, line) => (
           <RackRow key={line} line={line} onPress={() => setEditing(line)} />
@@ -77,9 +78,9 @@ export function RackMode() {
             ),
           },
           { key: 'fields', fields: RACK.fields },
-          angleRow({ label: 'Angle', choice: choices, onChange: edit, runField: RACK.run }),
+          angleRow({ tab: 'rack', runField: RACK.run }, fromRun),
         ]}
-        modes={<ModeSwitch tab="simple" />}
+        modes={<ModeSwitch mode="rack" />}
       />
       {editing !== null && <RackSheet first={editing} onClose={() => setEditing(null)} />}
     </>

@@ -12,7 +12,7 @@ function draw(state: AppState) {
 }
 
 const OneLine = () => (
-  <OffsetLayout offset={SIMPLE} draw={draw} modes={<ModeSwitch tab="simple" />} />
+  <OffsetLayout offset={SIMPLE} draw={draw} modes={<ModeSwitch mode="single" />} />
 );
 
 export const SimpleScreen = () => (

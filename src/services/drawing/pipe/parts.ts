@@ -1,5 +1,5 @@
 import { along, ORIGIN, radians, reversed, type Vector } from '../../calc';
-import { steelPipe, type Joint, type Port, type Shape } from '../../catalog';
+import { isWye, steelPipe, type Joint, type Port, type Shape } from '../../catalog';
 import { sample, type Point } from '../geometry';
 import { bend, lathe, type Material, type Solid } from './solids';
 
@@ -47,7 +47,6 @@ const REACH: Record<Exclude<Shape, 'elbow' | 'tee'>, number> = {
 };
 
 const hasHub = ({ joint }: PortLook) => ['socket', 'socket-weld', 'threaded'].includes(joint);
-const isWye = ({ others }: PartLook) => others.some(({ turn }) => turn % 90 !== 0);
 
 /** From a part's near end to the point that it is measured to. */
 export function reachOf(part: PartLook): number {
