@@ -28,9 +28,9 @@ const type = (keys, standing = null, scale = TAPE) =>
     );
 
 function written(draft, scale = TAPE) {
-  const { earlier, last, echo, flipped } = previewDraft(draft, scale);
+  const { earlier, last, rest, echo, flipped } = previewDraft(draft, scale);
   const terms = [...earlier.flatMap(({ text, sign }) => [text, sign]), last].join(' ');
-  return `${terms}|${echo}${flipped ? '|flipped' : ''}`;
+  return `${terms}|${echo && earlier.length === 0 ? `${rest} · ${echo}` : echo}${flipped ? '|flipped' : ''}`;
 }
 
 const inches = (value) => ({ value, feet: false });

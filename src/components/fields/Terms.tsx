@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMetrics } from '../../contexts/MetricsContext';
-import { useAppState, useAppStates } from '../../contexts/StoreContext';
+import { useAppStates } from '../../contexts/StoreContext';
 import { themed } from '../../contexts/ThemeContext';
 import { textWidth, TYPE } from '../../services/theme';
 import { LiveText } from '../content/LiveText';
@@ -25,14 +25,17 @@ interface Props {
 export function Terms({ view, room, whole, squeezed, inviting }: Props) {
   const styles = useStyles();
   const scale = Math.min(useMetrics().textScale, CONTROL_SCALE);
-  const { variant, dropped } = useAppStates((state) => fitTerms(view(state), room, scale));
+  const { variant, dropped, echoFits } = useAppStates((state) => {
+    const { last, echo } = view(state);
+    const fit = fitTerms(view(state), room, scale);
+    return {
+      ...fit,
+      echoFits: (textWidth(last, fit.variant) + textWidth(echo, 'small')) * scale <= room,
+    };
+  });
   const from = whole ? 0 : dropped;
   const words = useAppStates((state) => view(state).earlier.map(({ text }) => text));
   const signs = useAppStates((state) => view(state).earlier.map(({ sign }) => sign));
-  const echoFits = useAppState((state) => {
-    const { last, echo } = view(state);
-    return (textWidth(last, variant) + textWidth(echo, 'small')) * scale <= room;
-  });
 
   return (
     <View style={styles.line}>
@@ -64,7 +67,7 @@ export function Terms({ view, room, whole, squeezed, inviting }: Props) {
           maxScale={CONTROL_SCALE}
           fit={room}
           style={echoFits ? styles.echo : styles.ownLine}
-          text={(state) => (echoFits ? view(state).echo : view(state).echo.replace(/^ · /, ''))}
+          text={(state) => view(state)[echoFits ? 'echo' : 'echoBelow']}
         />
       )}
     </View>

@@ -1,13 +1,13 @@
-import { previewDraft, startDraft } from '../../services/calc';
-import { problemOf, remembered, scaleOf, type AppState, type Field } from '../../services/store';
+import { previewDraft, remembered, startDraft } from '../../services/calc';
+import { problemOf, scaleOf, type AppState, type Field } from '../../services/store';
 
 /** Of an entry longer than any real length, only the end shows, so that the field stays small. */
 const MAX_SHOWN = 15;
 
 const tail = (text: string) => (text.length > MAX_SHOWN ? `…${text.slice(-MAX_SHOWN)}` : text);
 
-/** `· 18.00″` as `18″`. */
-const plain = (text: string) => text.replace(/^[ ·]+|\.0+(?!\d)/g, '');
+/** `18.00″` as `18″`. */
+const plain = (text: string) => text.replace(/\.0+(?!\d)/, '');
 
 /** All the words that a field shows. */
 export const fieldView = remembered((field: Field) =>
@@ -25,6 +25,12 @@ export const fieldView = remembered((field: Field) =>
     const prompt =
       field.placeholder?.(state) ?? (field.optional ? 'Optional' : entry ? '' : 'Tap to enter');
     const addsNothing = !entry && plain(last) === plain(preview.echo);
+    const small =
+      isSum || (last && (addsNothing || !preview.echo))
+        ? []
+        : last
+          ? [preview.rest, preview.echo]
+          : [prompt];
     const firstEmpty = () =>
       field.round?.(state).find((each) => !each.optional && !each.read(state));
     return {
@@ -34,7 +40,9 @@ export const fieldView = remembered((field: Field) =>
       title: (field.title?.(state) ?? field.label) + (isSum ? total : source ? ` · ${source}` : ''),
       earlier,
       last,
-      echo: isSum ? '' : !last ? prompt : addsNothing ? '' : preview.echo,
+      /** The small text, as it runs on from `last`, and as it stands on a line of its own. */
+      echo: small.join(' · '),
+      echoBelow: small.filter(Boolean).join(' · ').trim(),
       /** It is where to start. */
       inviting: !state.entry && !last && firstEmpty()?.id === field.id,
     };

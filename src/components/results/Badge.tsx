@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../contexts/ThemeContext';
 import { SIZE, type Tone } from '../../services/theme';
@@ -8,20 +8,18 @@ import { Text } from '../content/Text';
 export function Badge({ letter, tone }: { letter: string; tone: Tone }) {
   const colors = useColors();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-      <Text variant="tag" tone="surface" maxScale={1}>
-        {letter}
-      </Text>
-    </View>
+    <Text
+      center
+      variant="tag"
+      tone="surface"
+      maxScale={1}
+      style={[styles.badge, { backgroundColor: colors[tone] }]}
+    >
+      {letter}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    width: SIZE.badge,
-    height: SIZE.badge,
-    borderRadius: SIZE.badge / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  badge: { minWidth: SIZE.badge, lineHeight: SIZE.badge, borderRadius: SIZE.badge / 2 },
 });

@@ -7,7 +7,7 @@ import { themed } from '../../contexts/ThemeContext';
 import { useCopy } from '../../hooks/useCopy';
 import type { Shown } from '../../services/calc';
 import type { Select } from '../../services/store';
-import { RADIUS, SPACE, type Tone } from '../../services/theme';
+import { RADIUS, SIZE, SPACE, type Tone } from '../../services/theme';
 import { APART } from '../content/apart';
 import { LiveWords } from '../content/LiveText';
 import { Text } from '../content/Text';
@@ -65,14 +65,14 @@ export function ResultCard({ name, label, letter, tone, shown }: Props) {
       <View
         style={[styles.face, ownLine ? styles.wrapped : APART.filling, empty && styles.inOutline]}
       >
-        <View style={styles.caption}>
-          {letter ? <Badge letter={letter} tone={tone} /> : null}
-          <View style={styles.words}>
-            <Text variant={labelVariant} tone={yellow ? tone : empty ? 'muted' : 'ink'}>
-              {label}
-            </Text>
-            {!ownLine && otherForms}
-          </View>
+        {letter ? <Badge letter={letter} tone={tone} /> : null}
+        <View
+          style={{ flexShrink: 1, maxWidth: width - 2 * PADDING - (letter ? SIZE.badge + GAP : 0) }}
+        >
+          <Text variant={labelVariant} tone={yellow ? tone : empty ? 'muted' : 'ink'}>
+            {label}
+          </Text>
+          {!ownLine && otherForms}
         </View>
         {ownLine === 'above' && otherForms}
         <Text
@@ -103,8 +103,6 @@ const useStyles = themed((colors) =>
     },
     inOutline: { paddingHorizontal: PADDING - 1 },
     wrapped: { flexWrap: 'wrap', paddingTop: SPACE.xs },
-    caption: { flexDirection: 'row', alignItems: 'center', gap: GAP, maxWidth: '100%' },
-    words: { flexShrink: 1 },
     main: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
     below: { width: '100%', textAlign: 'right', paddingBottom: 5 },
   }),

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 
-import type { Shown } from '../../services/calc';
-import { remembered, type AppState, type Select } from '../../services/store';
+import { remembered, type Shown } from '../../services/calc';
+import type { AppState, Select } from '../../services/store';
 import { SIZE, TYPE } from '../../services/theme';
 import { scaleFor } from '../content/Text';
 import { fitCard, PADDING } from './fitCard';

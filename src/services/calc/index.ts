@@ -14,6 +14,7 @@ export * from './jump';
 export * from './miter';
 export * from './offset';
 export * from './parse';
+export * from './remembered';
 export * from './result';
 export * from './scales';
 export * from './speech';

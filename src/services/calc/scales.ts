@@ -1,5 +1,6 @@
 import { formatDecimal, formatFine, formatInches, formatLength } from './format';
 import { bareUnitOf, readLength, withinLengthLimit } from './parse';
+import { remembered } from './remembered';
 import { invalid, ok, type Result } from './result';
 import { HAIR, MAX_INCHES, MM_PER_INCH, type Display, type Measure } from './units';
 
@@ -29,7 +30,7 @@ export interface Scale {
 /** The largest gap or kerf, in inches. */
 export const MAX_GAP = 1;
 
-export function lengthScale(display: Display, kind: LengthKind = 'tape'): Scale {
+function buildScale(display: Display, kind: LengthKind): Scale {
   const metric = display.lengths === 'mm';
   const bareUnit = bareUnitOf(display);
   const perInch = metric ? MM_PER_INCH : 1;
@@ -66,3 +67,9 @@ export function lengthScale(display: Display, kind: LengthKind = 'tape'): Scale 
     },
   };
 }
+
+const built = remembered((_display: Display): Partial<Record<LengthKind, Scale>> => ({}));
+
+/** The same object each time, so that what has been read on it is not read again. */
+export const lengthScale = (display: Display, kind: LengthKind = 'tape') =>
+  (built(display)[kind] ??= buildScale(display, kind));

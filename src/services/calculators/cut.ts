@@ -1,4 +1,4 @@
-import { answerOf, cutLength, formatLength, withHint } from '../calc';
+import { answerOf, cutLength, formatLength, remembered, withHint } from '../calc';
 import { endName, faultOf, measuredTo, sound } from '../catalog';
 import {
   adjustedEnd,
@@ -14,7 +14,6 @@ import {
   live,
   patched,
   pipeOf,
-  remembered,
   settingOf,
   type AppState,
   type Field,

@@ -7,9 +7,10 @@ import {
   HAIR,
   hangerRows,
   reasonOf,
+  remembered,
 } from '../calc';
 import { gradeUnitOf, solveGrade, type GradeMode } from '../solvers';
-import { calculatorOf, live, remembered, type AppState, type Field } from '../store';
+import { calculatorOf, live, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
 const worked = remembered((state: AppState) => {

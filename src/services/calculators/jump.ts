@@ -6,9 +6,10 @@ import {
   incomplete,
   jumpOver,
   reasonOf,
+  remembered,
 } from '../calc';
 import { chosenAngle, listed, outsideDiameter, steepestFit } from '../solvers';
-import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import { calculatorOf, live, pipeOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 import { endsOf } from './offsets';
 

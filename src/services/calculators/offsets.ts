@@ -1,6 +1,14 @@
 import memoizeOne from 'memoize-one';
 
-import { answerOf, cutLength, formatLength, reasonOf, showAngle, withHint } from '../calc';
+import {
+  answerOf,
+  cutLength,
+  formatLength,
+  reasonOf,
+  remembered,
+  showAngle,
+  withHint,
+} from '../calc';
 import { FAMILY, offsetEnd, type MyFitting, type Part, type PipeSetup } from '../catalog';
 import {
   backToBack,
@@ -11,7 +19,7 @@ import {
   steepestFit,
   type OffsetTab,
 } from '../solvers';
-import { calculatorOf, live, pipeOf, remembered, type AppState, type Field } from '../store';
+import { calculatorOf, live, pipeOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
 /** An offset's triangle, and the angle of the fitting that it takes on the shared pipe. */

@@ -1,10 +1,10 @@
 import memoizeOne from 'memoize-one';
 
-import { answerOf, cutLength, formatLength, HAIR, rackAdvance } from '../calc';
+import { answerOf, cutLength, formatLength, HAIR, rackAdvance, remembered } from '../calc';
 import { diameterOf, fitEnd, offsetEnd, type MyFitting, type PipeSetup } from '../catalog';
 import { SPREADS } from '../records';
 import { listed, steepestFit } from '../solvers';
-import { calculatorOf, remembered, settingOf, type AppState, type Field } from '../store';
+import { calculatorOf, settingOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 import { workTriangle } from './offsets';
 

@@ -1,4 +1,4 @@
-import { answerOf, formatLength, reasonOf } from '../calc';
+import { answerOf, formatLength, reasonOf, remembered } from '../calc';
 import { wallKey } from '../records';
 import {
   branchFaults,
@@ -13,15 +13,7 @@ import {
   solveMiter,
   usualRadius,
 } from '../solvers';
-import {
-  calculatorOf,
-  live,
-  patched,
-  pipeOf,
-  remembered,
-  type AppState,
-  type Field,
-} from '../store';
+import { calculatorOf, live, patched, pipeOf, type AppState, type Field } from '../store';
 import { inputField } from './inputField';
 
 export const ELBOW = {

@@ -1,4 +1,4 @@
-import { andThen, countOf, invalid, ok, type Result } from '../calc';
+import { andThen, countOf, invalid, ok, remembered, type Result } from '../calc';
 import { cleanName, isolated } from '../catalog';
 import {
   countPieces,
@@ -11,7 +11,7 @@ import {
 } from '../cutlist';
 import { documentName, numberOf, type ListName } from '../records';
 import type { AppStore } from './appStore';
-import { documentsOf, remembered } from './select';
+import { documentsOf } from './select';
 import type { AppState } from './state';
 
 /** The lists, oldest first. There is always one, though it may never have been stored. */

@@ -1,4 +1,4 @@
-import { answerOf, incomplete, isUnchanged, readDraft, type Result } from '../calc';
+import { answerOf, incomplete, isUnchanged, readDraft, remembered, type Result } from '../calc';
 import { sized, type Setting } from '../catalog';
 import {
   freshCalculator,
@@ -13,15 +13,6 @@ import {
   type Records,
 } from '../records';
 import { locks, type AppState, type Field } from './state';
-
-/** Works a value out once for each object that it is asked about. */
-export function remembered<Key extends object, Value>(workOut: (key: Key) => Value) {
-  const known = new WeakMap<Key, Value>();
-  return (key: Key): Value => {
-    if (!known.has(key)) known.set(key, workOut(key));
-    return known.get(key) as Value;
-  };
-}
 
 const freshCalculators = remembered((_settings: object): Partial<CalculatorStates> => ({}));
 

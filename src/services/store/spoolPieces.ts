@@ -1,10 +1,10 @@
-import { andThen, countOf, ok } from '../calc';
+import { andThen, countOf, ok, remembered } from '../calc';
 import { checkPiece, savePieces, type CutList, type Piece } from '../cutlist';
 import type { SpoolName } from '../records';
 import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, checkRoom, groupsOf, listNames, listOf, openListName, toList } from './lists';
-import { documentsOf, remembered } from './select';
+import { documentsOf } from './select';
 import { legsOf, openSpoolName, spoolOf, spoolTitle } from './spools';
 import type { AppState } from './state';
 

@@ -1,4 +1,4 @@
-import { andThen, invalid, ok, type Result } from '../calc';
+import { andThen, invalid, ok, remembered, type Result } from '../calc';
 import { documentName, numberOf, type SpoolName } from '../records';
 import {
   MAX_SPOOLS,
@@ -9,7 +9,7 @@ import {
   type WorkedLeg,
 } from '../spool';
 import type { AppStore } from './appStore';
-import { documentsOf, remembered } from './select';
+import { documentsOf } from './select';
 import type { AppState } from './state';
 
 export const openSpoolName = ({ settings }: AppState) => documentName('spool', settings.openSpool);

@@ -1,4 +1,5 @@
 import { notALength, parseNumber, tooMuchText } from '../parse';
+import { remembered } from '../remembered';
 import { andThen, incomplete, invalid, ok, type Result } from '../result';
 import type { Scale } from '../scales';
 import { HAIR, type Measure } from '../units';
@@ -66,10 +67,16 @@ export const keyedText = (tokens: string[]) =>
 const readable = (tokens: string[]) =>
   keyedText(tokens).replace(/(^|'[ -]*)\.$/, (_, before: string) => `${before}0`);
 
-export function readTerm({ tokens, exact, name }: Term, scale: Scale): Result<Measure> {
+/** Does some work once for each term. A key changes only the last of them. */
+export function perTerm<T>(work: (term: Term, scale: Scale) => T) {
+  const on = remembered((scale: Scale) => remembered((term: Term) => work(term, scale)));
+  return (term: Term, scale: Scale) => on(scale)(term);
+}
+
+export const readTerm = perTerm(({ tokens, exact, name }, scale): Result<Measure> => {
   if (!exact) return scale.read(readable(tokens), tokens.includes('.'));
   return tokens.length > 1 ? notALength(`Put + or − between ${name} and a length`) : ok(exact);
-}
+});
 
 function readFactor({ operator, tokens, exact }: Term): Result<number> {
   const text = readable(tokens);

@@ -6,11 +6,11 @@ import {
   isFactor,
   keyedText,
   OPERATORS,
+  perTerm,
   readDraft,
   readTerm,
   totalOf,
   type Draft,
-  type Term,
 } from './draft';
 import { tokensOf } from './keys';
 
@@ -19,7 +19,9 @@ export interface Preview {
   /** What comes before the last term, each with the sign that follows it. Empty unless it is a sum. */
   earlier: { text: string; sign: string }[];
   last: string;
-  /** A sum's total, or else the small text that runs on from `last`. */
+  /** What runs on from a lone term in small text, to show how it is read. */
+  rest: string;
+  /** A sum's total, or a lone term's second form. */
   echo: string;
   /** The total is below zero, and counts by its size. */
   flipped: boolean;
@@ -35,25 +37,32 @@ const tidy = (measure: Measure | null, scale: Scale) =>
 
 const digitsOf = (tokens: string[]) => tokens.join('').replace(/[ -]/g, '');
 
-/** A term's large and small text. The large text always ends in what backspace would take off. */
-function writeTerm(term: Term, scale: Scale): [string, string] {
+const NO_MORE = { rest: '', echo: '' };
+
+/** The large text always ends in what backspace would take off. */
+const writeTerm = perTerm((term, scale): Pick<Preview, 'last' | 'rest' | 'echo'> => {
   const keyed = keyedText(term.tokens).replace(/\s+/g, ' ').replace(/' $/, "'");
   const forms = isFactor(term) ? null : tidy(answerOf(readTerm(term, scale)), scale);
-  if (!forms) return [term.name ? keyed.replaceAll(term.name, ' $& ').trim() : keyed, ''];
+  if (!forms)
+    return { ...NO_MORE, last: term.name ? keyed.replaceAll(term.name, ' $& ').trim() : keyed };
 
-  const [main, second] = forms;
-  if (term.name) return [term.name, ` ${main} · ${second}`];
+  const [main, echo] = forms;
+  if (term.name) return { last: term.name, rest: ` ${main}`, echo };
   const isTidy = digitsOf(tokensOf(main)) === digitsOf(term.tokens) && !/[ -]$/.test(keyed);
-  if (term.exact || isTidy) return [main, ` · ${second}`];
-  return [keyed, `${main.startsWith(keyed) ? main.slice(keyed.length) : ` ${main}`} · ${second}`];
-}
+  if (term.exact || isTidy) return { last: main, rest: '', echo };
+  return {
+    last: keyed,
+    rest: main.startsWith(keyed) ? main.slice(keyed.length) : ` ${main}`,
+    echo,
+  };
+});
 
 /** The terms before the last one, with all that a × or ÷ acts on written as their total. */
 function writeEarlier({ earlier, last }: Draft, scale: Scale): Preview['earlier'] {
   const terms = [...earlier, last];
   const signAfter = (i: number) => OPERATORS[(terms[i + 1] ?? last).operator];
   const written = earlier.map((term, i) => ({
-    text: writeTerm(term, scale)[0],
+    text: writeTerm(term, scale).last,
     sign: signAfter(i),
   }));
   const folded = Math.max(0, terms.map(isFactor).lastIndexOf(true));
@@ -65,15 +74,16 @@ function writeEarlier({ earlier, last }: Draft, scale: Scale): Preview['earlier'
 }
 
 export function previewDraft(draft: Draft, scale: Scale): Preview {
-  const [last, echo] = writeTerm(draft.last, scale);
+  const written = writeTerm(draft.last, scale);
   const value = answerOf(readDraft(draft, scale));
   if (draft.earlier.length === 0)
-    return { earlier: [], last, echo: value ? echo : '', flipped: false };
+    return { earlier: [], ...written, ...(!value && NO_MORE), flipped: false };
 
   const signed = value && answerOf(totalOf(countedTerms(draft), scale));
   return {
     earlier: writeEarlier(draft, scale),
-    last,
+    last: written.last,
+    rest: '',
     echo: value ? scale.show(value).join(' · ') : '',
     flipped: signed !== null && signed.value < 0,
   };
