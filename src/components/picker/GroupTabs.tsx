@@ -8,7 +8,7 @@ import { drawPartIcon } from '../../services/drawing';
 import { RADIUS } from '../../services/theme';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
-import { Thumbnail } from '../diagrams/Thumbnail';
+import { Thumbnail, Thumbnails } from '../diagrams/Thumbnail';
 
 const FRAME = { width: 44, height: 30 };
 
@@ -42,23 +42,25 @@ export function GroupTabs({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Kind of part" style={styles.tabs}>
-      {GROUPS.filter((group) => groups.all.has(group)).map((group) => (
-        <Touchable
-          key={group}
-          role="radio"
-          testID={`group-${group}`}
-          label={LOOKS[group][0]}
-          selected={group === shown}
-          disabled={!groups.open.has(group)}
-          onPress={() => showGroup(group)}
-          style={[styles.tab, group === shown && styles.shown]}
-        >
-          <Thumbnail draw={LOOKS[group][1]} frame={FRAME} />
-          <Text variant="small" tone={group === shown ? 'background' : 'ink'} maxScale={1}>
-            {LOOKS[group][0]}
-          </Text>
-        </Touchable>
-      ))}
+      <Thumbnails>
+        {GROUPS.filter((group) => groups.all.has(group)).map((group) => (
+          <Touchable
+            key={group}
+            role="radio"
+            testID={`group-${group}`}
+            label={LOOKS[group][0]}
+            selected={group === shown}
+            disabled={!groups.open.has(group)}
+            onPress={() => showGroup(group)}
+            style={[styles.tab, group === shown && styles.shown]}
+          >
+            <Thumbnail draw={LOOKS[group][1]} frame={FRAME} />
+            <Text variant="small" tone={group === shown ? 'background' : 'ink'} maxScale={1}>
+              {LOOKS[group][0]}
+            </Text>
+          </Touchable>
+        ))}
+      </Thumbnails>
     </View>
   );
 }

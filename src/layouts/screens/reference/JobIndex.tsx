@@ -5,7 +5,7 @@ import { Text } from '../../../components/content/Text';
 import { CONTROL_SCALE } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { Touchable } from '../../../components/controls/Touchable';
-import { Thumbnail } from '../../../components/diagrams/Thumbnail';
+import { Thumbnail, Thumbnails } from '../../../components/diagrams/Thumbnail';
 import { useMetrics } from '../../../contexts/MetricsContext';
 import { themed } from '../../../contexts/ThemeContext';
 import { drawJobIcon, type JobIcon } from '../../../services/drawing';
@@ -53,9 +53,11 @@ export function JobIndex() {
   return (
     <Section title="What are you laying out?">
       <Row wrap>
-        {(Object.keys(JOBS) as JobIcon[]).map((job) => (
-          <Tile key={job} job={job} width={Math.floor((columnWidth + gap) / columns - gap)} />
-        ))}
+        <Thumbnails>
+          {(Object.keys(JOBS) as JobIcon[]).map((job) => (
+            <Tile key={job} job={job} width={Math.floor((columnWidth + gap) / columns - gap)} />
+          ))}
+        </Thumbnails>
       </Row>
     </Section>
   );
