@@ -192,7 +192,9 @@ export const drawSpool =
       misleads(middle: Point) {
         const own = gapTo(each.target, middle);
         // Off a corner, a label reads as the earlier leg's.
-        return targets.some((other, j) => gapTo(other, middle) < own + (j < i ? HAIR : -HAIR));
+        return targets.some((other, j) =>
+          j < i ? gapTo(other, middle) <= own : gapTo(other, middle) < own,
+        );
       },
     }));
     const north = flat(seen(WAY.north));
