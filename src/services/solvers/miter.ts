@@ -46,7 +46,8 @@ export function solveMiter(state: MiterState, choice: PipeChoice): Result<MiterJ
   );
 }
 
-const kindsOf = ({ pieces, welds }: Miter) =>
+/** A bend's end pieces, and any between them. */
+export const kindsOf = ({ pieces, welds }: Miter) =>
   [
     pieces && { kind: 'end', quantity: 2, ...pieces.end },
     pieces?.middle && { kind: 'middle', quantity: welds - 1, ...pieces.middle },

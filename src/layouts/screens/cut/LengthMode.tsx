@@ -49,7 +49,7 @@ function CalcSheet({ side, onClose }: { side: Side; onClose(): void }) {
   };
   return (
     <EndSheet
-      title={`End ${side}`}
+      title={CUT.takeouts[side].label}
       current={current}
       onDone={fill([side])}
       also={{

@@ -2,13 +2,13 @@ import { Choices } from '../../../components/controls/Choices';
 import { AddToListButton } from '../../../components/cutlist/AddToListButton';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { LengthCard } from '../../../components/results/LengthCard';
-import { Note } from '../../../components/results/Note';
 import { ResultCard } from '../../../components/results/ResultCard';
+import { MiterPieces } from '../../../components/wraps/MiterPieces';
 import { useCalculator } from '../../../hooks/useCalculator';
 import { countOf, fixed, formatLength, WELD_COUNTS } from '../../../services/calc';
 import { MITER } from '../../../services/calculators';
 import { drawMiter, faintUnless } from '../../../services/drawing';
-import { formatCutAngle, miterPieces, piecesInWords } from '../../../services/solvers';
+import { formatCutAngle, miterPieces } from '../../../services/solvers';
 import { calculatorOf, type AppState } from '../../../services/store';
 import { angleRow } from '../../calculator/angleRow';
 import { CalculatorLayout } from '../../calculator/CalculatorLayout';
@@ -43,11 +43,6 @@ function announcement(state: AppState) {
   );
 }
 
-function note(state: AppState) {
-  const job = miterOf(state);
-  return job ? piecesInWords(job, state.settings).join('\n') : '';
-}
-
 function pieces(state: AppState) {
   const job = miterOf(state);
   return job ? miterPieces(job, state.settings) : [];
@@ -72,7 +67,7 @@ export function MiterMode() {
           />
         </>
       }
-      notes={<Note testID="note" text={note} />}
+      notes={<MiterPieces />}
       announcement={announcement}
       draw={draw}
       rows={[
