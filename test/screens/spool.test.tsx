@@ -155,3 +155,20 @@ test('a cut piece is marked too, Update names a leg that is not listed, and a de
     { length: 32.875, cut: 0, ends: expect.stringMatching(/^CHECK/) },
   ]);
 });
+
+test('a length typed on the list stands until its own leg changes', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  const lengths = () => storage.json('cutlist').pieces.map(({ length }) => length);
+  await go('leg-north [36] leg-up [24] key-done add-to-list open-list');
+  for (const typed of ['34', '33']) await go(`edit-piece-1 field-length [${typed}] key-done save`);
+  expect(get('piece-1')).toHaveTextContent(/33″Typed in place of the spool’s 32-7\/8″/);
+  expect(screen.queryByText(/another length|differ/)).toBeNull();
+
+  await go('back spool-leg-2 [26] key-done add-to-list');
+  expect(lengths()).toEqual([33, 22.875]);
+  await go('spool-leg-1 [40] key-done open-list');
+  expect(get('piece-1')).toHaveTextContent(/another length/);
+  await go('update-pieces');
+  expect(lengths()).toEqual([36.875, 22.875]);
+  expect(get('piece-1')).not.toHaveTextContent(/Typed/);
+});

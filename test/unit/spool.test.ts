@@ -302,7 +302,7 @@ test('with everything at its limits, what is stored is under Android’s 6 MB', 
   expect(spools.withinLimits(spools.addLeg(spool, 'up')).reason).toContain('60 legs');
   expect(
     spools.MAX_SPOOLS * bytesOf('spool', spool) +
-      MAX_PIECES * bytesOf('cutlist', { piece, stick }) +
+      MAX_PIECES * bytesOf('cutlist', { piece, stick, spoolLength: long }) +
       MAX_FITTINGS * bytesOf('fittings', fitting) +
       200 * bytesOf('cutlist', recent),
   ).toBeLessThan(5.8e6);

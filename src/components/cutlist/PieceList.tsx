@@ -4,6 +4,7 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOutdated } from '../../hooks/useOutdated';
+import { formatLength } from '../../services/calc';
 import {
   endsInUnits,
   listSummary,
@@ -81,7 +82,12 @@ const PieceRow = memo(function PieceRow({
         testID={`piece-${piece.number}`}
         title={pieceTitle(piece)}
         amount={pieceAmount(piece, display)}
-        detail={[!done && pieceProgress(piece), endsInUnits(piece, display)]
+        detail={[
+          !done && pieceProgress(piece),
+          piece.spoolLength &&
+            `Typed in place of the spool’s ${formatLength(piece.spoolLength, display)}`,
+          endsInUnits(piece, display),
+        ]
           .filter(Boolean)
           .join('\n')}
         warning={warning}

@@ -22,6 +22,8 @@ export interface Piece extends PieceFacts {
   cut: number;
   /** The spool and leg that it was listed from. */
   source?: string;
+  /** What that leg gave, once the user has typed another length here. */
+  spoolLength?: number;
 }
 
 /** What a pipe's pieces are cut from, in inches. */

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 
 import { MAX_PIECES, settlePlans, type CutList } from '../cutlist';
-import { firstOfItsKind, salvage, type Format, type Json, type Reject } from './format';
+import {
+  firstOfItsKind,
+  gainedDefaults,
+  salvage,
+  type Format,
+  type Json,
+  type Reject,
+} from './format';
 import { gap, inches, name, pipe, serial } from './shapes';
 
 const piece = v.pipe(
@@ -15,6 +22,7 @@ const piece = v.pipe(
     quantity: serial,
     cut: v.pipe(v.number(), v.integer(), v.minValue(0)),
     source: v.optional(v.string()),
+    spoolLength: v.optional(inches),
   }),
   v.check(({ cut, quantity }) => cut <= quantity),
 );
@@ -67,7 +75,7 @@ const toCounts = (older: Json): Json => ({
 });
 
 export const CUT_LIST: Format<CutList> = {
-  migrations: [toCounts],
+  migrations: [toCounts, gainedDefaults],
   read(json, reject) {
     let count = 0;
     const sound = v.pipe(

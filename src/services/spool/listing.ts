@@ -21,6 +21,10 @@ type SpoolPiece = NewPiece & { exact: number };
 const holds = (length: number, now: { exact: number }) =>
   (['inches', 'mm'] as const).some((lengths) => roundAsShown(now.exact, { lengths }) === length);
 
+/** A length typed on the list stands for as long as its leg stays as it was then. */
+const overrules = ({ length, spoolLength }: Piece, now: { exact: number }) =>
+  spoolLength !== undefined && holds(spoolLength, now) && !holds(length, now);
+
 /** Each leg that has a cut, and its `exact` length with any field-fit allowance left on. */
 const cutsOf = ({ stamp }: Spool, legs: WorkedLeg[]) =>
   legs.flatMap((worked) => {
@@ -65,7 +69,9 @@ export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[]) {
   const latest = new Map(cutsOf(spool, legs).map((cut) => [cut.source, cut]));
   return pieces.filter((piece) => {
     const now = latest.get(piece.source ?? '');
-    return now ? !holds(piece.length, now) : isFrom(spool, piece) && piece.cut === 0;
+    return now
+      ? !holds(piece.length, now) && !overrules(piece, now)
+      : isFrom(spool, piece) && piece.cut === 0;
   });
 }
 
@@ -94,6 +100,11 @@ export function relisted(list: CutList, spool: Spool, pieces: SpoolPiece[], disp
         // What the user added in the list stays.
         pipe: (isSameSteel(piece.pipe, listed.pipe) ? listed : piece).pipe,
         name: (LEG.test(listed.name) ? piece : listed).name,
+        ...(overrules(listed, piece) && {
+          length: listed.length,
+          spoolLength: listed.spoolLength,
+          equation: '',
+        }),
       };
     },
   );
