@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { useTyping } from '../../contexts/KeypadContext';
 import { useMetrics } from '../../contexts/MetricsContext';
@@ -49,9 +50,9 @@ export function Diagram({
   const drawing = room.height >= SIZE.diagram - 1 ? draw(frame) : null;
 
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const size = { width: layout.width, height: layout.height };
     // Under a page, a browser gives it no width.
-    if (layout.width > 0 && (layout.width !== laidOut.width || layout.height !== laidOut.height))
-      setLaidOut({ width: layout.width, height: layout.height });
+    if (size.width > 0) setLaidOut((last) => (shallow(last, size) ? last : size));
   };
 
   return (
