@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 
-import { useAppState, useAppStore } from '../contexts/StoreContext';
-import { OUTDATED, outdatedPieces, spoolToCheck } from '../services/store';
+import { useAppState, useAppStates, useAppStore } from '../contexts/StoreContext';
+import { listedStamps, OUTDATED, outdatedPieces, seekSpools } from '../services/store';
 
 /** How many of the open list's pieces differ from their spools. It has those spools read. */
 export function useOutdatedCount() {
   const store = useAppStore();
-  const unread = useAppState(spoolToCheck);
-  useEffect(() => {
-    if (unread) void store.want(unread);
-  }, [store, unread]);
+  const stamps = useAppStates(listedStamps);
+  useEffect(() => seekSpools(store, stamps), [store, stamps]);
   return useAppState((state) => outdatedPieces(state).size);
 }
 

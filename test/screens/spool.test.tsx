@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { taps } from '../support/jobs';
 import { get, launch, tap, wait } from '../support/launch';
-import { pipe, spool, tab } from '../support/records';
+import { cutList, pipe, spool, tab } from '../support/records';
 
 const ON_SPOOL = {
   ...pipe('butt-weld', '2', { rootGap: 1 / 8 }),
@@ -171,4 +171,17 @@ test('a length typed on the list stands until its own leg changes', async () => 
   await go('update-pieces');
   expect(lengths()).toEqual([36.875, 22.875]);
   expect(get('piece-1')).not.toHaveTextContent(/Typed/);
+});
+
+test('the list opens only the spools that its pieces came from', async () => {
+  await launch({
+    ...cutList(2, (i) => ({ source: ['sample/1', 'deleted/1'][i] })),
+    'spool:2': spool(2).spool,
+    'spool:3': spool(2, { stamp: 'other' }).spool,
+  });
+  const parse = jest.spyOn(JSON, 'parse');
+  await go('open-list');
+  expect(get('piece-1')).toHaveTextContent(/another length/);
+  expect(parse).not.toHaveBeenCalledWith(expect.stringContaining('"other"'));
+  parse.mockRestore();
 });

@@ -177,6 +177,13 @@ export function createSaving(state: StoreApi<AppState>, storage: KeyValueStorage
       await read(...unread());
     },
 
+    /** Reads a record only if its stored text has one of these words, which is far quicker to find out. */
+    async readIfMentions(record: KeptName, words: string[]) {
+      const text = await storage.getItem(storageKey(record)).catch(() => null);
+      if (words.some((word) => text?.includes(word)) && getState().trouble[record] === 'unread')
+        await read(record);
+    },
+
     changeSettings(changes: Partial<Settings>) {
       changedSettings = { ...changedSettings, ...changes };
       put({ settings: { ...getState().settings, ...changes } });

@@ -5,7 +5,7 @@ import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, checkRoom, groupsOf, listNames, listOf, openListName, toList } from './lists';
 import { documentsOf } from './select';
-import { legsOf, openSpoolName, spoolOf, spoolTitle } from './spools';
+import { legsOf, spoolOf, spoolTitle } from './spools';
 import type { AppState } from './state';
 
 const allPieces = (state: AppState) =>
@@ -27,12 +27,17 @@ const listedSpools = (state: AppState) =>
     stampsIn(listOf(state)).has(spoolOf(state, name).stamp),
   );
 
-/** A spool to read next, while the open list has pieces whose own is not in. The open one is the likeliest. */
-export function spoolToCheck(state: AppState) {
-  if (listedSpools(state).length === stampsIn(listOf(state)).size) return undefined;
-  return [openSpoolName(state), ...documentsOf(state, 'spool').reverse()].find(
-    (name) => state.trouble[name] === 'unread',
-  );
+/** The stamps of the spools that the open list has pieces from, once storage has said what it holds. */
+export const listedStamps = (state: AppState) =>
+  state.surveyed ? [...stampsIn(listOf(state))] : [];
+
+/** Has those of these spools read that are not in yet, and no others. */
+export function seekSpools(store: AppStore, stamps: string[]) {
+  const state = store.shown();
+  const names = documentsOf(state, 'spool');
+  const missing = stamps.filter((stamp) => !names.some((name) => state[name]?.stamp === stamp));
+  for (const name of missing.length > 0 ? names : [])
+    if (state.trouble[name] === 'unread') void store.readIfMentions(name, missing);
 }
 
 /** The numbers of the open list's pieces that differ from their spools. */
