@@ -85,6 +85,21 @@ for (const viewport of [
   });
 }
 
+test('sizes scrolled to their end stay put when a pick shortens the summary', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tap('pipe', 'family-grooved', 'size-4');
+  await app.get('size-4').hover();
+  await page.mouse.wheel(0, 1000);
+  await app.settle();
+  const before = await app.centerOf('size-22');
+  await app.tap('size-22');
+  await app.settle();
+  expect(await app.centerOf('size-22')).toEqual(before);
+});
+
 test('the closed keypad is in nothing’s way after the window turns', async ({ app, page }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await app.enter({ set: 12 });

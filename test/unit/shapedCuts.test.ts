@@ -167,7 +167,7 @@ test('a miter’s marks give its radius, and its pieces less the root gap', () =
   );
   expect(miterWrap(value, INCHES).facts.slice(0, 3)).toEqual([
     '2 welds · cut angle 22.5° · radius 9″ · 1/8″ gap',
-    '2 end: 5-1/16″ long, 3-11/16″ center, 2-5/16″ short',
+    '2 ends: 5-1/16″ long, 3-11/16″ center, 2-5/16″ short',
     '1 middle: 10-1/16″ long, 7-5/16″ center, 4-9/16″ short',
   ]);
 });

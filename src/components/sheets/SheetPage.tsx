@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { useTyping } from '../../contexts/KeypadContext';
@@ -27,6 +27,22 @@ interface Props {
 export const DenseSection = ({ style, children }: ViewProps) => (
   <AwayWhileTyping style={[styles.close, style]}>{children}</AwayWhileTyping>
 );
+
+/** It never gives height back, which would slide choices that are scrolled to their end. */
+function Summary({ text }: { text: string }) {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <Text
+      testID="sheet-summary"
+      variant="small"
+      maxScale={1.2}
+      style={[styles.summary, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
+      {text}
+    </Text>
+  );
+}
 
 export function SheetPage({
   title,
@@ -57,11 +73,7 @@ export function SheetPage({
           {children}
         </Scroller>
       )}
-      {summary && !typing ? (
-        <Text testID="sheet-summary" variant="small" maxScale={1.2} style={styles.summary}>
-          {summary}
-        </Text>
-      ) : null}
+      {summary && !typing ? <Summary text={summary} /> : null}
       {fields}
       {!typing && <Row>{buttons}</Row>}
     </>

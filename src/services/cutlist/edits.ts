@@ -84,18 +84,11 @@ export const revisePieces = (list: CutList, change: (piece: Piece) => NewPiece |
     }),
   );
 
-const typedOver = ({ source, length, spoolLength = length }: Piece, piece: NewPiece) =>
-  source && piece.length !== length
-    ? { ...piece, spoolLength: piece.length === spoolLength ? undefined : spoolLength }
-    : piece;
-
 export const savePiece = (list: CutList, draft: PieceDraft): Result<CutList> =>
   andThen(checkPiece(draft), (piece) =>
     ok(
       list.pieces.some(({ number }) => number === piece.number)
-        ? revisePieces(list, (before) =>
-            before.number === piece.number ? typedOver(before, piece) : undefined,
-          )
+        ? revisePieces(list, ({ number }) => (number === piece.number ? piece : undefined))
         : addPieces(list, [piece]),
     ),
   );

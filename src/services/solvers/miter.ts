@@ -47,17 +47,25 @@ export function solveMiter(state: MiterState, choice: PipeChoice): Result<MiterJ
 }
 
 /** A bend's end pieces, and any between them. */
-export const kindsOf = ({ pieces, welds }: Miter) =>
-  [
-    pieces && { kind: 'end', quantity: 2, ...pieces.end },
-    pieces?.middle && { kind: 'middle', quantity: welds - 1, ...pieces.middle },
-  ].flatMap((kind) => kind ?? []);
+export const miterKinds = (welds: number) =>
+  (
+    [
+      { kind: 'end', quantity: 2 },
+      { kind: 'middle', quantity: welds - 1 },
+    ] as const
+  ).filter(({ quantity }) => quantity > 0);
+
+const kindsOf = ({ pieces, welds }: Miter) =>
+  miterKinds(welds).flatMap((each) => {
+    const lengths = pieces?.[each.kind];
+    return lengths ? { ...each, ...lengths } : [];
+  });
 
 /** A line for each kind of piece in a bend. */
 export const piecesInWords = (job: Miter, display: Display) =>
   kindsOf(job).map(
     (piece) =>
-      `${piece.quantity} ${piece.kind}: ${(['long', 'center', 'short'] as const).map((side) => `${formatLength(piece[side], display)} ${side}`).join(', ')}`,
+      `${countOf(piece.quantity, piece.kind)}: ${(['long', 'center', 'short'] as const).map((side) => `${formatLength(piece[side], display)} ${side}`).join(', ')}`,
   );
 
 export const miterPieces = (job: MiterJob, display: Display): NewPiece[] =>

@@ -55,6 +55,7 @@ export function MiterMode() {
     <CalculatorLayout
       tab="miter"
       cardCount={2}
+      favorLastCard
       cards={
         <>
           <ResultCard name="angle" label="Cut Angle" tone="ink" shown={cutAngle} />
@@ -67,7 +68,7 @@ export function MiterMode() {
           />
         </>
       }
-      notes={<MiterPieces />}
+      notes={<MiterPieces welds={choices.welds} />}
       announcement={announcement}
       draw={draw}
       rows={[
