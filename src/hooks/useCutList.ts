@@ -21,7 +21,15 @@ import {
   type Stock,
 } from '../services/cutlist';
 import type { ListName } from '../services/records';
-import { changeList, listOf, openListName, toList, updatedList } from '../services/store';
+import {
+  changeList,
+  listOf,
+  openListName,
+  toList,
+  typedInWords,
+  typedOver,
+  updatedList,
+} from '../services/store';
 
 const numbersOf = (pieces: Piece[]) => new Set(pieces.map(({ number }) => number));
 
@@ -38,7 +46,8 @@ export function useCutList() {
   const save = (...drafts: PieceDraft[]) => {
     // An Undo still on offer would be for the piece as it was.
     showToast(null);
-    return changeList(store, openListName(store.shown()), (list) => savePieces(list, drafts));
+    const pieces = drafts.map((draft) => typedOver(store.shown(), draft));
+    return changeList(store, openListName(store.shown()), (list) => savePieces(list, pieces));
   };
 
   /** Makes a change, and gives the way to undo it: wholly if nothing has changed since, or else by `reverse`. */
@@ -93,6 +102,7 @@ export function useCutList() {
       showToast({
         text: [
           'Updated',
+          ...typedInWords(listOf(store.shown()).pieces, list.pieces),
           removed > 0 && `Removed ${removed}`,
           unlisted > 0 && `Not listed: ${countOf(unlisted, 'leg')}. Tap + List on the spool`,
         ]

@@ -10,6 +10,7 @@ const ON_SPOOL = {
   settings: { lastTab: 'cut' },
 };
 const go = (script) => tap(...taps(script));
+const retype = (length) => go(`edit-piece-1 field-length [${length}] key-done save`);
 const cuts = () =>
   screen
     .queryAllByTestId(/^spool-cut-/)
@@ -160,16 +161,18 @@ test('a length typed on the list stands until its own leg changes', async () => 
   const { storage } = await launch(ON_SPOOL);
   const lengths = () => storage.json('cutlist').pieces.map(({ length }) => length);
   await go('leg-north [36] leg-up [24] key-done add-to-list open-list');
-  for (const typed of ['34', '33']) await go(`edit-piece-1 field-length [${typed}] key-done save`);
-  expect(get('piece-1')).toHaveTextContent(/33″Typed in place of the spool’s 32-7\/8″/);
+  for (const typed of ['34', '33']) await retype(typed);
+  expect(get('piece-1')).toHaveTextContent(/33″Typed by hand. Its spool gave 32-7\/8″/);
   expect(screen.queryByText(/another length|differ/)).toBeNull();
 
   await go('back spool-leg-2 [26] key-done add-to-list');
   expect(lengths()).toEqual([33, 22.875]);
+  expect(get('toast')).toHaveTextContent('Updated 1 piece. Kept 1 typed length');
   await go('spool-leg-1 [40] key-done open-list');
   expect(get('piece-1')).toHaveTextContent(/another length/);
   await go('update-pieces');
   expect(lengths()).toEqual([36.875, 22.875]);
+  expect(get('toast')).toHaveTextContent(/Replaced 1 typed length/);
   expect(get('piece-1')).not.toHaveTextContent(/Typed/);
 });
 
@@ -184,4 +187,25 @@ test('the list opens only the spools that its pieces came from', async () => {
   expect(get('piece-1')).toHaveTextContent(/another length/);
   expect(parse).not.toHaveBeenCalledWith(expect.stringContaining('"other"'));
   parse.mockRestore();
+});
+
+test('a length typed after its leg changed overrules the new cut, and not the old one', async () => {
+  const device = await launch(ON_SPOOL);
+  const changeLeg = (length) => go(`back spool-leg-1 [${length}] key-done open-list`);
+  await go('leg-north [36] key-done add-to-list open-list');
+  await changeLeg(50);
+  await retype(48);
+  await go('copy-list');
+  expect(device.copied).toContain('48″ (Typed by hand. Its spool gave 50″. Open end');
+
+  await changeLeg(60);
+  await retype(60);
+  expect(get('piece-1')).not.toHaveTextContent(/Typed|another length/);
+  await changeLeg(50);
+  expect(get('piece-1')).toHaveTextContent(/60″Its spool gives another length/);
+
+  await go('back open-spools edit-spool-1 delete spools-back open-list');
+  expect(get('piece-1')).toHaveTextContent(/CHECK/);
+  await retype(50);
+  expect(get('piece-1')).not.toHaveTextContent(/Typed|CHECK/);
 });

@@ -4,7 +4,6 @@ import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useOutdated } from '../../hooks/useOutdated';
-import { formatLength } from '../../services/calc';
 import {
   endsInUnits,
   listSummary,
@@ -12,6 +11,7 @@ import {
   pieceProgress,
   pieceTitle,
   pipeTitle,
+  typedNote,
   type Piece,
   type PipeGroup,
 } from '../../services/cutlist';
@@ -84,8 +84,7 @@ const PieceRow = memo(function PieceRow({
         amount={pieceAmount(piece, display)}
         detail={[
           !done && pieceProgress(piece),
-          piece.spoolLength &&
-            `Typed in place of the spool’s ${formatLength(piece.spoolLength, display)}`,
+          typedNote(piece, display),
           endsInUnits(piece, display),
         ]
           .filter(Boolean)

@@ -17,7 +17,9 @@ import {
   stickTitle,
   stockName,
   tooLongName,
+  typedNote,
   unplacedOf,
+  type Piece,
   type PipeGroup,
   type PlacedCut,
 } from '../../services/cutlist';
@@ -39,7 +41,7 @@ interface Props {
 export function PlanList({ onStock }: Props) {
   const display = useDisplay();
   const rows = useStickPlans()?.flatMap((group) => {
-    const names = new Map(group.pieces.map(({ number, name }) => [number, name]));
+    const pieces = new Map(group.pieces.map((piece) => [piece.number, piece]));
     return [
       <PlanHeading key={group.key} group={group} onStock={onStock} />,
       ...unplacedOf(group).map((piece) => (
@@ -59,11 +61,7 @@ export function PlanList({ onStock }: Props) {
             cut.copy === null ? (
               []
             ) : (
-              <CutRow
-                key={`${cut.number}.${cut.copy}`}
-                {...cut}
-                name={names.get(cut.number) ?? ''}
-              />
+              <CutRow key={`${cut.number}.${cut.copy}`} {...cut} piece={pieces.get(cut.number)} />
             ),
           ),
         ]),
@@ -108,7 +106,7 @@ function PlanHeading({ group, onStock }: Props & { group: PipeGroup }) {
   );
 }
 
-function CutRow({ number, name, copy, length, sawn }: PlacedCut & { name: string }) {
+function CutRow({ number, piece, copy, length, sawn }: PlacedCut & { piece?: Piece }) {
   const display = useDisplay();
   const warning = useOutdated(number);
   const { tick } = useCutList();
@@ -116,8 +114,9 @@ function CutRow({ number, name, copy, length, sawn }: PlacedCut & { name: string
     <Row>
       <TickRow
         testID={`cut-${number}-${copy}`}
-        title={pieceTitle({ number, name })}
+        title={pieceTitle({ number, name: piece?.name ?? '' })}
         amount={formatLength(length, display)}
+        detail={piece && typedNote(piece, display)}
         warning={warning}
         done={sawn}
         ticked={sawn}

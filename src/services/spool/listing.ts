@@ -75,6 +75,18 @@ export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[]) {
   });
 }
 
+/** What a piece's leg gives, where a `length` typed for it is another. */
+export function overruledBy(
+  length: number,
+  source: string,
+  spool: Spool,
+  legs: WorkedLeg[],
+  display: Display,
+) {
+  const now = cutsOf(spool, legs).find((cut) => cut.source === source);
+  return now && !holds(length, now) ? roundAsShown(now.exact, display) : undefined;
+}
+
 /** Another leg has a deleted one's number. */
 const renamedIfDeleted = (piece: Piece, { stamp, legs }: Spool) =>
   legs.some(({ id }) => piece.source === `${stamp}/${id}`)

@@ -2,6 +2,7 @@ export * from './appStore';
 export * from './jobs';
 export * from './keypad';
 export * from './lists';
+export * from './listSpool';
 export * from './select';
 export { isSetAsideFrom } from './setAside';
 export * from './shelves';
