@@ -6,18 +6,18 @@ import { Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Badge } from './Badge';
 
-interface Props extends Pick<TouchableProps, 'testID' | 'hint' | 'silent' | 'onPress'> {
-  number?: number;
+interface Props extends Pick<TouchableProps, 'testID' | 'hint' | 'onPress'> {
+  number: number;
   title: string;
   details: string;
-  fault?: string;
+  fault: string;
   cut: string;
   cutID: string;
   /** Left on beyond the cut. */
   extra?: string;
 }
 
-/** One of several pieces, with its length to cut in yellow. */
+/** One of several numbered pieces, with its length to cut in yellow. */
 export function CutRow({ number, title, details, fault, cut, cutID, extra, ...button }: Props) {
   const styles = useStyles();
   const isLength = /\d/.test(cut);
@@ -27,7 +27,7 @@ export function CutRow({ number, title, details, fault, cut, cutID, extra, ...bu
       label={[number, title, details, fault, cut, extra].filter(Boolean).join(' ')}
       style={styles.row}
     >
-      {number ? <Badge letter={String(number)} tone={fault ? 'error' : 'ink'} /> : null}
+      <Badge letter={String(number)} tone={fault ? 'error' : 'ink'} />
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         <Text variant="small" tone="muted">
