@@ -1,6 +1,6 @@
 import { useAppStore } from '../contexts/StoreContext';
 import { useShowToast } from '../contexts/ToastContext';
-import { countOf, formatLength, ok, reasonOf } from '../services/calc';
+import { countOf, formatLength, ok } from '../services/calc';
 import type { Pipe } from '../services/catalog';
 import {
   addPieces,
@@ -21,15 +21,8 @@ import {
   type Stock,
 } from '../services/cutlist';
 import type { ListName } from '../services/records';
-import {
-  changeList,
-  listOf,
-  openListName,
-  toList,
-  typedInWords,
-  typedOver,
-  updatedList,
-} from '../services/store';
+import { changeList, listOf, openListName, toList, typedOver } from '../services/store';
+import { useListUndo } from './useListUndo';
 
 const numbersOf = (pieces: Piece[]) => new Set(pieces.map(({ number }) => number));
 
@@ -40,6 +33,7 @@ const named = (pieces: Piece[]) =>
 export function useCutList() {
   const store = useAppStore();
   const showToast = useShowToast();
+  const wayBack = useListUndo();
   const first = () => firstStock(store.shown().settings);
   const edit = (change: (list: CutList) => CutList, name = openListName(store.shown())) =>
     changeList(store, name, (list) => ok(change(list)));
@@ -50,7 +44,7 @@ export function useCutList() {
     return changeList(store, openListName(store.shown()), (list) => savePieces(list, pieces));
   };
 
-  /** Makes a change, and gives the way to undo it: wholly if nothing has changed since, or else by `reverse`. */
+  /** Makes a change, and gives the way to undo it. */
   function reversibly(
     change: (list: CutList) => CutList,
     reverse?: (list: CutList) => CutList,
@@ -58,17 +52,7 @@ export function useCutList() {
   ) {
     const before = listOf(store.shown(), name);
     edit(change, name);
-    const after = listOf(store.shown(), name);
-    return () => {
-      const now = listOf(store.shown(), name);
-      const back = (['pieces', 'stock', 'name'] as const).every((part) => now[part] === after[part])
-        ? () => before
-        : reverse;
-      const refusal = back
-        ? reasonOf(edit(back, name))
-        : 'The list has changed since, so that stays';
-      if (refusal) showToast({ text: refusal });
-    };
+    return wayBack(name, before, reverse);
   }
 
   const takeOut = (pieces: Piece[]) =>
@@ -78,7 +62,13 @@ export function useCutList() {
     );
 
   return {
-    save,
+    save(draft: PieceDraft) {
+      const result = save(draft);
+      const saved = listOf(store.shown()).pieces.find(({ number }) => number === draft.number);
+      if (draft.cut && saved?.cut === 0) showToast({ text: `#${saved.number} is to cut again` });
+      return result;
+    },
+
     clearCut: () => showToast({ text: 'Cleared what was cut', undo: reversibly(clearCut) }),
 
     /** Saves new pieces, and says what went where. */
@@ -93,24 +83,6 @@ export function useCutList() {
           : countOf(countPieces(drafts), 'piece') + to;
       if (result.status === 'ok') showToast({ text: `Added ${what}` });
       return result;
-    },
-
-    /** Gives the lengths of its spools to the list, and says which pieces already cut that spoils. */
-    followSpools() {
-      const { list, spoiled, unlisted } = updatedList(store.shown());
-      const removed = listOf(store.shown()).pieces.length - list.pieces.length;
-      showToast({
-        text: [
-          'Updated',
-          ...typedInWords(listOf(store.shown()).pieces, list.pieces),
-          removed > 0 && `Removed ${removed}`,
-          unlisted > 0 && `Not listed: ${countOf(unlisted, 'leg')}. Tap + List on the spool`,
-        ]
-          .filter(Boolean)
-          .join('. '),
-        undo: reversibly(() => list),
-      });
-      return spoiled;
     },
 
     tick(number: number, sawn: boolean, copy?: number) {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
 import { useAppState, useAppStates, useAppStore } from '../contexts/StoreContext';
-import { listedStamps, OUTDATED, outdatedPieces, seekSpools } from '../services/store';
+import type { Piece } from '../services/cutlist';
+import { listedStamps, notesOn, outdatedPieces, seekSpools } from '../services/store';
 
 /** How many of the open list's pieces differ from their spools. It has those spools read. */
 export function useOutdatedCount() {
@@ -11,6 +12,5 @@ export function useOutdatedCount() {
   return useAppState((state) => outdatedPieces(state).size);
 }
 
-/** The warning for a piece that is one of them. */
-export const useOutdated = (number: number) =>
-  useAppState((state) => outdatedPieces(state).has(number)) ? OUTDATED : undefined;
+export const useSpoolNotes = (piece?: Piece) =>
+  useAppStates((state) => piece && notesOn(state, piece));

@@ -111,13 +111,13 @@ test('the list marks a piece that its spool has changed, after a restart too, an
   await screen.unmount();
   await launch({}, device);
   await go('open-list');
-  expect(get('piece-1')).not.toHaveTextContent(/another length/);
-  expect(get('piece-2')).toHaveTextContent(/20-7\/8″Its spool gives another length/);
+  expect(get('piece-1')).not.toHaveTextContent(/spool gives/);
+  expect(get('piece-2')).toHaveTextContent(/20-7\/8″Its spool gives 22-7\/8″/);
   await go('copy-list');
   expect(device.copied).toMatch(/20-7\/8″ \(CHECK/);
   await go('update-pieces');
   expect(get('piece-2')).toHaveTextContent(/22-7\/8″/);
-  expect(screen.queryByText(/another length|differ/)).toBeNull();
+  expect(screen.queryByText(/spool gives|differ/)).toBeNull();
 });
 
 test('+ List counts only what changed, and a cut piece of a deleted leg gives up its number', async () => {
@@ -148,7 +148,7 @@ test('a cut piece is marked too, Update names a leg that is not listed, and a de
   await go(
     'leg-north [36] key-done add-to-list open-list piece-1 back leg-up [24] key-done open-list',
   );
-  expect(get('piece-1')).toHaveTextContent(/another length/);
+  expect(get('piece-1')).toHaveTextContent(/spool gives/);
   await go('update-pieces');
   expect(get('toast')).toHaveTextContent(/Not listed: 1 leg/);
   await go('sheet-done back spool-leg-1 [40] key-done open-spools edit-spool-1 delete');
@@ -163,16 +163,16 @@ test('a length typed on the list stands until its own leg changes', async () => 
   await go('leg-north [36] leg-up [24] key-done add-to-list open-list');
   for (const typed of ['34', '33']) await retype(typed);
   expect(get('piece-1')).toHaveTextContent(/33″Typed by hand. Its spool gave 32-7\/8″/);
-  expect(screen.queryByText(/another length|differ/)).toBeNull();
+  expect(screen.queryByText(/spool gives|differ/)).toBeNull();
 
   await go('back spool-leg-2 [26] key-done add-to-list');
   expect(lengths()).toEqual([33, 22.875]);
   expect(get('toast')).toHaveTextContent('Updated 1 piece. Kept 1 typed length');
   await go('spool-leg-1 [40] key-done open-list');
-  expect(get('piece-1')).toHaveTextContent(/another length/);
+  expect(get('piece-1')).toHaveTextContent(/spool gives/);
   await go('update-pieces');
   expect(lengths()).toEqual([36.875, 22.875]);
-  expect(get('toast')).toHaveTextContent(/Replaced 1 typed length/);
+  expect(get('toast')).toHaveTextContent(/Dropped 1 typed length/);
   expect(get('piece-1')).not.toHaveTextContent(/Typed/);
 });
 
@@ -184,7 +184,7 @@ test('the list opens only the spools that its pieces came from', async () => {
   });
   const parse = jest.spyOn(JSON, 'parse');
   await go('open-list');
-  expect(get('piece-1')).toHaveTextContent(/another length/);
+  expect(get('piece-1')).toHaveTextContent(/spool gives/);
   expect(parse).not.toHaveBeenCalledWith(expect.stringContaining('"other"'));
   parse.mockRestore();
 });
@@ -200,12 +200,40 @@ test('a length typed after its leg changed overrules the new cut, and not the ol
 
   await changeLeg(60);
   await retype(60);
-  expect(get('piece-1')).not.toHaveTextContent(/Typed|another length/);
+  expect(get('piece-1')).not.toHaveTextContent(/Typed|spool gives/);
   await changeLeg(50);
-  expect(get('piece-1')).toHaveTextContent(/60″Its spool gives another length/);
+  expect(get('piece-1')).toHaveTextContent(/60″Its spool gives 50″/);
 
-  await go('back open-spools edit-spool-1 delete spools-back open-list');
-  expect(get('piece-1')).toHaveTextContent(/CHECK/);
+  await go('back open-spools edit-spool-1 delete spools-back open-list view-plan');
+  await wait(100);
+  expect(get('cut-1-1')).toHaveTextContent(/60″Its spool gives 50″$/);
+  await go('view-pieces');
   await retype(50);
-  expect(get('piece-1')).not.toHaveTextContent(/Typed|CHECK/);
+  expect(get('piece-1')).not.toHaveTextContent(/Typed|spool gives/);
+});
+
+test('Undo takes back all that + List or a deletion did to the list', async () => {
+  const { storage } = await launch(ON_SPOOL);
+  await go('leg-north [36] key-done add-to-list open-list');
+  await retype(35);
+  await go('piece-1 back spool-leg-1 [40] key-done');
+  const before = storage.json('cutlist').pieces;
+
+  await go('add-to-list');
+  expect(screen.getByText(/was cut to/)).toBeOnTheScreen();
+  await go('undo');
+  expect(screen.queryByText(/was cut to/)).toBeNull();
+  await go('open-spools edit-spool-1 delete undo');
+  expect(storage.json('cutlist').pieces).toEqual(before);
+});
+
+test('a cut piece stays cut when its figure is typed again in millimeters, and says so when it does not', async () => {
+  await launch(ON_SPOOL);
+  await go(
+    'leg-north [36] key-done add-to-list open-settings setting-lengths-mm back open-list piece-1',
+  );
+  await retype(914);
+  expect(get('piece-1')).toBeChecked();
+  await retype(915);
+  expect(get('toast')).toHaveTextContent('#1 is to cut again');
 });

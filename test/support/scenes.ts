@@ -128,6 +128,7 @@ export const TOURS = {
     {
       legs: 'mode-spool',
       outdated: 'add-to-list spool-leg-1 key-9 key-9 key-done open-list',
+      'typed over': 'edit-piece-2 field-length key-9 key-9 key-feet key-done save',
       'open leg': 'back spool-leg-3',
       'leg sheet': 'leg-more',
       offset: 'sheet-done leg-offset leg-north key-9 leg-up key-1',

@@ -1,16 +1,14 @@
-import { useState } from 'react';
-
-import { useCutList } from '../../hooks/useCutList';
-import { useOutdatedCount } from '../../hooks/useOutdated';
+import { useRelisting } from '../../hooks/useRelisting';
+import { useOutdatedCount } from '../../hooks/useSpoolNotes';
 import { countOf } from '../../services/calc';
+import { followSpools } from '../../services/store';
 import { Remedy } from '../content/Remedy';
 import { SpoiledSheet } from './SpoiledSheet';
 
 /** Whoever is at the saw reads only the list, so it says when a spool has changed under it. */
 export function OutdatedNotice() {
   const count = useOutdatedCount();
-  const { followSpools } = useCutList();
-  const [spoiled, setSpoiled] = useState<string[]>([]);
+  const { run, spoiled, dismiss } = useRelisting(followSpools);
   return (
     <>
       {count > 0 && (
@@ -18,10 +16,10 @@ export function OutdatedNotice() {
           testID="update-pieces"
           reason={`The spool and the list differ on ${countOf(count, 'piece')}`}
           action="Update"
-          onPress={() => setSpoiled(followSpools())}
+          onPress={run}
         />
       )}
-      <SpoiledSheet spoiled={spoiled} onClose={() => setSpoiled([])} />
+      <SpoiledSheet spoiled={spoiled} onClose={dismiss} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useAppState } from '../../contexts/StoreContext';
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useOutdated } from '../../hooks/useOutdated';
+import { useSpoolNotes } from '../../hooks/useSpoolNotes';
 import {
   endsInUnits,
   listSummary,
@@ -11,7 +11,7 @@ import {
   pieceProgress,
   pieceTitle,
   pipeTitle,
-  typedNote,
+  withWarning,
   type Piece,
   type PipeGroup,
 } from '../../services/cutlist';
@@ -73,7 +73,7 @@ const PieceRow = memo(function PieceRow({
 }: Omit<Props, 'selected'> & { piece: Piece; selected?: boolean }) {
   const display = useDisplay();
   const { tick } = useCutList();
-  const warning = useOutdated(piece.number);
+  const { warning, typed } = useSpoolNotes(piece) ?? {};
   const done = piece.cut === piece.quantity;
   const selecting = selected !== undefined;
   return (
@@ -82,11 +82,7 @@ const PieceRow = memo(function PieceRow({
         testID={`piece-${piece.number}`}
         title={pieceTitle(piece)}
         amount={pieceAmount(piece, display)}
-        detail={[
-          !done && pieceProgress(piece),
-          typedNote(piece, display),
-          endsInUnits(piece, display),
-        ]
+        detail={[!done && pieceProgress(piece), typed, endsInUnits(withWarning(piece), display)]
           .filter(Boolean)
           .join('\n')}
         warning={warning}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useCutList } from '../../hooks/useCutList';
 import { useDisplay } from '../../hooks/useDisplay';
-import { useOutdated } from '../../hooks/useOutdated';
+import { useSpoolNotes } from '../../hooks/useSpoolNotes';
 import { useStickPlans } from '../../hooks/useStickPlans';
 import { formatLength } from '../../services/calc';
 import {
@@ -17,7 +17,6 @@ import {
   stickTitle,
   stockName,
   tooLongName,
-  typedNote,
   unplacedOf,
   type Piece,
   type PipeGroup,
@@ -108,7 +107,7 @@ function PlanHeading({ group, onStock }: Props & { group: PipeGroup }) {
 
 function CutRow({ number, piece, copy, length, sawn }: PlacedCut & { piece?: Piece }) {
   const display = useDisplay();
-  const warning = useOutdated(number);
+  const { warning, typed } = useSpoolNotes(piece) ?? {};
   const { tick } = useCutList();
   return (
     <Row>
@@ -116,7 +115,7 @@ function CutRow({ number, piece, copy, length, sawn }: PlacedCut & { piece?: Pie
         testID={`cut-${number}-${copy}`}
         title={pieceTitle({ number, name: piece?.name ?? '' })}
         amount={formatLength(length, display)}
-        detail={piece && typedNote(piece, display)}
+        detail={typed}
         warning={warning}
         done={sawn}
         ticked={sawn}

@@ -1,11 +1,10 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStates, useAppStore } from '../../contexts/StoreContext';
-import { useShowToast } from '../../contexts/ToastContext';
+import { useAppStates } from '../../contexts/StoreContext';
 import { useOpen } from '../../hooks/useOpen';
+import { useRelisting } from '../../hooks/useRelisting';
 import { useSpool } from '../../hooks/useSpool';
-import { answerOf, reasonOf } from '../../services/calc';
 import { isListedStale, legsOf, listSpool, spoolOf } from '../../services/store';
 import { Message } from '../content/Message';
 import { Button } from '../controls/Button';
@@ -18,21 +17,14 @@ import { Sheet } from '../sheets/Sheet';
 
 /** The spool's pipe, its materials, any `children`, and + List. */
 export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMaterials(): void }>) {
-  const store = useAppStore();
   const spool = useSpool();
-  const showToast = useShowToast();
   const picking = useOpen();
-  const [spoiled, setSpoiled] = useState<string[]>([]);
+  const listing = useRelisting(listSpool);
   const { pipe, hasCut, stale } = useAppStates((state) => ({
     pipe: spoolOf(state).pipe,
     stale: isListedStale(state),
     hasCut: legsOf(state).some(({ cut }) => cut.status === 'ok'),
   }));
-  const list = () => {
-    const result = listSpool(store);
-    showToast({ text: reasonOf(result) ?? answerOf(result)?.text ?? '' });
-    setSpoiled(answerOf(result)?.spoiled ?? []);
-  };
 
   return (
     <Row wrap>
@@ -57,7 +49,7 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
         style={styles.narrow}
       />
       {children}
-      <PlusList disabled={!hasCut} onPress={list} />
+      <PlusList disabled={!hasCut} onPress={listing.run} />
       {picking.isOpen && (
         <Sheet steady label="Pipe" onClose={picking.close}>
           <PipePage
@@ -70,7 +62,7 @@ export function SpoolRow({ onMaterials, children }: PropsWithChildren<{ onMateri
           />
         </Sheet>
       )}
-      <SpoiledSheet spoiled={spoiled} onClose={() => setSpoiled([])} />
+      <SpoiledSheet spoiled={listing.spoiled} onClose={listing.dismiss} />
     </Row>
   );
 }

@@ -7,4 +7,5 @@ export * from './plans';
 export * from './sticks';
 export * from './ticks';
 export * from './types';
+export * from './warnings';
 export * from './wording';

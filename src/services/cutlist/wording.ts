@@ -32,9 +32,6 @@ export const pieceAmount = (
 export const pieceProgress = ({ cut, quantity }: Pick<Piece, 'cut' | 'quantity'>) =>
   cut === 0 ? '' : cut === quantity ? 'cut' : `${cut} of ${quantity} cut`;
 
-export const typedNote = ({ spoolLength }: Piece, display: Display) =>
-  spoolLength ? `Typed by hand. Its spool gave ${formatLength(spoolLength, display)}.` : '';
-
 export const listSummary = (pieces: Piece[]) =>
   `${countOf(countPieces(pieces), 'piece')}, ${withCommas(countUncut(pieces))} to cut`;
 

@@ -62,23 +62,27 @@ export const piecesOf = (
 
 export const stampOf = ({ source }: NewPiece) => source?.split('/')[0];
 
-const isFrom = ({ stamp }: Spool, piece: NewPiece) => stampOf(piece) === stamp;
+export const isFrom = ({ stamp }: Spool, piece: NewPiece) => stampOf(piece) === stamp;
 
-/** Those of these pieces whose leg of this spool has another length, or if they are still to cut, none. */
-export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[]) {
+/** By number, what is wrong with each piece whose leg of this spool has another length, or if it is still to cut, none. */
+export function staleAmong(pieces: Piece[], spool: Spool, legs: WorkedLeg[], display: Display) {
   const latest = new Map(cutsOf(spool, legs).map((cut) => [cut.source, cut]));
-  return pieces.filter((piece) => {
+  return pieces.flatMap((piece): [number, string][] => {
     const now = latest.get(piece.source ?? '');
-    return now
-      ? !holds(piece.length, now) && !overrules(piece, now)
-      : isFrom(spool, piece) && piece.cut === 0;
+    if (!now)
+      return isFrom(spool, piece) && piece.cut === 0
+        ? [[piece.number, 'Its spool has no such cut']]
+        : [];
+    return holds(piece.length, now) || overrules(piece, now)
+      ? []
+      : [[piece.number, `Its spool gives ${formatLength(now.exact, display)}`]];
   });
 }
 
 /** What a piece's leg gives, where a `length` typed for it is another. */
 export function overruledBy(
   length: number,
-  source: string,
+  source: Piece['source'],
   spool: Spool,
   legs: WorkedLeg[],
   display: Display,

@@ -1,87 +1,117 @@
-import { andThen, countOf, ok } from '../calc';
-import { checkPiece, savePieces, type Piece } from '../cutlist';
-import type { SpoolName } from '../records';
-import { piecesOf, relisted, staleAmong, stampOf } from '../spool';
+import { andThen, answerOf, countOf, ok, type Result } from '../calc';
+import { checkPiece, savePieces } from '../cutlist';
+import type { ListName, SpoolName } from '../records';
+import { isFrom, piecesOf, relisted, staleAmong } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, checkRoom, listNames, listOf, openListName, toList } from './lists';
 import { listedSpools } from './spoolPieces';
-import { legsOf, spoolOf, spoolTitle } from './spools';
+import { legsOf, openSpoolName, spoolOf, spoolTitle } from './spools';
 import type { AppState } from './state';
 
 const allPieces = (state: AppState) =>
   listNames(state).flatMap((name) => listOf(state, name).pieces);
 
-const piecesFrom = (state: AppState, name?: SpoolName) =>
+const piecesFrom = (state: AppState, name: SpoolName) =>
   piecesOf(spoolTitle(state, name), spoolOf(state, name), legsOf(state, name), state.settings);
 
 export const isListedStale = (state: AppState) =>
-  staleAmong(allPieces(state), spoolOf(state), legsOf(state)).length > 0;
+  staleAmong(allPieces(state), spoolOf(state), legsOf(state), state.settings).length > 0;
 
-/** What an update did with the lengths that were typed over a spool's. */
-export function typedInWords(before: Piece[], after: Piece[]) {
-  const [had = 0, kept = 0] = [before, after].map(
-    (pieces) => pieces.filter(({ spoolLength }) => spoolLength).length,
-  );
-  return [
-    had > kept && `Replaced ${countOf(had - kept, 'typed length')}`,
-    kept > 0 && `Kept ${countOf(kept, 'typed length')}`,
-  ];
+export interface Relisting {
+  text: string;
+  /** Pieces that were listed before have changed or gone. */
+  altered: boolean;
+  /** A sentence on each piece already cut that will no longer do. */
+  spoiled: string[];
 }
 
-/** The open list, brought up to date with all of its spools, and how many of their legs are on no list. */
-export function updatedList(state: AppState) {
+/** Brings the pieces that these lists have from these spools up to date. */
+function relist(store: AppStore, lists: ListName[], spools: SpoolName[]) {
+  const state = store.shown();
+  const latest = spools.map((spool) => ({ spool, pieces: piecesFrom(state, spool) }));
+  const refusal = latest
+    .flatMap(({ pieces }) => pieces.map(checkPiece))
+    .find((checked) => checked.status === 'invalid');
+  if (refusal) return refusal;
+  const spoiled = latest.flatMap(({ spool, pieces }) =>
+    lists.flatMap((name) => {
+      const update = relisted(
+        listOf(store.shown(), name),
+        spoolOf(state, spool),
+        pieces,
+        state.settings,
+      );
+      changeList(store, name, () => ok(update.list));
+      return update.spoiled;
+    }),
+  );
+
+  const updates = lists.flatMap((name) => {
+    const was = new Map(listOf(state, name).pieces.map(({ number, length }) => [number, length]));
+    const changed = listOf(store.shown(), name).pieces.filter(
+      ({ number, length }) => length !== was.get(number),
+    );
+    return changed.length > 0
+      ? `Updated ${countOf(changed.length, 'piece')}${toList(state, name, 'on')}`
+      : [];
+  });
+  const [before = [], after = []] = [state, store.shown()].map((when) =>
+    lists
+      .flatMap((name) => listOf(when, name).pieces)
+      .filter((piece) => spools.some((spool) => isFrom(spoolOf(state, spool), piece))),
+  );
+  const [typed = 0, kept = 0] = [before, after].map(
+    (pieces) => pieces.filter(({ spoolLength }) => spoolLength).length,
+  );
+  const removed = before.length - after.length;
+  const said = [
+    ...updates,
+    removed > 0 && `Removed ${removed}`,
+    typed > kept && `Dropped ${countOf(typed - kept, 'typed length')}`,
+    kept > 0 && `Kept ${countOf(kept, 'typed length')}`,
+  ];
+  return ok({ said, spoiled, altered: updates.length + removed + spoiled.length > 0 });
+}
+
+const inSentences = (...said: (string | false)[]) => said.filter(Boolean).join('. ');
+
+function unlisted(state: AppState, spool: SpoolName) {
   const listed = new Set(allPieces(state).map(({ source }) => source));
-  return listedSpools(state).reduce(
-    (before, name) => {
-      const pieces = piecesFrom(state, name);
-      const { list, spoiled } = relisted(before.list, spoolOf(state, name), pieces, state.settings);
-      const unlisted = before.unlisted + pieces.filter(({ source }) => !listed.has(source)).length;
-      return { list, unlisted, spoiled: [...before.spoiled, ...spoiled] };
-    },
-    { list: listOf(state), unlisted: 0, spoiled: [] as string[] },
+  return piecesFrom(state, spool).filter(({ source }) => !listed.has(source));
+}
+
+/** Gives the open list the lengths of all of its spools. */
+export function followSpools(store: AppStore): Result<Relisting> {
+  const state = store.shown();
+  const spools = listedSpools(state);
+  const { length } = spools.flatMap((spool) => unlisted(state, spool));
+  const missing = length > 0 && `Not listed: ${countOf(length, 'leg')}. Tap + List on the spool`;
+  return andThen(relist(store, [openListName(state)], spools), ({ said, ...done }) =>
+    ok({ ...done, text: inSentences(...said, missing) }),
   );
 }
 
 /** Puts the open spool's pieces on the open list. Those on any list already are updated there. */
-export function listSpool(store: AppStore) {
+export function listSpool(store: AppStore): Result<Relisting> {
   const state = store.shown();
-  const pieces = piecesFrom(state);
-  const listed = new Map(allPieces(state).map(({ source, length }) => [source, length]));
-  const added = pieces.filter(({ source }) => !listed.has(source));
+  const spool = openSpoolName(state);
+  const hasPipe = legsOf(state).some(({ cut }) => answerOf(cut));
+  const added = unlisted(state, spool).map(({ exact, ...piece }) => piece);
   const uncut = legsOf(state).filter(({ cut }) => cut.status !== 'ok').length;
 
-  const refusal = pieces.map(checkPiece).find((checked) => checked.status === 'invalid');
-  return andThen(refusal ?? checkRoom(state, added.length), () => {
-    const spoiled = listNames(state).flatMap((name) => {
-      const update = relisted(listOf(state, name), spoolOf(state), pieces, state.settings);
-      changeList(store, name, () => ok(update.list));
-      return update.spoiled;
-    });
-    const updates = listNames(state).map((name) => {
-      const { length } = listOf(store.shown(), name).pieces.filter(
-        (piece) =>
-          pieces.some(({ source }) => source === piece.source) &&
-          piece.length !== listed.get(piece.source),
-      );
-      return length > 0 && `Updated ${countOf(length, 'piece')}${toList(state, name, 'on')}`;
-    });
-    const removed = allPieces(state).length - allPieces(store.shown()).length;
-    const ours = (when: AppState) =>
-      allPieces(when).filter((piece) => stampOf(piece) === spoolOf(state).stamp);
-    const said = [
-      added.length > 0 && `Added ${countOf(added.length, 'piece')}${toList(state)}`,
-      ...updates,
-      ...typedInWords(ours(state), ours(store.shown())),
-      removed > 0 && `Removed ${removed}`,
-      uncut > 0 && `No cut for ${countOf(uncut, 'leg')}`,
-    ];
+  const updated = andThen(checkRoom(state, added.length), () =>
+    relist(store, listNames(state), [spool]),
+  );
+  return andThen(updated, ({ said, ...done }) => {
     const text =
-      said.filter(Boolean).join('. ') ||
-      (pieces.length > 0 ? 'Its pieces are up to date' : 'No pipe to cut');
-    const fresh = added.map(({ exact, ...piece }) => piece);
+      inSentences(
+        added.length > 0 && `Added ${countOf(added.length, 'piece')}${toList(state)}`,
+        ...said,
+        uncut > 0 && `No cut for ${countOf(uncut, 'leg')}`,
+      ) || (hasPipe ? 'Its pieces are up to date' : 'No pipe to cut');
     return andThen(
-      changeList(store, openListName(state), (list) => savePieces(list, fresh)),
-      () => ok({ spoiled, text }),
+      changeList(store, openListName(state), (list) => savePieces(list, added)),
+      () => ok({ ...done, text }),
     );
   });
 }

@@ -72,12 +72,15 @@ export const SPOOLS: Shelf<SpoolName> = {
     ),
   remove(store, name) {
     const [spool, wasOpen] = [spoolOf(store.shown(), name), openSpoolName(store.shown()) === name];
-    flagPiecesOf(store, name);
+    flagPiecesOf(store, name, true);
     store.changeKept(name, () => ok(null));
     if (wasOpen) SPOOLS.open(store, SPOOLS.names(store.shown())[0] ?? name);
     return () => {
       const place = store.shown()[name] ? addSpool(store, spool) : addSpool(store, spool, name);
-      return andThen(place, (back) => ok(wasOpen && SPOOLS.open(store, back)));
+      return andThen(place, (back) => {
+        flagPiecesOf(store, back, false);
+        return ok(wasOpen && SPOOLS.open(store, back));
+      });
     };
   },
 };

@@ -1,7 +1,7 @@
-import { ok, remembered } from '../calc';
-import { typedNote, type CutList, type Piece, type PieceDraft } from '../cutlist';
+import { formatLength, ok, remembered, roundAsShown } from '../calc';
+import { warningIn, withWarning, type CutList, type Piece, type PieceDraft } from '../cutlist';
 import type { SpoolName } from '../records';
-import { overruledBy, staleAmong, stampOf } from '../spool';
+import { isFrom, overruledBy, staleAmong, stampOf } from '../spool';
 import type { AppStore } from './appStore';
 import { changeList, groupsOf, listNames, listOf } from './lists';
 import { documentsOf } from './select';
@@ -31,55 +31,60 @@ export function seekSpools(store: AppStore, stamps: string[]) {
     if (state.trouble[name] === 'unread') void store.readIfMentions(name, missing);
 }
 
-/** The numbers of the open list's pieces that differ from their spools. */
+const staleIn = (state: AppState, { pieces }: CutList, spool: SpoolName) =>
+  staleAmong(pieces, spoolOf(state, spool), legsOf(state, spool), state.settings);
+
+/** By number, the warnings on the open list's pieces that differ from their spools. */
 export const outdatedPieces = remembered(
   (state: AppState) =>
-    new Set(
-      listedSpools(state)
-        .flatMap((name) =>
-          staleAmong(listOf(state).pieces, spoolOf(state, name), legsOf(state, name)),
-        )
-        .map(({ number }) => number),
-    ),
+    new Map(listedSpools(state).flatMap((name) => staleIn(state, listOf(state), name))),
 );
 
-export const OUTDATED = 'Its spool gives another length';
+/** Why a piece of the open list should not be cut as it reads, or else why it is not what its spool gives. */
+export function notesOn(state: AppState, piece: Piece) {
+  const warning = outdatedPieces(state).get(piece.number) ?? warningIn(piece);
+  if (!piece.spoolLength) return { warning, typed: '' };
+  const gave = warning ? '' : ` Its spool gave ${formatLength(piece.spoolLength, state.settings)}.`;
+  return { warning, typed: `Typed by hand.${gave}` };
+}
 
-const CHECK = `CHECK: ${OUTDATED}.`;
-
-const flagged = (piece: Piece) =>
-  piece.ends.startsWith(CHECK) ? piece : { ...piece, ends: `${CHECK} ${piece.ends}`.trim() };
-
-/** The open list's pipes for Copy and Print, with a word on each piece that is outdated or typed by hand. */
+/** The open list's pipes for Copy and Print, with those notes written on their pieces. */
 export const groupsToHandOn = (state: AppState) =>
   groupsOf(state).map((group) => ({
     ...group,
     pieces: group.pieces.map((piece) => {
-      const { ends } = outdatedPieces(state).has(piece.number) ? flagged(piece) : piece;
-      return { ...piece, ends: `${typedNote(piece, state.settings)} ${ends}`.trim() };
+      const { warning, typed } = notesOn(state, piece);
+      return withWarning({ ...piece, ends: `${typed} ${piece.ends}`.trim() }, warning);
     }),
   }));
 
-/** For a spool that is about to go: writes the warning on those of its pieces that differ from it. */
-export function flagPiecesOf(store: AppStore, spool: SpoolName) {
+/** Writes its warnings on the pieces of a spool that is `going`, or takes them off when it is back. */
+export function flagPiecesOf(store: AppStore, spool: SpoolName, going: boolean) {
   const state = store.shown();
+  const isOurs = (piece: Piece) => isFrom(spoolOf(state, spool), piece);
   for (const name of listNames(state)) {
     const list = listOf(state, name);
-    const stale = staleAmong(list.pieces, spoolOf(state, spool), legsOf(state, spool));
-    const pieces = list.pieces.map((piece) => (stale.includes(piece) ? flagged(piece) : piece));
-    if (stale.length > 0) changeList(store, name, () => ok({ ...list, pieces }));
+    const warnings = new Map(going ? staleIn(state, list, spool) : []);
+    const pieces = list.pieces.map((piece) =>
+      isOurs(piece) ? withWarning(piece, warnings.get(piece.number)) : piece,
+    );
+    if (pieces.some(({ ends }, i) => ends !== list.pieces[i]?.ends))
+      changeList(store, name, () => ok({ ...list, pieces }));
   }
 }
 
 /** An edit to a piece of the open list. A new length answers any warning, and overrules its spool as that now is. */
 export function typedOver(state: AppState, draft: PieceDraft): PieceDraft {
-  const { source, length, ends } = draft;
-  const before = source && listOf(state).pieces.find(({ number }) => number === draft.number);
+  const { source, length } = draft;
+  const before = draft.number && listOf(state).pieces.find(({ number }) => number === draft.number);
   if (!before || length === null || length === before.length) return draft;
+  // It is the figure that the list shows, in other units than the piece was listed in.
+  if (length === roundAsShown(before.length, state.settings))
+    return { ...draft, length: before.length };
   const spoolLength = listedSpools(state)
     .map((name) =>
       overruledBy(length, source, spoolOf(state, name), legsOf(state, name), state.settings),
     )
     .find(Boolean);
-  return { ...draft, spoolLength, ends: ends.replace(CHECK, '').trim() };
+  return withWarning({ ...draft, spoolLength });
 }
