@@ -25,12 +25,8 @@ export const fieldView = remembered((field: Field) =>
     const prompt =
       field.placeholder?.(state) ?? (field.optional ? 'Optional' : entry ? '' : 'Tap to enter');
     const addsNothing = !entry && plain(last) === plain(preview.echo);
-    const small =
-      isSum || (last && (addsNothing || !preview.echo))
-        ? []
-        : last
-          ? [preview.rest, preview.echo]
-          : [prompt];
+    const echoes = !isSum && !addsNothing && preview.echo !== '';
+    const small = echoes ? [preview.rest, preview.echo] : [isSum || last ? '' : prompt];
     const firstEmpty = () =>
       field.round?.(state).find((each) => !each.optional && !each.read(state));
     return {

@@ -8,19 +8,25 @@ import { documentsOf } from './select';
 import { legsOf, spoolOf } from './spools';
 import type { AppState } from './state';
 
-const stampsIn = remembered(
-  ({ pieces }: CutList) => new Set(pieces.flatMap((piece) => stampOf(piece) ?? [])),
-);
+/** A list's pieces that came from spools, by their spool's stamp. */
+const byStamp = remembered(({ pieces }: CutList) => {
+  const groups = new Map<string, Piece[]>();
+  for (const piece of pieces) {
+    const stamp = stampOf(piece);
+    if (stamp) groups.set(stamp, [...(groups.get(stamp) ?? []), piece]);
+  }
+  return groups;
+});
 
 /** The spools that have been read, and that the open list has pieces from. */
 export const listedSpools = (state: AppState) =>
-  (stampsIn(listOf(state)).size > 0 ? documentsOf(state, 'spool') : []).filter((name) =>
-    stampsIn(listOf(state)).has(spoolOf(state, name).stamp),
+  (byStamp(listOf(state)).size > 0 ? documentsOf(state, 'spool') : []).filter((name) =>
+    byStamp(listOf(state)).has(spoolOf(state, name).stamp),
   );
 
 /** The stamps of the spools that the open list has pieces from, once storage has said what it holds. */
 export const listedStamps = (state: AppState) =>
-  state.surveyed ? [...stampsIn(listOf(state))] : [];
+  state.surveyed ? [...byStamp(listOf(state)).keys()] : [];
 
 /** Has those of these spools read that are not in yet, and no others. */
 export function seekSpools(store: AppStore, stamps: string[]) {
@@ -31,8 +37,11 @@ export function seekSpools(store: AppStore, stamps: string[]) {
     if (state.trouble[name] === 'unread') void store.readIfMentions(name, missing);
 }
 
-const staleIn = (state: AppState, { pieces }: CutList, spool: SpoolName) =>
-  staleAmong(pieces, spoolOf(state, spool), legsOf(state, spool), state.settings);
+function staleIn(state: AppState, list: CutList, name: SpoolName) {
+  const spool = spoolOf(state, name);
+  const pieces = byStamp(list).get(spool.stamp) ?? [];
+  return staleAmong(pieces, spool, legsOf(state, name), state.settings);
+}
 
 /** By number, the warnings on the open list's pieces that differ from their spools. */
 export const outdatedPieces = remembered(
