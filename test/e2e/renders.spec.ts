@@ -19,3 +19,15 @@ test('a key on Rolling re-renders only its texts, and no old figure stays on the
   expect(Math.min(...counts)).toBeLessThanOrEqual(40);
   await expect(app.get('diagram')).toContainText('Set 23″');
 });
+
+test('a key that changes the diagram’s room does not redraw it', async ({ app, page }) => {
+  await page.addInitScript(COUNT_RENDERS);
+  await app.openWith({
+    ...pipe('butt-weld', '6'),
+    ...tab('rolling', { set: 120, roll: 160 }, { angleMode: 'run' }),
+  });
+  await app.tap('field-run', 'key-2', 'key-9', 'key-3');
+  const counts = [];
+  for (const key of ['7', 'back', '7', 'back']) counts.push(await rendersOf(app, `key-${key}`));
+  expect(Math.min(...counts)).toBeLessThanOrEqual(90);
+});

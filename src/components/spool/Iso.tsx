@@ -21,26 +21,27 @@ import { LiveDiagram } from '../diagrams/LiveDiagram';
 /** Above the keypad, only this many legs up to the open one and the next are drawn, so that they stay legible. */
 const IN_VIEW = 4;
 
+function draw(state: AppState, open?: number) {
+  const legs = legsOf(state);
+  const from = Math.max(
+    0,
+    Math.min(legs.findIndex(({ route }) => route.leg.id === open) + 2, legs.length) - IN_VIEW,
+  );
+  return drawSpool(
+    open ? legs.slice(from, from + IN_VIEW) : legs,
+    spoolOf(state).corner,
+    state.settings,
+    open,
+  );
+}
+
 /** The spool's drawing, with Undo, Redo and the turn in its corners. */
 export function Iso({ name, open }: { name: SpoolName; open?: number }) {
   const spool = useSpool();
   const { safeHeight, textScale } = useMetrics();
-  const draw = (state: AppState) => {
-    const legs = legsOf(state);
-    const from = Math.max(
-      0,
-      Math.min(legs.findIndex(({ route }) => route.leg.id === open) + 2, legs.length) - IN_VIEW,
-    );
-    return drawSpool(
-      open ? legs.slice(from, from + IN_VIEW) : legs,
-      spoolOf(state).corner,
-      state.settings,
-      open,
-    );
-  };
   return (
     <View style={[styles.room, !open && { minHeight: (safeHeight * 0.27) / textScale }]}>
-      <LiveDiagram of={name} draw={draw} onPick={spool.type}>
+      <LiveDiagram of={name} focus={open} draw={draw} onPick={spool.type}>
         {open && <Corners typing />}
       </LiveDiagram>
       {!open && <Corners />}
