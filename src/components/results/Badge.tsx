@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../contexts/ThemeContext';
 import { SIZE, type Tone } from '../../services/theme';
@@ -8,18 +8,20 @@ import { Text } from '../content/Text';
 export function Badge({ letter, tone }: { letter: string; tone: Tone }) {
   const colors = useColors();
   return (
-    <Text
-      center
-      variant="tag"
-      tone="surface"
-      maxScale={1}
-      style={[styles.badge, { backgroundColor: colors[tone] }]}
-    >
-      {letter}
-    </Text>
+    <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
+      <Text variant="tag" tone="surface" maxScale={1}>
+        {letter}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: SIZE.badge, lineHeight: SIZE.badge, borderRadius: SIZE.badge / 2 },
+  badge: {
+    width: SIZE.badge,
+    height: SIZE.badge,
+    borderRadius: SIZE.badge / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

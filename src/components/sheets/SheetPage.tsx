@@ -83,7 +83,7 @@ export function SheetPage({
 const styles = StyleSheet.create({
   head: { alignItems: 'center' },
   title: { flex: 1, paddingHorizontal: SPACE.xs },
-  summary: { paddingHorizontal: SPACE.xs },
+  summary: { flexShrink: 0, paddingHorizontal: SPACE.xs },
   body: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   close: { gap: 5 },
   filling: { flexGrow: 1 },
